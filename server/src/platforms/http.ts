@@ -1,0 +1,144 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { FormData } from 'undici';
+import { ForbiddenAddressError } from '../infra/address-guard.ts';
+import type { Outbound } from '../infra/outbound.ts';
+import { PlatformError } from './errors.ts';
+
+export interface Quota {
+  limit: number;
+  perMs: number;
+  /** Counted for each seller unless the platform counts everything from our address together. */
+  scope?: 'shop' | 'ip';
+}
+
+export interface PlatformRequest {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  query?: Record<string, string | number | boolean | undefined>;
+  headers?: Record<string, string>;
+  json?: unknown;
+  /** Any other body. Its content type goes in `headers`, except for `FormData`. */
+  body?: string | Buffer | FormData;
+  /** Names from the connector's `quotas`. */
+  quotas?: string[];
+  /** Lets a request other than a GET be sent again after a 5xx or a dropped connection. */
+  repeatable?: boolean;
+}
+
+export interface Reply {
+  status: number;
+  ok: boolean;
+  headers: Record<string, string | string[] | undefined>;
+  bytes: Buffer;
+  text: string;
+  /** Undefined when the body is not JSON. Integers too long for a number arrive as text. */
+  json: unknown;
+}
+
+/** Answers with any reply that is not throttled or a 5xx; the connector words the rest. */
+export interface PlatformHttp {
+  send(request: PlatformRequest): Promise<Reply>;
+  /** For a platform's own waits within one call, such as a job that ends in a second or two. */
+  pause(ms: number): Promise<void>;
+}
+
+export interface PlatformHttpOptions {
+  outbound: Outbound;
+  /** Resolves when the named quota allows a call, or throws `throttled` when that is too far off. */
+  awaitQuota(name: string): Promise<void>;
+  throttleWaitMs?: ((reply: Reply) => number | undefined) | undefined;
+  /** How many times faster than life the platform's time runs: 1 everywhere but in the sandbox. */
+  speed: number;
+  timeoutMs: number;
+}
+
+export const PLATFORM_TIMEOUT_MS = 20_000;
+/** A longer wait is handed back, so that it holds no worker. */
+export const LONGEST_WAIT_MS = 12_000;
+const ATTEMPTS = 3;
+
+export function createPlatformHttp(options: PlatformHttpOptions): PlatformHttp {
+  const backoffMs = (attempt: number) => (1000 * 2 ** attempt) / options.speed;
+
+  async function attemptOnce(request: PlatformRequest, attempt: number): Promise<Reply> {
+    for (const quota of request.quotas ?? []) await options.awaitQuota(quota);
+    const reply = await exchange(options, request);
+    const waitMs =
+      options.throttleWaitMs?.(reply) ??
+      (reply.status === 429 ? (retryAfterMs(reply) ?? backoffMs(attempt)) : undefined);
+    if (waitMs !== undefined) throw new PlatformError('throttled', 'The platform asked us to slow down', waitMs);
+    if (reply.status >= 500) throw new PlatformError('unavailable', `The platform answered HTTP ${reply.status}`);
+    return reply;
+  }
+
+  return {
+    pause: (ms) => sleep(ms / options.speed),
+    async send(request) {
+      const repeatable = request.repeatable ?? (request.method ?? 'GET') === 'GET';
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await attemptOnce(request, attempt);
+        } catch (error) {
+          if (!(error instanceof PlatformError) || attempt === ATTEMPTS) throw error;
+          const waitMs = error.retryAfterMs ?? backoffMs(attempt);
+          const worthRetrying = error.kind === 'throttled' || (error.kind === 'unavailable' && repeatable);
+          if (!worthRetrying || waitMs > LONGEST_WAIT_MS) throw error;
+          await sleep(waitMs);
+        }
+      }
+    },
+  };
+}
+
+async function exchange({ outbound, timeoutMs }: PlatformHttpOptions, request: PlatformRequest): Promise<Reply> {
+  const url = URL.parse(request.url);
+  if (!url) throw new PlatformError('refused', 'The address is not valid');
+  for (const [name, value] of Object.entries(request.query ?? {})) {
+    if (value !== undefined) url.searchParams.set(name, String(value));
+  }
+  const isJson = request.json !== undefined;
+  try {
+    const { statusCode, headers, body } = await outbound.request(url, {
+      method: request.method ?? 'GET',
+      headers: {
+        accept: 'application/json',
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...request.headers,
+      },
+      body: isJson ? JSON.stringify(request.json) : (request.body ?? null),
+      timeoutMs,
+    });
+    const bytes = Buffer.from(await body.arrayBuffer());
+    const text = new TextDecoder().decode(bytes);
+    return { status: statusCode, ok: statusCode < 300, headers, bytes, text, json: parseJson(text) };
+  } catch (error) {
+    throw failureOf(error, url, timeoutMs);
+  }
+}
+
+/** Names the host only: a path or a library's message could hold a key. */
+function failureOf(error: unknown, url: URL, timeoutMs: number): PlatformError {
+  if (error instanceof ForbiddenAddressError) return new PlatformError('refused', error.message);
+  const { name, code } = error as NodeJS.ErrnoException;
+  if (name === 'TimeoutError') return new PlatformError('timeout', `No answer within ${timeoutMs / 1000} s`);
+  if (code === 'UND_ERR_RES_EXCEEDED_MAX_SIZE') return new PlatformError('unreadable', 'The answer was too large');
+  return new PlatformError('unavailable', `Could not reach ${url.host} (${code ?? name})`);
+}
+
+function retryAfterMs({ headers }: Reply): number | undefined {
+  const seconds = Number(headers['retry-after']);
+  return seconds > 0 ? seconds * 1000 : undefined;
+}
+
+function keepLongIntegers(_key: string, value: unknown, context?: { source?: string }): unknown {
+  return Number.isInteger(value) && !Number.isSafeInteger(value) ? context?.source : value;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    // A reviver makes parsing many times slower, and most replies need none.
+    return /\d{16}/.test(text) ? JSON.parse(text, keepLongIntegers) : JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
