@@ -1,0 +1,152 @@
+import { type } from 'arktype';
+import type { Shop } from '../connector.ts';
+import { PlatformError } from '../errors.ts';
+import type { OrderPart, OrderQuery, UnreadableOrder } from '../orders.ts';
+import { amount, id, read, readOrder } from '../replies.ts';
+import { call, type Keys } from './client.ts';
+
+export const PAGE_SIZE = 100;
+export const MOST_PAGES = 500;
+const WINDOW_MS = 13 * 86_400_000;
+const MOST_WINDOWS = 14;
+/** The platform may read our UTC times as Turkey's. */
+export const ZONE_PADDING_MS = 3 * 3_600_000;
+const PLATFORM_CARGO = 1;
+
+/** From 20 on a return is under way, and the list of returns tells its outcome. */
+const STATUSES: Record<number, OrderPart['status']> = {
+  1: 'ready',
+  2: 'accepted',
+  11: 'accepted',
+  3: 'shipped',
+  5: 'shipped',
+  7: 'delivered',
+  18: 'returned',
+  20: 'delivered',
+  21: 'delivered',
+  22: 'delivered',
+  23: 'delivered',
+};
+
+const text = id.or('null');
+const orderPage = type({
+  'pageCount?': 'number',
+  supplierOrderListWithBranch: type({ 'orderId?': 'unknown' }).array().or('null'),
+});
+const orderLine = type({
+  orderId: id,
+  orderItemId: id,
+  orderItemStatusId: 'number',
+  'isOrderStatusActive?': 'boolean | null',
+  orderCreateDate: 'string',
+  orderCreateTime: 'string',
+  'code?': text,
+  'barcode?': text,
+  quantity: 'number.integer > 0',
+  totalPrice: amount,
+  'branchDiscountPart?': amount.or('null'),
+  'receiverName?': text,
+  'receiverPhone?': text,
+  'receiverAddress?': text,
+  'receiverRegion?': text,
+  'receiverDistrict?': text,
+  'receiverCity?': text,
+  'cargoModelType?': 'number | null',
+  'cargoCompany?': text,
+  'partialNumber?': text,
+  'cargoNumber?': text,
+  'shipmentTrackingUrl?': text,
+});
+type Line = typeof orderLine.infer;
+
+function statusOf({ orderItemStatusId, isOrderStatusActive }: Line): OrderPart['status'] {
+  const status = STATUSES[orderItemStatusId];
+  // A refunded return may be inactive too, but its goods did leave the warehouse.
+  if (isOrderStatusActive === false && status !== 'delivered' && status !== 'returned') return 'cancelled';
+  if (!status) throw new PlatformError('unreadable', `Order status ${orderItemStatusId} is not known`);
+  return status;
+}
+
+function placedAtOf({ orderCreateDate, orderCreateTime }: Line): Date {
+  const day = orderCreateDate.split(/[/.-]/).reverse().join('-');
+  const placedAt = new Date(`${day}T${orderCreateTime}+03:00`);
+  if (Number.isNaN(placedAt.getTime())) throw new PlatformError('unreadable', "The order's date could not be read");
+  return placedAt;
+}
+
+function partOf(row: unknown): OrderPart {
+  const line = read(orderLine, row);
+  const goods = { sku: line.code || undefined, barcode: line.barcode || undefined };
+  if (!goods.sku && !goods.barcode) throw new PlatformError('unreadable', 'An order line names no product');
+  const platformBillsParcel = (line.cargoModelType ?? PLATFORM_CARGO) === PLATFORM_CARGO;
+  return {
+    id: line.orderItemId,
+    orderNumber: line.orderId,
+    replaces: [],
+    status: statusOf(line),
+    placedAt: placedAtOf(line),
+    lines: [{ ...goods, qty: line.quantity, revenue: line.totalPrice - (line.branchDiscountPart ?? 0n) }],
+    recipient: {
+      name: line.receiverName ?? '',
+      phone: line.receiverPhone ?? '',
+      address: [line.receiverRegion, line.receiverAddress].filter(Boolean).join(', '),
+      district: line.receiverDistrict ?? '',
+      city: line.receiverCity ?? '',
+    },
+    platformBillsParcel,
+    carrier: line.cargoCompany || undefined,
+    trackingNo: line.cargoNumber || line.partialNumber || undefined,
+    trackingUrl: line.shipmentTrackingUrl || undefined,
+    handle: {},
+  };
+}
+
+/** The dates follow the clock, so that no two bodies are the same: a repeated one is refused for a minute. */
+export async function orderRows(shop: Shop<Keys>, filter: object, windowEndOf: () => number = Date.now) {
+  const endpoint = { method: 'POST', path: '/Order/GetOrders', quota: 'orders', repeatable: true } as const;
+  const reply = await call(shop, endpoint, () => {
+    const end = windowEndOf();
+    const startDate = new Date(end - WINDOW_MS - ZONE_PADDING_MS);
+    return { json: { startDate, endDate: new Date(end + ZONE_PADDING_MS), page: 0, pageSize: PAGE_SIZE, ...filter } };
+  });
+  const { supplierOrderListWithBranch, pageCount } = read(orderPage, reply);
+  return { rows: supplierOrderListWithBranch ?? [], pageCount };
+}
+
+export async function partsOfOrder(shop: Shop<Keys>, orderNumber: string, filter: object = {}): Promise<OrderPart[]> {
+  const { rows } = await orderRows(shop, { ...filter, orderNo: Number(orderNumber) });
+  return partsOfRows(rows).filter((part) => 'id' in part);
+}
+
+/** An order with one unreadable line is unreadable as a whole, so that half of it is never sent. */
+function partsOfRows(rows: { orderId?: unknown }[]): (OrderPart | UnreadableOrder)[] {
+  const orders = Map.groupBy(rows, (row) => row.orderId);
+  return [...orders].flatMap(([orderId, lines]) => readOrder(orderId, () => lines.map(partOf)));
+}
+
+async function* readWindow(shop: Shop<Keys>, windowsBack: number, filter: object) {
+  let heldBack: { orderId?: unknown }[] = [];
+  for (let page = 0; page < MOST_PAGES; page++) {
+    const { rows, pageCount } = await orderRows(shop, { ...filter, page }, () => Date.now() - windowsBack * WINDOW_MS);
+    const isLast = pageCount === undefined ? rows.length < PAGE_SIZE : page + 1 >= pageCount;
+    // The last order of a page may go on in the next, and its lines are handed over together.
+    const goesOn = (row: { orderId?: unknown }) => !isLast && row.orderId === rows.at(-1)?.orderId;
+    const lines = [...heldBack, ...rows];
+    heldBack = lines.filter(goesOn);
+    yield partsOfRows(lines.filter((row) => !goesOn(row)));
+    if (isLast) return;
+  }
+  throw new PlatformError('unreadable', 'There are too many orders to read');
+}
+
+/** There is no filter by time of change, so every window that holds news or an open order is read whole. */
+export async function* readOrders(shop: Shop<Keys>, { since, open }: OrderQuery) {
+  const windowOf = (at: Date) => Math.floor(Math.max(0, Date.now() - at.getTime()) / WINDOW_MS);
+  const withOpenOrders = new Set(open.map(({ placedAt }) => windowOf(placedAt)));
+  for (let windowsBack = 0; windowsBack < MOST_WINDOWS; windowsBack++) {
+    if (windowsBack > windowOf(since) && !withOpenOrders.has(windowsBack)) continue;
+    yield* readWindow(shop, windowsBack, {});
+    // Cancelled lines are left out unless asked for.
+    yield* readWindow(shop, windowsBack, { isOrderStatusActive: false });
+  }
+}
