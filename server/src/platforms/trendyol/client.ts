@@ -51,10 +51,14 @@ const Failure = type({
   'error?': 'string | null',
 });
 
+export function messageOf({ json, status }: Reply): string {
+  const { errors, message, exception, error } = Failure.allows(json) ? json : {};
+  return errors?.[0]?.message?.trim() || message || exception || error || `Trendyol answered HTTP ${status}`;
+}
+
 export function bodyOf(reply: Reply): unknown {
-  if (reply.ok) return reply.json;
-  const failure = Failure.allows(reply.json) ? reply.json : {};
-  throw refusal(reply, failure.errors?.[0]?.message?.trim() || failure.message || failure.exception || failure.error);
+  if (!reply.ok) throw refusal(reply, messageOf(reply));
+  return reply.json;
 }
 
 export const call = async (shop: TrendyolShop, request: Call): Promise<unknown> => bodyOf(await send(shop, request));

@@ -4,7 +4,7 @@ import { PlatformError } from '../errors.ts';
 import type { Reply } from '../http.ts';
 import type { OrderPart, OrderQuery } from '../orders.ts';
 import { read, readOrder } from '../replies.ts';
-import { bodyOf, call, send, type TrendyolShop } from './client.ts';
+import { call, messageOf, send, type TrendyolShop } from './client.ts';
 import { ISTANBUL_OFFSET_MS, lineQuantitiesOf, partOf } from './packages.ts';
 
 export const ORDERS = '/order/sellers/{seller}';
@@ -62,7 +62,7 @@ async function confirm(shop: TrendyolShop, part: OrderPart, reply: Reply, done: 
   const query = { shipmentPackageIds: part.id, startDate: endDate - WINDOW_MS, endDate };
   const page = read(packagePage, await call(shop, { path: `${ORDERS}/v2/orders`, query, quota: 'orders' }));
   const current = page.content.map(partOf).find(({ id }) => id === part.id);
-  if (!current || !done.includes(current.status)) bodyOf({ ...reply, status: 400 });
+  if (!current || !done.includes(current.status)) throw new PlatformError('refused', messageOf(reply));
 }
 
 export async function accept(shop: TrendyolShop, parts: OrderPart[]): Promise<void> {
