@@ -11,7 +11,12 @@ export async function openShop(platform: string) {
     });
     const text = await response.text();
     const isJson = response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, text, body: isJson ? JSON.parse(text) : undefined };
+    return {
+      status: response.status,
+      headers: response.headers,
+      text,
+      body: isJson && text ? JSON.parse(text) : undefined,
+    };
   }
   const { id, keys } = (await send('POST', `control/${platform}/sellers`, {})).body;
   return {

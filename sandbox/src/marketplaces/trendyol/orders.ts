@@ -1,12 +1,13 @@
 import { type } from 'arktype';
 import { type Request, Router } from 'express';
 import { queryNumber, queryText, Refusal } from '../shared/http.ts';
+import { ISTANBUL_OFFSET_MS } from '../shared/istanbul-time.ts';
 import { isWithSeller, modifiedBetween, type Package, packageDesk } from '../shared/packages.ts';
 import { pageOf } from '../shared/paging.ts';
 import { divideLines } from '../shared/stock.ts';
 import { isAccepted } from './claims.ts';
 import { badRequest, type Gate, pagingOf, readBody, unauthorized } from './gate.ts';
-import { ISTANBUL_OFFSET_MS, packageView, trackingNoOf } from './package-view.ts';
+import { packageView, trackingNoOf } from './package-view.ts';
 import { type Context, listedProduct, type Seller } from './state.ts';
 import { announce } from './webhooks.ts';
 

@@ -1,4 +1,5 @@
 import { buyerNumber } from '../../taxonomy.ts';
+import { ISTANBUL_OFFSET_MS } from '../shared/istanbul-time.ts';
 import { toLira } from '../shared/money.ts';
 import type { Package, PackageLine } from '../shared/packages.ts';
 import type { Seller } from './state.ts';
@@ -9,7 +10,6 @@ declare global {
   }
 }
 
-export const ISTANBUL_OFFSET_MS = 3 * 3_600_000;
 const DISPATCH_WITHIN_MS = 2 * 86_400_000;
 
 /** A JSON number, however many digits it has. */
