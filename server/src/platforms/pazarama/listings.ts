@@ -50,7 +50,7 @@ const unapproved: ProductList = {
     row.state === REJECTED ? { state: 'rejected', reason: row.waitingApproveExp ?? undefined } : { state: 'in_review' },
 };
 
-/** Walks a list until it has cost as many calls as asking barcode by barcode would, and then does that. */
+/** Walks a list until its fruitless pages have cost what asking barcode by barcode would, and then does that. */
 async function findIn(shop: Shop<Keys>, list: ProductList, listings: ListingRef[]): Promise<RemoteListing[]> {
   const wanted = new Map(listings.map(({ barcode, sku }) => [barcode, sku]));
   const found: RemoteListing[] = [];
@@ -63,8 +63,10 @@ async function findIn(shop: Shop<Keys>, list: ProductList, listings: ListingRef[
 
   let next: string | undefined;
   let lastOpening: Row['code'];
-  for (let calls = 1; calls < wanted.size; calls++) {
+  let fruitlessPages = 0;
+  while (fruitlessPages + 1 < wanted.size) {
     const page = await list.page(shop, { next });
+    if (!page.rows.some(({ code }) => wanted.has(code ?? ''))) fruitlessPages++;
     page.rows.forEach(take);
     if (!page.next) return found;
     const isRepeat = page.rows[0]?.code === lastOpening;
