@@ -25,7 +25,7 @@ export interface Product {
 
 export type TaskType = 'PRODUCT_CREATE' | 'SKU_UPDATE' | 'PRODUCT_UPDATE' | 'PRODUCT_DELETE';
 
-export interface Task {
+interface Task {
   type: TaskType;
   queuedAt: number;
   /** Emptied once they are applied. */
