@@ -1,0 +1,71 @@
+import { CURRENCY } from '@reseller/core';
+import { type } from 'arktype';
+import type { ListingRef, RemoteListing } from '../connector.ts';
+import { amount, chunked, read } from '../replies.ts';
+import { type AmazonShop, call, failureOf, listingsPath, MARKETPLACE_ID, send } from './client.ts';
+
+export const IDENTIFIERS_PER_SEARCH = 20;
+/** A listing that Amazon has accepted cannot be found for some minutes. */
+const APPEARS_WITHIN_MS = 3_600_000;
+
+export const Issues = type({ severity: 'string', message: 'string', 'messageId?': 'number' }).array();
+
+export const errorsIn = (issues: typeof Issues.infer = []): string =>
+  issues
+    .filter(({ severity }) => severity === 'ERROR')
+    .map(({ message }) => message)
+    .join('; ')
+    .slice(0, 500);
+
+const Item = type({
+  sku: 'string',
+  'summaries?': type({ 'asin?': 'string', status: 'string[]' }).array(),
+  'issues?': Issues,
+  'offers?': type({ offerType: 'string', price: { currencyCode: 'string', amount } }).array(),
+  'fulfillmentAvailability?': type({ fulfillmentChannelCode: 'string', 'quantity?': 'number' }).array(),
+});
+const Items = type({ items: Item.array() });
+
+const QUERY = {
+  marketplaceIds: MARKETPLACE_ID,
+  issueLocale: 'tr_TR',
+  includedData: 'summaries,issues,offers,fulfillmentAvailability',
+};
+
+export async function findListings(shop: AmazonShop, listings: ListingRef[]): Promise<Map<string, RemoteListing>> {
+  // A search separates skus with commas, and cannot escape one.
+  const skus = listings.map(({ sku }) => sku);
+  const { alone = [], together = [] } = Object.groupBy(skus, (sku) => (sku.includes(',') ? 'alone' : 'together'));
+  const items: (typeof Item.infer)[] = [];
+  for (const some of chunked(together, IDENTIFIERS_PER_SEARCH)) {
+    const query = { ...QUERY, identifiersType: 'SKU', identifiers: some.join(','), pageSize: IDENTIFIERS_PER_SEARCH };
+    items.push(...read(Items, await call(shop, 'searchListingsItems', listingsPath(shop), { query })).items);
+  }
+  for (const sku of alone) {
+    const reply = await send(shop, 'getListingsItem', listingsPath(shop, sku), { query: QUERY });
+    if (reply.ok) items.push(read(Item, reply.json));
+    else if (reply.status !== 404) throw failureOf(reply);
+  }
+  return new Map(items.map((item) => [item.sku, toListing(item)]));
+}
+
+export async function readListings(shop: AmazonShop, listings: ListingRef[]): Promise<RemoteListing[]> {
+  const found = await findListings(shop, listings);
+  return listings.flatMap(({ sku, ids }): RemoteListing[] => {
+    const listing = found.get(sku);
+    if (listing) return [listing];
+    return Date.now() - Date.parse(ids.submittedAt ?? '') < APPEARS_WITHIN_MS ? [{ sku, state: 'in_review' }] : [];
+  });
+}
+
+function toListing({ sku, summaries, issues, offers, fulfillmentAvailability }: typeof Item.infer): RemoteListing {
+  const { asin, status = [] } = summaries?.[0] ?? {};
+  const price = offers?.find((offer) => offer.offerType === 'B2C' && offer.price.currencyCode === CURRENCY)?.price;
+  const stock = fulfillmentAvailability?.find((channel) => channel.fulfillmentChannelCode === 'DEFAULT')?.quantity;
+  const listing = { sku, price: price?.amount, stock, ids: { submittedAt: '', ...(asin && { asin }) } };
+  if (status.includes('BUYABLE')) return { ...listing, state: 'live' };
+  const reason = errorsIn(issues);
+  if (reason) return { ...listing, state: 'rejected', reason };
+  // Nothing is buyable at stock 0.
+  return { ...listing, state: stock === 0 ? 'live' : 'in_review' };
+}

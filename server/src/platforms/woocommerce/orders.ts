@@ -1,0 +1,197 @@
+import { CURRENCY, divideRounded } from '@reseller/core';
+import { type } from 'arktype';
+import { PlatformError } from '../errors.ts';
+import type { OrderPart, OrderQuery, RemoteReturn } from '../orders.ts';
+import { amount, id, read, readOrder } from '../replies.ts';
+import { call, LOOKUP_TTL_MS, MetaData, PAGE_SIZE, type WooShop } from './client.ts';
+
+const MAX_PAGES = 500;
+
+/** A plugin's own status is not here, and its orders are left alone. */
+const STATUSES: Record<string, OrderPart['status']> = {
+  pending: 'unpaid',
+  'on-hold': 'unpaid',
+  failed: 'unpaid',
+  processing: 'ready',
+  completed: 'shipped',
+  cancelled: 'cancelled',
+  refunded: 'cancelled',
+  trash: 'cancelled',
+};
+
+/** WooCommerce has no place for a shipment, so we keep it in the order's custom fields. */
+export const SHIPMENT_KEYS = { carrier: 'tracking_carrier', trackingNo: 'tracking_number', lines: 'tracking_lines' };
+
+/** A `_gmt` time has no zone mark. */
+const gmt = type('string').pipe((text) => `${text}Z`, type('string.date.parse'));
+const Address = type({
+  first_name: 'string',
+  last_name: 'string',
+  address_1: 'string',
+  address_2: 'string',
+  city: 'string',
+  state: 'string',
+  'phone?': 'string',
+});
+export const Order = type({
+  id,
+  number: id,
+  status: 'string',
+  currency: type.unit(CURRENCY),
+  date_created_gmt: gmt,
+  date_modified_gmt: gmt,
+  'date_completed_gmt?': 'string | null',
+  billing: Address,
+  shipping: Address,
+  line_items: type({
+    id,
+    sku: 'string | null',
+    quantity: 'number.integer > 0',
+    total: amount,
+    total_tax: amount,
+  }).array(),
+  meta_data: MetaData,
+});
+export type Order = typeof Order.infer;
+
+const RawOrders = type({ '[string]': 'unknown' }).array();
+const Refunded = type({
+  id: 'number',
+  number: 'string | number',
+  refunds: 'unknown[] > 0',
+  'date_completed_gmt?': 'string | null',
+});
+const Refunds = type({
+  id: 'number',
+  date_created_gmt: 'string',
+  reason: 'string',
+  line_items: type({ sku: 'string | null', quantity: 'number', 'meta_data?': MetaData }).array(),
+}).array();
+type Refund = (typeof Refunds.infer)[number];
+
+const metaOf = (fields: typeof MetaData.infer | undefined, key: string) =>
+  String(fields?.find((field) => field.key === key)?.value ?? '');
+
+async function* pagesOf(shop: WooShop, since: Date, status?: string) {
+  for (let page = 1; page <= MAX_PAGES; page++) {
+    const query = {
+      // With a `Z` as well as `dates_are_gmt`, the store shifts the time twice and hides hours of orders.
+      modified_after: since.toISOString().slice(0, 19),
+      dates_are_gmt: true,
+      // By time of change, an order edited meanwhile would move back and pull another onto a page already read.
+      orderby: 'id',
+      order: 'asc',
+      status,
+      per_page: PAGE_SIZE,
+      page,
+    };
+    const orders = read(RawOrders, await call(shop, '/orders', { query }));
+    yield orders;
+    if (orders.length < PAGE_SIZE) return;
+  }
+  throw new PlatformError('unreadable', `The store's orders did not end after ${MAX_PAGES} pages`);
+}
+
+/** A refund made before the order was completed cancels units; a later one is a return. */
+export async function refundsOf(shop: WooShop, order: unknown): Promise<{ before?: Refund[]; after?: Refund[] }> {
+  if (!Refunded.allows(order)) return {};
+  const refunds = read(Refunds, await call(shop, `/orders/${order.id}/refunds`, { query: { per_page: PAGE_SIZE } }));
+  const completedAt = order.date_completed_gmt;
+  return Object.groupBy(refunds, (refund) =>
+    completedAt && refund.date_created_gmt >= completedAt ? 'after' : 'before',
+  );
+}
+
+/** The units of each line, by its id, that were not refunded. */
+export function unitsLeft(order: Order, refunds: Refund[] = []): Map<string, number> {
+  const left = new Map(order.line_items.map((line) => [line.id, line.quantity]));
+  for (const { sku, quantity, meta_data } of refunds.flatMap((refund) => refund.line_items)) {
+    const lineId = metaOf(meta_data, '_refunded_item_id') || order.line_items.find((line) => line.sku === sku)?.id;
+    if (lineId) left.set(lineId, Math.max((left.get(lineId) ?? 0) - Math.abs(quantity), 0));
+  }
+  return left;
+}
+
+export async function* readOrders(shop: WooShop, { since, open }: OrderQuery) {
+  // Orders in the trash are listed only when asked for.
+  for (const status of open.length > 0 ? [undefined, 'trash'] : [undefined]) {
+    for await (const page of pagesOf(shop, since, status)) {
+      if (page.length === 0) continue;
+      const provinces = await provincesOf(shop);
+      const parts = await Array.fromAsync(page, async (order) => {
+        const { before } = await refundsOf(shop, order);
+        return readOrder(order.number ?? order.id, () => toParts(read(Order, order), before, provinces));
+      });
+      yield parts.flat();
+    }
+  }
+}
+
+export async function readReturns(shop: WooShop, since: Date): Promise<RemoteReturn[]> {
+  const claims: RemoteReturn[] = [];
+  for await (const page of pagesOf(shop, since, 'completed,refunded')) {
+    for (const order of page) {
+      const { after = [] } = await refundsOf(shop, order);
+      for (const refund of after) {
+        const goods = refund.line_items.filter(({ quantity }) => quantity !== 0);
+        if (goods.length === 0) continue;
+        claims.push({
+          id: String(refund.id),
+          orderNumber: String(order.number),
+          status: 'accepted',
+          reason: refund.reason,
+          lines: goods.map(({ sku, quantity }) => ({ sku: sku ?? '', qty: Math.abs(quantity) })),
+          handle: {},
+        });
+      }
+    }
+  }
+  return claims;
+}
+
+/** An address names its province by a code such as `TR34`. */
+function provincesOf(shop: WooShop): Promise<Map<string, string>> {
+  return shop.remember('provinces', async () => {
+    const Country = type({ states: type({ code: id, name: 'string' }).array() });
+    const { states } = read(Country, await call(shop, '/data/countries/tr'));
+    return { value: new Map(states.map(({ code, name }) => [code, name])), ttlMs: 24 * LOOKUP_TTL_MS };
+  });
+}
+
+/** A part for each line, since the store's own goods may share the order and ship on their own. */
+function toParts(order: Order, refunds: Refund[] | undefined, provinces: Map<string, string>): OrderPart[] {
+  const orderStatus = order.status === 'refunded' && order.date_completed_gmt ? 'returned' : STATUSES[order.status];
+  if (!orderStatus) return [];
+  const left = unitsLeft(order, refunds);
+  const shippedByUs = new Set(metaOf(order.meta_data, SHIPMENT_KEYS.lines).split(','));
+  const to = order.shipping.address_1 ? order.shipping : order.billing;
+  const recipient = {
+    name: `${to.first_name} ${to.last_name}`.trim(),
+    phone: order.shipping.phone || order.billing.phone || '',
+    address: `${to.address_1} ${to.address_2}`.trim(),
+    district: to.city,
+    city: provinces.get(to.state) ?? to.state,
+  };
+  return order.line_items.map((line) => {
+    const qty = left.get(line.id) || line.quantity;
+    const revenue = divideRounded((line.total + line.total_tax) * BigInt(qty), BigInt(line.quantity));
+    const isTracked = shippedByUs.has(line.id);
+    const lineStatus = isTracked && orderStatus === 'ready' ? 'shipped' : orderStatus;
+    return {
+      id: `${order.id}-${line.id}`,
+      orderNumber: order.number,
+      replaces: [],
+      status: left.get(line.id) === 0 ? 'cancelled' : lineStatus,
+      placedAt: order.date_created_gmt,
+      changedAt: order.date_modified_gmt,
+      lines: [{ sku: line.sku ?? '', qty, revenue }],
+      recipient,
+      platformBillsParcel: false,
+      ...(isTracked && {
+        carrier: metaOf(order.meta_data, SHIPMENT_KEYS.carrier),
+        trackingNo: metaOf(order.meta_data, SHIPMENT_KEYS.trackingNo),
+      }),
+      handle: { orderId: order.id, lineId: line.id },
+    };
+  });
+}
