@@ -60,7 +60,8 @@ function statusOf(line: OrderLine, seen: OrderPart | undefined, departures: Depa
   if (named === 'cancelled' || named === 'delivered') return named;
   const sent = departures.packages.get(line.packageNumber ?? '')?.status;
   if (sent) return sent;
-  if (named === 'ready' && line.packageNumber) return seen?.status ?? 'accepted';
+  // An order's detail may call a line open when it is packed, or not yet paid for. The feeds tell these apart.
+  if (named === 'ready') return seen?.status ?? (line.packageNumber ? 'accepted' : undefined);
   return named ?? seen?.status ?? (departures.cancelledLineIds.has(line.id) ? 'cancelled' : undefined);
 }
 

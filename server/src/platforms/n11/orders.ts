@@ -43,7 +43,10 @@ async function readReshaped(shop: N11Shop, orderNumber: string, open: OrderPart[
     .map((known): OrderPart => ({ ...known, status: 'superseded' }));
   const retired = [...vanished, ...parts.filter(({ status }) => status === 'superseded')];
   for (const part of parts.filter(({ status }) => status !== 'superseded')) {
-    part.replaces = retired.filter((parent) => shareGoods(parent, part)).map((parent) => parent.id);
+    // A package that we knew before was the cancelled one's sibling, and not its remainder.
+    const isNew = part.status !== 'cancelled' && !open.some((known) => known.id === part.id);
+    const parents = isNew ? [...retired, ...parts.filter((other) => other.mayBeReplaced)] : retired;
+    part.replaces = parents.filter((parent) => shareGoods(parent, part)).map((parent) => parent.id);
   }
   return [...rows, ...vanished];
 }
@@ -51,7 +54,9 @@ async function readReshaped(shop: N11Shop, orderNumber: string, open: OrderPart[
 export async function* readOrders(shop: N11Shop, { since, open }: OrderQuery) {
   const openByOrder = Map.groupBy(open, (part) => part.orderNumber);
   const isReshaped = (part: OrderPart) =>
-    part.status === 'superseded' || openByOrder.get(part.orderNumber)?.every((known) => known.id !== part.id);
+    part.status === 'superseded' ||
+    part.mayBeReplaced ||
+    openByOrder.get(part.orderNumber)?.every((known) => known.id !== part.id);
   const reshaped = new Set<string | null>();
   const end = Date.now() + CLOCK_SLACK_MS;
   for (let startDate = Math.max(since.getTime(), EARLIEST_ORDERS); startDate < end; startDate += WINDOW_MS) {

@@ -64,6 +64,8 @@ export function partOf(row: unknown): OrderPart {
     orderNumber: parcel.orderNumber,
     replaces: [],
     status,
+    // Cancelling some of its units may cancel the package and move the rest to a new one.
+    mayBeReplaced: status === 'cancelled' && lines.some((line) => line.quantity > 1 || lines.length > 1),
     // There is no order date but the first entry of the history.
     placedAt: new Date(Math.min(parcel.lastModifiedDate, ...history.map((entry) => entry.createdDate))),
     changedAt: new Date(parcel.lastModifiedDate),
