@@ -1,0 +1,78 @@
+create table categories (
+  id uuid primary key default new_id(),
+  name text not null,
+  parent_id uuid references categories
+);
+
+create table products (
+  id uuid primary key default new_id(),
+  name text not null,
+  description text not null default '',
+  description_html text not null default '',
+  category_id uuid not null references categories,
+  brand text,
+  vat_pct integer not null default 20,
+  desi double precision not null default 1,
+  weight_kg double precision not null default 0,
+  shipping_cost bigint not null check (shipping_cost >= 0),
+  attributes jsonb not null default '{}',
+  image_ids uuid[] not null default '{}',
+  active boolean not null default true
+);
+
+create table variants (
+  id uuid primary key default new_id(),
+  product_id uuid not null references products,
+  sku text not null unique,
+  barcode text not null unique,
+  options jsonb not null default '{}',
+  reseller_price bigint not null check (reseller_price > 0),
+  customer_price bigint check (customer_price > 0),
+  -- What is on the shelf, and how much of it open orders hold. A marketplace can sell more than is there.
+  on_hand integer not null default 0 check (on_hand >= 0),
+  reserved integer not null default 0 check (reserved >= 0),
+  stock integer not null generated always as (greatest(on_hand - reserved, 0)) stored,
+  active boolean not null default true
+) with (fillfactor = 85);
+create index on variants (product_id);
+
+create table favorites (
+  user_id uuid not null references users,
+  product_id uuid not null references products,
+  created_at timestamptz not null default now(),
+  primary key (user_id, product_id)
+);
+
+create table store_items (
+  user_id uuid not null references users,
+  product_id uuid not null references products,
+  sale_price bigint not null check (sale_price > 0),
+  added_at timestamptz not null default now(),
+  primary key (user_id, product_id)
+);
+
+create table store_variant_prices (
+  user_id uuid not null,
+  product_id uuid not null,
+  variant_id uuid not null references variants,
+  sale_price bigint not null check (sale_price > 0),
+  primary key (user_id, product_id, variant_id),
+  foreign key (user_id, product_id) references store_items on delete cascade
+);
+
+-- Each reseller's price for each variant in their store.
+create view store_prices as
+select i.user_id, i.product_id, v.id as variant_id, coalesce(single.sale_price, i.sale_price) as sale_price
+from store_items i
+join variants v on v.product_id = i.product_id
+left join store_variant_prices single
+  on single.user_id = i.user_id and single.product_id = i.product_id and single.variant_id = v.id;
+
+-- Something that offers depend on has changed. A null column matches every listing.
+-- There are no foreign keys, because a row is written inside each order and lives for moments.
+create table offer_changes (
+  id bigint generated always as identity primary key,
+  variant_id uuid,
+  user_id uuid,
+  platform text
+);
