@@ -1,0 +1,101 @@
+import { SIGNED_OUT_CLOSE_CODE } from '@reseller/core';
+import { TOTP } from 'otpauth';
+import { expect, test } from 'vitest';
+import { refusal } from '../../../test/support/client.ts';
+import { PASSWORD, startWorld } from '../../../test/support/world.ts';
+
+const world = await startWorld({ worker: false, env: { TRUSTED_PROXIES: '1' } });
+
+async function signInFrom(address, login, password, code?) {
+  const response = await fetch(`${world.url}/api/v1/sessions`, {
+    method: 'POST',
+    headers: { 'x-forwarded-for': address },
+    body: JSON.stringify({ login, password, code, deviceName: 'Phone', platform: 'android' }),
+  });
+  return { status: response.status, ...(await response.json()) };
+}
+
+test('a name or an address signs in whatever its case, and a password only exactly', async () => {
+  const { id } = await world.reseller({ username: 'ilkbayi' });
+  for (const login of ['ILKBAYI', 'İlkbayi', ' ılkbayı ', 'IlkBayi@Example.com']) {
+    expect((await world.signIn(login)).id).toBe(id);
+  }
+  expect((await refusal(world.signIn('ilkbayi', 'Phone', PASSWORD.toUpperCase()))).code).toBe('wrong_credentials');
+});
+
+test('a wrong password and an unknown account get the same answer', async () => {
+  const { username } = await world.reseller();
+  expect(await signInFrom('192.0.2.1', username, 'wrong')).toEqual(await signInFrom('192.0.2.1', 'nobody', 'wrong'));
+});
+
+test('a name that differs only in case is taken', async () => {
+  await world.reseller({ username: 'Işık' });
+  const body = { username: 'ISIK', email: 'other@example.com', password: PASSWORD, role: 'reseller' };
+  expect((await refusal(world.staff.api('POST /admin/users', { body }))).fields).toEqual({ username: 'taken' });
+});
+
+test('a revoked session fails on its next request and loses its socket', async () => {
+  const phone = await world.reseller();
+  const tablet = await world.signIn(phone.username, 'Tablet');
+  const { closed } = await tablet.socket();
+  expect((await phone.api('GET /sessions')).items).toMatchObject([{ current: true }, { deviceName: 'Tablet' }]);
+  await phone.api('DELETE /sessions/{id}', { params: { id: tablet.sessionId } });
+  expect((await refusal(tablet.api('GET /me'))).code).toBe('session_ended');
+  expect(await closed).toEqual({ code: SIGNED_OUT_CLOSE_CODE, reason: 'session_ended' });
+  expect((await phone.api('GET /me')).id).toBe(phone.id);
+});
+
+test('a disabled account is told so, and its old sessions stay ended when it is enabled', async () => {
+  const member = await world.reseller();
+  const setStatus = (status) =>
+    world.staff.api('PATCH /admin/users/{id}', { params: { id: member.id }, body: { status } });
+  await setStatus('disabled');
+  expect((await refusal(member.api('GET /me'))).code).toBe('account_disabled');
+  expect((await refusal(world.signIn(member.username))).code).toBe('account_disabled');
+  await setStatus('active');
+  expect((await refusal(member.api('GET /me'))).code).toBe('session_ended');
+});
+
+test('changing the password needs the old one and ends the other sessions', async () => {
+  const phone = await world.reseller();
+  const tablet = await world.signIn(phone.username);
+  const change = (currentPassword) =>
+    phone.api('PUT /me/password', { body: { currentPassword, newPassword: 'another one' } });
+  expect((await refusal(change('guess'))).fields).toEqual({ currentPassword: 'wrong_password' });
+  await change(PASSWORD);
+  expect((await refusal(tablet.api('GET /me'))).code).toBe('session_ended');
+  expect((await world.signIn(phone.username, 'Tablet', 'another one')).id).toBe(phone.id);
+});
+
+test('a guesser behind the proxy is throttled, while the member still signs in', async () => {
+  const { username } = await world.reseller();
+  const guesses = await Promise.all(Array.from({ length: 20 }, () => signInFrom('192.0.2.66', username, 'guess')));
+  expect(guesses.filter(({ status }) => status === 401).length).toBeLessThanOrEqual(10);
+  for (let tries = 0; tries < 10; tries++) await signInFrom('192.0.2.66', username, 'guess');
+  expect((await signInFrom('192.0.2.7, 192.0.2.66', username, PASSWORD)).status).toBe(429);
+  expect((await signInFrom('192.0.2.7', username, PASSWORD)).status).toBe(201);
+});
+
+test('staff with a second factor need a code, and each code works once', async () => {
+  const body = { username: 'depo', email: 'depo@example.com', password: PASSWORD, role: 'staff' };
+  await world.staff.api('POST /admin/users', { body });
+  const { api } = await world.signIn('depo');
+  const totp = new TOTP({ secret: (await api('POST /me/second-factor', { body: { password: PASSWORD } })).secret });
+  await api('PUT /me/second-factor', { body: { enabled: true, code: totp.generate() } });
+  expect((await signInFrom('192.0.2.8', 'depo', PASSWORD)).error.code).toBe('code_required');
+  const next = totp.generate({ timestamp: Date.now() + 30_000 });
+  expect((await signInFrom('192.0.2.8', 'depo', PASSWORD, next)).status).toBe(201);
+  expect((await signInFrom('192.0.2.8', 'depo', PASSWORD, next)).status).toBe(401);
+});
+
+test('the staff log holds each action and its outcome, without passwords', async () => {
+  const { id } = await world.reseller();
+  await world.staff.api('PATCH /admin/users/{id}', { params: { id }, body: { password: 'a planted secret' } });
+  const { items } = await world.staff.api('GET /admin/log');
+  expect(items[0]).toMatchObject({
+    action: 'PATCH /admin/users/{id}',
+    outcome: 'ok',
+    input: expect.stringContaining(id),
+  });
+  expect(JSON.stringify(items)).not.toContain('planted');
+});

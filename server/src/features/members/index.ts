@@ -1,0 +1,1 @@
+export { createMember, transferReference } from './members.ts';
