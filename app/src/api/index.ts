@@ -1,0 +1,7 @@
+export { api, serverUrl, signOut } from './client.ts';
+export { errorText, hasCode } from './errors.ts';
+export { type PagedQuery, useApiMutation, useApiQuery, usePagedQuery } from './hooks.ts';
+export { useLiveUpdates } from './live.ts';
+export { useInForeground, useOnline, watchConnection } from './online.ts';
+export { queryClient, refreshTopics, repliesOf } from './query-client.ts';
+export * from './session.ts';

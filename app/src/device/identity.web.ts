@@ -1,0 +1,3 @@
+import { osName } from 'expo-device';
+
+export const deviceIdentity = { deviceName: osName ? `Web · ${osName}` : 'Web', platform: 'web' };

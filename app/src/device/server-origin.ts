@@ -1,0 +1,2 @@
+/** Fixed when the app is built; app.config.ts refuses a release without it. */
+export const SERVER_ORIGIN = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000').replace(/\/+$/, '');

@@ -1,0 +1,2 @@
+export { SignInScreen } from './SignInScreen.tsx';
+export { StaffOnlyScreen } from './StaffOnlyScreen.tsx';

@@ -1,0 +1,3 @@
+export { Refusal, rule, rules, type } from './rules.ts';
+export { useDiscardGuard } from './useDiscardGuard.ts';
+export { useForm } from './useForm.ts';
