@@ -36,6 +36,7 @@ const SCOPES_BY_FIELD: Record<string, string[]> = {
   'Order.fulfillmentOrders': ['read_merchant_managed_fulfillment_orders'],
   'Order.returns': ['read_returns'],
   'Mutation.productSet': ['write_products'],
+  'Mutation.productVariantsBulkCreate': ['write_products'],
   'Mutation.productVariantsBulkUpdate': ['write_products'],
   'Mutation.publishablePublish': ['write_publications'],
   'Mutation.inventorySetQuantities': ['write_inventory'],

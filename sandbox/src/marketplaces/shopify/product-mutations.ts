@@ -213,4 +213,35 @@ function productVariantsBulkUpdate(
   return { product: productView(visit, product), productVariants, userErrors };
 }
 
-export const productMutations = { productSet, publishablePublish, productVariantsBulkUpdate };
+type VariantCreateInput = Omit<VariantSetInput, 'inventoryQuantities'> & {
+  inventoryQuantities?: { locationId: string; availableQuantity: number }[];
+};
+
+/** New option values are made on the way; new options are not. */
+function productVariantsBulkCreate(args: { productId: string; variants: VariantCreateInput[] }, visit: Visit) {
+  const product = visit.shop.products.get(args.productId);
+  if (!product) return { userErrors: [refusal('PRODUCT_DOES_NOT_EXIST', 'Product does not exist', 'productId')] };
+  const kept = product.variants.map(({ id, selectedOptions }) => ({
+    id,
+    optionValues: selectedOptions.map(({ name, value }) => ({ optionName: name, name: value })),
+  }));
+  const added = args.variants.map(({ inventoryQuantities, ...input }) => ({
+    ...input,
+    inventoryQuantities: inventoryQuantities?.map((level) => ({ ...level, quantity: level.availableQuantity })),
+  }));
+  const variants = [...kept, ...added];
+  const values = variants.flatMap(({ optionValues }) => optionValues);
+  const productOptions = kept[0]?.optionValues.map(({ optionName }) => ({ name: optionName, values }));
+  const userErrors = [...variantErrors({ productOptions, variants })];
+  if (userErrors.length > 0) return { userErrors };
+  replaceVariants(visit.shop, product, variants);
+  const productVariants = product.variants.slice(kept.length).map((variant) => variantView(visit, variant));
+  return { productVariants, userErrors };
+}
+
+export const productMutations = {
+  productSet,
+  publishablePublish,
+  productVariantsBulkCreate,
+  productVariantsBulkUpdate,
+};

@@ -87,7 +87,13 @@ const PRODUCTS = `
   input ProductVariantsBulkInput {
     id: ID, price: Money, compareAtPrice: Money, barcode: String, inventoryPolicy: ProductVariantInventoryPolicy
     inventoryItem: InventoryItemInput, inventoryQuantities: [InventoryLevelInput!]
+    optionValues: [VariantOptionValueInput!]
   }
+  enum ProductVariantsBulkCreateStrategy { PRESERVE_STANDALONE_VARIANT }
+  type ProductVariantsBulkCreatePayload {
+    productVariants: [ProductVariant!], userErrors: [ProductVariantsBulkCreateUserError!]!
+  }
+  type ProductVariantsBulkCreateUserError { field: [String!], message: String! }
   input InventoryLevelInput { availableQuantity: Int!, locationId: ID! }
   type ProductVariantsBulkUpdatePayload {
     product: Product, productVariants: [ProductVariant!], userErrors: [ProductVariantsBulkUpdateUserError!]!
@@ -242,6 +248,9 @@ export const schema = buildSchema(`
   type Mutation {
     productSet(identifier: ProductSetIdentifiers, input: ProductSetInput!, synchronous: Boolean): ProductSetPayload
     publishablePublish(id: ID!, input: [PublicationInput!]!): PublishablePublishPayload
+    productVariantsBulkCreate(
+      productId: ID!, variants: [ProductVariantsBulkInput!]!, strategy: ProductVariantsBulkCreateStrategy
+    ): ProductVariantsBulkCreatePayload
     productVariantsBulkUpdate(
       productId: ID!, variants: [ProductVariantsBulkInput!]!, allowPartialUpdates: Boolean
     ): ProductVariantsBulkUpdatePayload

@@ -173,6 +173,7 @@ export function newShop(serial: number): Shop {
         'read_locations',
         'write_publications',
         'write_orders',
+        'read_returns',
         'write_merchant_managed_fulfillment_orders',
         'write_fulfillments',
       ],

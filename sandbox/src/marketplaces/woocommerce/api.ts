@@ -35,6 +35,10 @@ const storeRoutes = Router()
   .get('/settings/tax/woocommerce_prices_include_tax', (_req, res) => {
     res.json({ id: 'woocommerce_prices_include_tax', value: visitOf(res).store.switches.vatPct > 0 ? 'yes' : 'no' });
   })
+  .get('/settings/general/woocommerce_calc_taxes', (_req, res) => {
+    const { addsTax, vatPct } = visitOf(res).store.switches;
+    res.json({ id: 'woocommerce_calc_taxes', value: addsTax || vatPct > 0 ? 'yes' : 'no' });
+  })
   .use('/products', productRoutes)
   .use('/orders', orderRoutes);
 

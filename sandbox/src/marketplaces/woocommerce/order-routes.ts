@@ -83,6 +83,7 @@ function orderView(store: Store, order: Order) {
     ...dates('date_created', order.createdAt),
     ...dates('date_modified', order.updatedAt),
     ...dates('date_paid', order.paidAt),
+    ...dates('date_completed', order.completedAt ?? null),
     ...addressesOf(order),
     line_items: order.malformed ? undefined : order.lines.map((line) => lineView(store, line)),
     refunds: order.refunds.map(({ id, lines }) => ({ id, reason: 'İade', total: toLiraText(-totalOf(lines)) })),

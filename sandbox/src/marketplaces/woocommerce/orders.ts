@@ -57,6 +57,7 @@ function restock(store: Store, lines: BuyerLine[]): void {
 export function setStatus({ store, clock }: Visit, order: Order, status: string): void {
   order.status = status;
   if (status === 'processing' || status === 'completed') order.paidAt ??= clock.now();
+  if (status === 'completed') order.completedAt ??= clock.now();
   if (status === 'cancelled' && order.holdsStock) {
     restock(store, order.lines);
     order.holdsStock = false;
@@ -79,6 +80,7 @@ export function actOnOrder(visit: Visit, order: Order, action: OrderAction, line
   }
   if (action === 'deliver' || action === 'return') order.delivered = true;
   if (action === 'return') {
+    order.completedAt ??= visit.clock.now();
     order.refunds.push({ id: ++visit.store.lastId, at: visit.clock.now(), lines: chosen });
     if (rest.length === 0) status = 'refunded';
   }

@@ -17,6 +17,8 @@ export const switchChanges = type({
   'batchLimit?': 'number.integer > 0',
   /** Above 0, prices include this tax and order lines show it apart. */
   'vatPct?': 'number.integer >= 0',
+  /** Taxes are on, although prices are entered without them. */
+  'addsTax?': 'boolean',
 });
 
 /** A variation is a product with a parent, as in WooCommerce's own tables. */
@@ -55,6 +57,7 @@ export interface Order {
   createdAt: number;
   updatedAt: number;
   paidAt: number | null;
+  completedAt?: number;
   delivered: boolean;
   malformed: boolean;
   holdsStock: boolean;
@@ -101,6 +104,7 @@ export function newStore(serial: number): Store {
       brokenImages: false,
       batchLimit: 100,
       vatPct: 0,
+      addsTax: false,
     },
     lastId: 100,
     products: new Map(),
