@@ -59,6 +59,9 @@ const Order = type({
 type Order = typeof Order.infer;
 type Line = typeof Line.infer;
 
+/** Shopify names an order `#1001` unless the store chose another prefix. */
+export const numberOf = (name: string): string => name.replace(/^#/, '');
+
 export const changedSince = (since: Date): string => `updated_at:>='${since.toISOString().slice(0, 19)}Z'`;
 
 export async function* readOrders(shop: ShopifyShop, { since }: OrderQuery) {
@@ -74,7 +77,7 @@ export async function* readOrders(shop: ShopifyShop, { since }: OrderQuery) {
         HasMoreLines.allows(order) ? { ...order, lineItems: { nodes: await rawLinesOf(shop, order.id) } } : order,
       );
     }
-    yield orders.flatMap((order) => readOrder(order.name, () => toParts(read(Order, order))));
+    yield orders.flatMap((order) => readOrder(numberOf(String(order.name)), () => toParts(read(Order, order))));
   }
 }
 
@@ -99,7 +102,7 @@ function toParts(order: Order): OrderPart[] {
     const revenue = line.discountedUnitPriceAfterAllDiscountsSet.shopMoney.amount * BigInt(qty);
     return {
       id: line.id,
-      orderNumber: order.name,
+      orderNumber: numberOf(order.name),
       replaces: [],
       status,
       placedAt: order.createdAt,

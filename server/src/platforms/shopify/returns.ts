@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { RemoteReturn } from '../orders.ts';
 import { allPagesOf, graphql, PageInfo, type ShopifyShop } from './client.ts';
-import { changedSince } from './orders.ts';
+import { changedSince, numberOf } from './orders.ts';
 
 const RETURNED_ORDERS = `query ReturnedOrders($search: String!, $after: String) {
   orders(first: 100, after: $after, query: $search, sortKey: UPDATED_AT) {
@@ -48,7 +48,7 @@ export async function readReturns(shop: ShopifyShop, since: Date): Promise<Remot
       const { order } = await graphql(shop, Returns, { query: RETURNS, variables: { id, after } });
       return order.returns;
     });
-    claims.push(...returns.map((claim) => toReturn(name, claim)));
+    claims.push(...returns.map((claim) => toReturn(numberOf(name), claim)));
   }
   return claims;
 }

@@ -15,8 +15,8 @@ async function openOrder(shop: WooShop, parts: OrderPart[]) {
   const reply = await call(shop, path);
   const order = read(Order, reply);
   const ours = new Set(parts.map(({ handle }) => handle.lineId));
-  const { before } = await refundsOf(shop, reply);
-  const isAllOurs = [...unitsLeft(order, before)].every(([lineId, units]) => units === 0 || ours.has(lineId));
+  const refunds = await refundsOf(shop, reply);
+  const isAllOurs = [...unitsLeft(order, refunds)].every(([lineId, units]) => units === 0 || ours.has(lineId));
   return { path, status: order.status, lineIds: [...ours], isAllOurs };
 }
 

@@ -55,12 +55,7 @@ export const Order = type({
 export type Order = typeof Order.infer;
 
 const RawOrders = type({ '[string]': 'unknown' }).array();
-const Refunded = type({
-  id: 'number',
-  number: 'string | number',
-  refunds: 'unknown[] > 0',
-  'date_completed_gmt?': 'string | null',
-});
+const Refunded = type({ id: 'number', refunds: 'unknown[] > 0' });
 const Refunds = type({
   id: 'number',
   date_created_gmt: 'string',
@@ -92,20 +87,20 @@ async function* pagesOf(shop: WooShop, since: Date, status?: string) {
   throw new PlatformError('unreadable', `The store's orders did not end after ${MAX_PAGES} pages`);
 }
 
-/** A refund made before the order was completed cancels units; a later one is a return. */
-export async function refundsOf(shop: WooShop, order: unknown): Promise<{ before?: Refund[]; after?: Refund[] }> {
-  if (!Refunded.allows(order)) return {};
-  const refunds = read(Refunds, await call(shop, `/orders/${order.id}/refunds`, { query: { per_page: PAGE_SIZE } }));
-  const completedAt = order.date_completed_gmt;
-  return Object.groupBy(refunds, (refund) =>
-    completedAt && refund.date_created_gmt >= completedAt ? 'after' : 'before',
-  );
+/** Unread, so that a broken refund fails only its own order. */
+export async function refundsOf(shop: WooShop, order: unknown): Promise<unknown> {
+  return Refunded.allows(order) ? call(shop, `/orders/${order.id}/refunds`, { query: { per_page: PAGE_SIZE } }) : [];
 }
 
-/** The units of each line, by its id, that were not refunded. */
-export function unitsLeft(order: Order, refunds: Refund[] = []): Map<string, number> {
+/** A refund made before the order was completed cancels units; a later one is a return. */
+const isReturn = (refund: Refund, completedAt: unknown) =>
+  typeof completedAt === 'string' && refund.date_created_gmt >= completedAt;
+
+/** The units of each line, by its id, that were not cancelled. */
+export function unitsLeft(order: Order, refunds: unknown): Map<string, number> {
+  const cancellations = read(Refunds, refunds).filter((refund) => !isReturn(refund, order.date_completed_gmt));
   const left = new Map(order.line_items.map((line) => [line.id, line.quantity]));
-  for (const { sku, quantity, meta_data } of refunds.flatMap((refund) => refund.line_items)) {
+  for (const { sku, quantity, meta_data } of cancellations.flatMap((refund) => refund.line_items)) {
     const lineId = metaOf(meta_data, '_refunded_item_id') || order.line_items.find((line) => line.sku === sku)?.id;
     if (lineId) left.set(lineId, Math.max((left.get(lineId) ?? 0) - Math.abs(quantity), 0));
   }
@@ -119,8 +114,8 @@ export async function* readOrders(shop: WooShop, { since, open }: OrderQuery) {
       if (page.length === 0) continue;
       const provinces = await provincesOf(shop);
       const parts = await Array.fromAsync(page, async (order) => {
-        const { before } = await refundsOf(shop, order);
-        return readOrder(order.number ?? order.id, () => toParts(read(Order, order), before, provinces));
+        const refunds = await refundsOf(shop, order);
+        return readOrder(order.number ?? order.id, () => toParts(read(Order, order), refunds, provinces));
       });
       yield parts.flat();
     }
@@ -131,10 +126,12 @@ export async function readReturns(shop: WooShop, since: Date): Promise<RemoteRet
   const claims: RemoteReturn[] = [];
   for await (const page of pagesOf(shop, since, 'completed,refunded')) {
     for (const order of page) {
-      const { after = [] } = await refundsOf(shop, order);
-      for (const refund of after) {
+      const refunds = await refundsOf(shop, order);
+      // Reading the orders flags one whose refunds are broken.
+      if (!Refunds.allows(refunds)) continue;
+      for (const refund of refunds) {
         const goods = refund.line_items.filter(({ quantity }) => quantity !== 0);
-        if (goods.length === 0) continue;
+        if (goods.length === 0 || !isReturn(refund, order.date_completed_gmt)) continue;
         claims.push({
           id: String(refund.id),
           orderNumber: String(order.number),
@@ -159,7 +156,7 @@ function provincesOf(shop: WooShop): Promise<Map<string, string>> {
 }
 
 /** A part for each line, since the store's own goods may share the order and ship on their own. */
-function toParts(order: Order, refunds: Refund[] | undefined, provinces: Map<string, string>): OrderPart[] {
+function toParts(order: Order, refunds: unknown, provinces: Map<string, string>): OrderPart[] {
   const orderStatus = order.status === 'refunded' && order.date_completed_gmt ? 'returned' : STATUSES[order.status];
   if (!orderStatus) return [];
   const left = unitsLeft(order, refunds);
