@@ -60,6 +60,7 @@ test('a listing that Amazon turns down has its reason, and one that was deleted 
   await expect.poll(() => readBack([mug])).toMatchObject([{ state: 'live', price: 19_905n, stock: 0 }]);
   await seller.editListing(mug.barcode, { deleted: true });
   expect(await readBack([mug])).toEqual([undefined]);
+  expect(outcomes(await update([mug, { stock: 3 }]))).toEqual(['missing']);
 });
 
 test('many changes go in one feed, and a zero does not wait for it', async () => {

@@ -5,7 +5,7 @@ import type { Handle, ItemResult, ListingRef, WriteOutcome } from '../connector.
 import { PlatformError } from '../errors.ts';
 import { read } from '../replies.ts';
 import { type AmazonShop, call, failureOf, MARKETPLACE_ID, send } from './client.ts';
-import { errorsIn, Issues } from './listings.ts';
+import { errorsIn, Issues, withMissing } from './listings.ts';
 
 const FEEDS = '/feeds/2021-06-30';
 const CONTENT_TYPE = 'application/json; charset=UTF-8';
@@ -82,14 +82,14 @@ export async function checkFeed(shop: AmazonShop, ticket: Handle, waiting: Listi
   const feedErrors = summary.messagesAccepted === 0 ? errorsBySku.get(undefined) : undefined;
   // The report names only failures, so silence means success only when its count agrees.
   const restPassed = summary.messagesAccepted >= skus.filter((sku) => !errorsBySku.has(sku)).length;
-  const ids = ticket.operationType === 'UPDATE' ? submittedNow() : {};
-  return {
-    results: waiting.map(({ sku }): ItemResult => {
-      const reason = errorsIn(errorsBySku.get(sku) ?? feedErrors);
-      if (reason) return { sku, outcome: 'refused', reason };
-      return restPassed ? { sku, outcome: 'accepted', ids } : { sku, outcome: 'unsure' };
-    }),
-  };
+  const isCreate = ticket.operationType === 'UPDATE';
+  const ids = isCreate ? submittedNow() : {};
+  const results = waiting.map(({ sku }): ItemResult => {
+    const reason = errorsIn(errorsBySku.get(sku) ?? feedErrors);
+    if (reason) return { sku, outcome: 'refused', reason };
+    return restPassed ? { sku, outcome: 'accepted', ids } : { sku, outcome: 'unsure' };
+  });
+  return { results: isCreate ? results : await withMissing(shop, waiting, results) };
 }
 
 async function readReport(shop: AmazonShop, documentId: string) {

@@ -1,12 +1,13 @@
 import { CURRENCY } from '@reseller/core';
 import { type } from 'arktype';
-import type { ListingRef, RemoteListing } from '../connector.ts';
+import type { ItemResult, ListingRef, RemoteListing } from '../connector.ts';
 import { amount, chunked, read } from '../replies.ts';
 import { type AmazonShop, call, failureOf, listingsPath, MARKETPLACE_ID, send } from './client.ts';
 
 export const IDENTIFIERS_PER_SEARCH = 20;
 /** A listing that Amazon has accepted cannot be found for some minutes. */
 const APPEARS_WITHIN_MS = 3_600_000;
+const MOST_SUSPECTS = 500;
 
 export const Issues = type({ severity: 'string', message: 'string', 'messageId?': 'number' }).array();
 
@@ -56,6 +57,19 @@ export async function readListings(shop: AmazonShop, listings: ListingRef[]): Pr
     if (listing) return [listing];
     return Date.now() - Date.parse(ids.submittedAt ?? '') < APPEARS_WITHIN_MS ? [{ sku, state: 'in_review' }] : [];
   });
+}
+
+/** A patch of a deleted listing is refused like any bad patch, so only looking for it tells the two apart. */
+export async function withMissing(
+  shop: AmazonShop,
+  patched: ListingRef[],
+  results: ItemResult[],
+): Promise<ItemResult[]> {
+  const refused = new Set(results.filter(({ outcome }) => outcome === 'refused').map(({ sku }) => sku));
+  const suspects = patched.filter(({ sku }) => refused.has(sku)).slice(0, MOST_SUSPECTS);
+  const gone = new Set(suspects.map(({ sku }) => sku));
+  for (const { sku } of await readListings(shop, suspects)) gone.delete(sku);
+  return results.map((result) => (gone.has(result.sku) ? { sku: result.sku, outcome: 'missing' } : result));
 }
 
 function toListing({ sku, summaries, issues, offers, fulfillmentAvailability }: typeof Item.infer): RemoteListing {

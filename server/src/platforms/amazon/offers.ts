@@ -4,7 +4,7 @@ import type { ItemResult, Offer, OfferUpdate, WriteOutcome } from '../connector.
 import { read, toLira } from '../replies.ts';
 import { type AmazonShop, failureOf, listingsPath, MARKETPLACE_ID, send } from './client.ts';
 import { submitFeed } from './feeds.ts';
-import { errorsIn, Issues } from './listings.ts';
+import { errorsIn, Issues, withMissing } from './listings.ts';
 
 /** Single calls apply at once but run at five a second; a feed takes minutes whatever its size. */
 export const MOST_SINGLE_CALLS = 50;
@@ -58,7 +58,8 @@ export async function updateOffers(shop: AmazonShop, offers: OfferUpdate[]): Pro
   const zeros = offers.filter(({ changed, stock }) => changed.stock && stock === 0);
   const urgent = zeros.length <= MOST_SINGLE_CALLS ? zeros : [];
   const singles = new Set(offers.length <= MOST_SINGLE_CALLS ? [...urgent, ...offers] : urgent);
-  const results = await Array.fromAsync(singles, (offer) => submitOne(shop, 'PATCH', offer.sku, patchOf(offer)));
+  const replies = await Array.fromAsync(singles, (offer) => submitOne(shop, 'PATCH', offer.sku, patchOf(offer)));
+  const results = await withMissing(shop, offers, replies);
 
   const messages = offers
     .filter((offer) => !singles.has(offer))
