@@ -2,30 +2,61 @@ import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regu
 import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
+import * as Splash from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { queryClient, restoreSession, useLiveUpdates, watchConnection } from './api/index.ts';
+import { queryClient, restoreSession, useAccount, useLiveUpdates, watchConnection } from './api/index.ts';
 import { AppFrame } from './device/AppFrame';
+import { coverInAppSwitcher } from './device/privacy-cover';
+import { useAccountSync } from './features/account/useAccountSync.ts';
+import { LockGate, lockIfEnabled } from './features/lock/index.ts';
+import { usePush } from './features/push/index.ts';
 import { loadWords } from './i18n/index.ts';
 import { Navigation } from './navigation/Navigation.tsx';
 import { loadPreferences } from './state/preferences.ts';
 import { ConfirmHost, ToastHost } from './ui/index.ts';
 
-export function App() {
-  const [started, setStarted] = useState(false);
-  useEffect(() => {
-    watchConnection();
-    const fonts = loadFonts({ SourceSans3_400Regular, SourceSans3_600SemiBold });
-    void Promise.allSettled([fonts, loadWords(), loadPreferences(), restoreSession()]).then(() => setStarted(true));
-  }, []);
+void Splash.preventAutoHideAsync();
+
+/** Nothing is drawn before this, so neither hidden amounts nor a locked app can flash on the screen. */
+async function start(): Promise<void> {
+  watchConnection();
+  // The app opens whichever of these fails: with the system's font, say, or at the sign-in screen.
+  await Promise.allSettled([
+    loadFonts({ SourceSans3_400Regular, SourceSans3_600SemiBold }),
+    loadWords(),
+    loadPreferences().then(restoreSession),
+    coverInAppSwitcher(),
+  ]);
+  lockIfEnabled();
+}
+
+function MemberServices() {
   useLiveUpdates();
-  if (!started) return null;
+  useAccountSync();
+  usePush();
+  return null;
+}
+
+export function App() {
+  const [stage, setStage] = useState<'starting' | 'started' | 'navigable'>('starting');
+  const account = useAccount();
+  useEffect(() => void start().then(() => setStage('started')), []);
+  if (stage === 'starting') return null;
+
+  function reveal() {
+    setStage('navigable');
+    Splash.hide();
+  }
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <AppFrame>
-          <Navigation onReady={() => undefined} />
-          <ToastHost />
+          <LockGate>
+            <Navigation onReady={reveal} />
+            <ToastHost />
+          </LockGate>
+          {stage === 'navigable' && account && account.role !== 'staff' && <MemberServices />}
           <ConfirmHost />
         </AppFrame>
       </QueryClientProvider>

@@ -1,12 +1,13 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { InputOf } from '@reseller/core';
 import type { ItemOf, ReplyOf, Route } from '@reseller/core/api';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, type Query, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useMemo, useRef } from 'react';
+import { use, useEffect, useMemo, useRef } from 'react';
 import { request } from './client.ts';
 import { hasCode, UnreachableError } from './errors.ts';
 import { KEPT_OFFLINE_MS } from './offline-cache.ts';
-import { refreshTopics, type Topic } from './query-client.ts';
+import { queryClient, refreshTopics, type Topic } from './query-client.ts';
 
 interface ReadOptions {
   /** What makes it fetch again. When there are several, the first is the one that `params.id` belongs to. */
@@ -16,6 +17,20 @@ interface ReadOptions {
   /** Shows the last reply while one for new input is on its way, as a search should. */
   keepPrevious?: boolean;
   enabled?: boolean;
+}
+
+/** A long list refetches every page that it holds, so it is not reloaded after each short visit to one of its rows. */
+const LIST_FRESH_FOR_MS = 30_000;
+
+/** Screens stay mounted behind others, and prices and stock change unannounced, so coming back fetches again. */
+function useRefetchOnReturn(queryKey: readonly unknown[], freshForMs: number): void {
+  const navigation = use(NavigationContext);
+  const hash = hashKey(queryKey);
+  useEffect(() => {
+    const predicate = ({ queryHash, state }: Query) =>
+      queryHash === hash && Date.now() - state.dataUpdatedAt >= freshForMs;
+    return navigation?.addListener('focus', () => queryClient.refetchQueries({ predicate }, { cancelRefetch: false }));
+  }, [navigation, hash, freshForMs]);
 }
 
 function optionsOf(route: Route, { topic, keepOffline, keepPrevious, enabled, ...input }: ReadOptions) {
@@ -32,6 +47,7 @@ function optionsOf(route: Route, { topic, keepOffline, keepPrevious, enabled, ..
 
 export function useApiQuery<R extends Route>(route: R, options: ReadOptions & InputOf<R>) {
   const { input, shared } = optionsOf(route, options);
+  useRefetchOnReturn(shared.queryKey, 0);
   return useQuery({ ...shared, queryFn: () => request(route, input) as Promise<ReplyOf<R>> });
 }
 
@@ -54,6 +70,7 @@ export function usePagedQuery<R extends Route>(
 ): PagedQuery<ItemOf<R>, ReplyOf<R>> {
   type Page = ReplyOf<R> & { items: ItemOf<R>[]; nextCursor: string | null };
   const { input, shared } = optionsOf(route, options);
+  useRefetchOnReturn(shared.queryKey, LIST_FRESH_FOR_MS);
   const query = useInfiniteQuery({
     ...shared,
     initialPageParam: undefined as string | undefined,

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
 import { secureStorage } from '../device/secure-storage';
 import { setAccountCurrency } from '../i18n/index.ts';
+import { locked } from '../state/locked.ts';
 import { savePreferences } from '../state/preferences.ts';
 import { createStore } from '../state/store.ts';
 import { openOfflineCache, wipeOfflineCache } from './offline-cache.ts';
@@ -45,6 +46,7 @@ export async function updateAccount(user: Account): Promise<void> {
 export async function endSession(reason: ErrorCode | null): Promise<void> {
   signOutReason.set(reason);
   session.set(null);
+  locked.set(false);
   await Promise.all([secureStorage.remove(STORAGE_KEY), wipeOfflineCache(), savePreferences({ biometric: false })]);
 }
 

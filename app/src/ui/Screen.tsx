@@ -1,15 +1,17 @@
 import { NavigationContext } from '@react-navigation/native';
+import { setStatusBarStyle } from 'expo-status-bar';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, use } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../api/index.ts';
 import { t } from '../i18n/index.ts';
+import { locked } from '../state/locked.ts';
 import { IconButton } from './Button.tsx';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { makeStyles, radius, size, space, useColors } from './theme.ts';
+import { makeStyles, radius, size, space, useColors, useIsDark } from './theme.ts';
 import { useRefresh } from './useRefresh.ts';
 
 interface ScreenProps {
@@ -35,6 +37,7 @@ export function Screen({ title, variant = 'plain', band, actions, footer, list, 
   const navigation = use(NavigationContext);
   const refresh = useRefresh(onRefresh);
   const hasBand = variant === 'band';
+  useStatusBar(hasBand ? 'light' : 'dark');
   // The tab bar already keeps a tab's screen clear of the home bar.
   const bottomInset = navigation?.getState().type === 'tab' ? 0 : insets.bottom;
   const keyThing = hasBand && band ? <View style={styles.band}>{band}</View> : null;
@@ -80,7 +83,7 @@ export function Screen({ title, variant = 'plain', band, actions, footer, list, 
             >
               <View style={hasBand && styles.behindPage}>
                 {keyThing}
-                {hasBand && <View style={styles.pageTop} />}
+                <View style={hasBand ? styles.pageTop : styles.plainTop} />
               </View>
               <View style={[styles.page, { paddingBottom: space.section + (footer ? 0 : bottomInset) }]}>
                 {children}
@@ -92,6 +95,17 @@ export function Screen({ title, variant = 'plain', band, actions, footer, list, 
       {footer ? <View style={[styles.footer, { paddingBottom: space.md + bottomInset }]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
+}
+
+/** Screens stay mounted behind others, so each one sets the style again when it comes to the front. */
+function useStatusBar(style: 'light' | 'dark'): void {
+  const navigation = use(NavigationContext);
+  const isLocked = locked.use();
+  const shown = useIsDark() || isLocked ? 'light' : style;
+  useEffect(() => {
+    if (navigation?.isFocused() ?? true) setStatusBarStyle(shown);
+    return navigation?.addListener('focus', () => setStatusBarStyle(shown));
+  }, [navigation, shown]);
 }
 
 function OfflineBanner({ onBand }: { onBand: boolean }) {
@@ -126,11 +140,11 @@ const useStyles = makeStyles((colors) => ({
   behindPage: { backgroundColor: colors.header },
   underOverscroll: { position: 'absolute', top: '50%', bottom: 0, width: '100%', backgroundColor: colors.ground },
   rounded: topCorners,
-  pageTop: { ...topCorners, height: radius.page, marginBottom: -space.sm, backgroundColor: colors.ground },
+  pageTop: { ...topCorners, height: radius.page, backgroundColor: colors.ground },
+  plainTop: { height: space.sm },
   page: {
     flexGrow: 1,
     gap: space.section,
-    paddingTop: space.sm,
     paddingHorizontal: space.edge,
     backgroundColor: colors.ground,
   },

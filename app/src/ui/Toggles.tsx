@@ -24,9 +24,17 @@ export function SwitchRow({ value, onChange, disabled, ...row }: ToggleRowProps)
       aria-label={row.title}
       aria-checked={value}
       disabled={disabled}
+      staysClear
       onPress={() => onChange(!value)}
     >
-      <Row {...row} trailing={<Switch on={value} trackColor={track} thumbColor={colors.surface} />} />
+      <Row
+        {...row}
+        trailing={
+          <View style={disabled && { opacity: 0.4 }}>
+            <Switch on={value} trackColor={track} thumbColor={colors.surface} />
+          </View>
+        }
+      />
     </Touchable>
   );
 }

@@ -3,6 +3,7 @@ export { BottomSheet } from './BottomSheet.tsx';
 export { Button, IconButton } from './Button.tsx';
 export { Chips, Tabs } from './Choices.tsx';
 export { ConfirmHost, confirm } from './confirm';
+export { Doorway } from './Doorway.tsx';
 export { EmptyState } from './EmptyState.tsx';
 export { AmountField, DateField, SearchField, TextField } from './Fields.tsx';
 export { type Glyph, Icon, IconBadge } from './Icon.tsx';

@@ -4,8 +4,9 @@ import { api, signOutReason, startSession } from '../../api/index.ts';
 import { deviceIdentity } from '../../device/identity';
 import { rules, type, useForm } from '../../forms/index.ts';
 import { locale, t } from '../../i18n/index.ts';
-import { Button, ErrorNotice, Notice, Stack, Text, TextField } from '../../ui/index.ts';
-import { Doorway } from './Doorway.tsx';
+import { Button, Doorway, ErrorNotice, Notice, Stack, Text, TextField } from '../../ui/index.ts';
+import { offerBiometrics } from '../lock/index.ts';
+import { askForPush } from '../push/index.ts';
 
 const schema = type({ login: rules.text(254), password: rules.password() });
 
@@ -17,7 +18,10 @@ export function SignInScreen() {
     initial: { login: '', password: '' },
     async onSubmit(credentials) {
       signOutReason.set(null);
-      await startSession(await api('POST /sessions', { body: { ...credentials, ...deviceIdentity, locale } }));
+      const opened = await api('POST /sessions', { body: { ...credentials, ...deviceIdentity, locale } });
+      await startSession(opened);
+      // One question at a time, over the dashboard.
+      if (opened.user.role !== 'staff') void offerBiometrics().then(askForPush);
     },
   });
   return (

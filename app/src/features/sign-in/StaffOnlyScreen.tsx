@@ -1,8 +1,7 @@
 import { serverUrl, signOut } from '../../api/index.ts';
 import { openPage } from '../../device/browser-sheet';
 import { t } from '../../i18n/index.ts';
-import { Button, Stack } from '../../ui/index.ts';
-import { Doorway } from './Doorway.tsx';
+import { Button, Doorway, Stack } from '../../ui/index.ts';
 
 export function StaffOnlyScreen() {
   return (

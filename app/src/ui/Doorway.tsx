@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { Screen, Stack, Text, useColors } from '../../ui/index.ts';
 import MARK from './mark.json';
+import { Screen } from './Screen.tsx';
+import { Stack } from './Stack.tsx';
+import { Text } from './Text.tsx';
+import { useColors } from './theme.ts';
 
 interface DoorwayProps {
   title: string;

@@ -1,0 +1,2 @@
+export { enableBiometrics, lockIfEnabled, offerBiometrics } from './biometric-unlock.ts';
+export { LockGate } from './LockGate.tsx';

@@ -1,0 +1,2 @@
+export { askForPush, pushPermission } from './permission.ts';
+export { usePush } from './usePush.ts';
