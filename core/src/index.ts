@@ -1,4 +1,5 @@
 export * from './api-client.ts';
+export * from './barcode.ts';
 export * from './carriers.ts';
 export * from './days.ts';
 export * from './errors.ts';
@@ -7,6 +8,7 @@ export * from './limits.ts';
 export * from './live.ts';
 export * from './money.ts';
 export * from './notices.ts';
+export * from './offer.ts';
 export * from './order-moves.ts';
 export * from './phone.ts';
 export * from './platforms.ts';
@@ -14,3 +16,4 @@ export * from './price-rule.ts';
 export * from './profit.ts';
 export * from './text.ts';
 export * from './typed-amount.ts';
+export * from './undercut.ts';

@@ -1,13 +1,16 @@
 create table categories (
   id uuid primary key default new_id(),
   name text not null,
-  parent_id uuid references categories
+  name_key text not null,
+  parent_id uuid references categories,
+  unique nulls not distinct (parent_id, name_key)
 );
 
 create table products (
   id uuid primary key default new_id(),
   name text not null,
   description text not null default '',
+  -- Empty when the description came without markup.
   description_html text not null default '',
   category_id uuid not null references categories,
   brand text,
@@ -17,14 +20,30 @@ create table products (
   shipping_cost bigint not null check (shipping_cost >= 0),
   attributes jsonb not null default '{}',
   image_ids uuid[] not null default '{}',
-  active boolean not null default true
+  active boolean not null default true,
+  -- The folded words of the name and brand, sorted, with a space on both sides of each.
+  words text collate "C" not null default ''
 );
+create index on products (category_id, id);
+create index on products (id) where not active;
+
+-- The search index. Its key is the order of the results: a whole word before its completions, then the shorter name.
+create table product_words (
+  word text collate "C" not null,
+  name_length integer not null,
+  product_id uuid not null,
+  primary key (word, name_length, product_id)
+);
+
+-- A sku or barcode without its case, in Turkish too, whatever the database's locale.
+create function code_key(code text) returns text language sql immutable parallel safe
+return lower(translate(code, 'İıÇĞÖŞÜ', 'iiçğöşü') collate "C");
 
 create table variants (
   id uuid primary key default new_id(),
   product_id uuid not null references products,
-  sku text not null unique,
-  barcode text not null unique,
+  sku text not null,
+  barcode text not null,
   options jsonb not null default '{}',
   reseller_price bigint not null check (reseller_price > 0),
   customer_price bigint check (customer_price > 0),
@@ -35,6 +54,10 @@ create table variants (
   active boolean not null default true
 ) with (fillfactor = 85);
 create index on variants (product_id);
+create unique index variants_sku_key on variants (code_key(sku) text_pattern_ops);
+create unique index variants_barcode_key on variants (code_key(barcode) text_pattern_ops);
+
+create sequence in_house_barcodes maxvalue 999999999;
 
 create table favorites (
   user_id uuid not null references users,
