@@ -17,6 +17,7 @@ create table orders (
     check (status in ('awaiting_balance', 'new', 'preparing', 'shipped', 'delivered', 'returned', 'cancelled')),
   flag text,
   cancelling boolean not null default false,
+  was_overdue boolean not null default false,
   -- The order has moved since its platform was last told.
   unsent_to_platform boolean not null default false,
   -- What the member pays: the live lines' cost, and shipping unless the platform bills the parcel.
@@ -27,6 +28,8 @@ create table orders (
   debited bigint not null default 0,
   refunded bigint not null default 0 check (refunded between 0 and debited),
   recipient jsonb not null,
+  -- Its products' names and skus, for search.
+  goods_text text not null,
   carrier text,
   tracking_no text,
   tracking_url text,
@@ -41,8 +44,18 @@ create index on orders (status, number);
 create index on orders (coalesce(ship_by, created_at), number) where status in ('new', 'preparing');
 create index on orders (number) where flag is not null;
 create index on orders (user_id) where unsent_to_platform;
-create index on orders (tracking_no) where tracking_no is not null;
-create index on orders (platform_number) where platform_number is not null;
+
+-- The words that find an order, folded as core folds them. The cost steers the planner to the index.
+create function order_words(number integer, recipient jsonb, goods_text text, platform_number text, tracking_no text)
+returns tsvector language plpgsql immutable cost 10000 as $$
+declare
+  words text := concat_ws(' ', number, recipient ->> 'name', goods_text, platform_number, tracking_no);
+begin
+  words := translate(lower(regexp_replace(normalize(words, nfd), '[\u0300-\u036f]', '', 'g')), 'ı', 'i');
+  return array_to_tsvector(array_remove(regexp_split_to_array(words, '[[:space:][:punct:]]+'), ''));
+end $$;
+create index on orders using gin (order_words(number, recipient, goods_text, platform_number, tracking_no))
+  with (gin_pending_list_limit = 512);
 
 -- Amounts are frozen when the order is placed. A partial cancellation takes its share out of them.
 create table order_lines (

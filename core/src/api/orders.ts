@@ -196,6 +196,8 @@ export const orderRoutes = {
       carrier: s.optional(s.text(100)),
       trackingNo: s.optional(s.text(100)),
       note: s.optional(s.text(300)),
+      /** For a marketplace order: cancel it, or pack it after all, without waiting for the platform's word. */
+      force: s.optional(s.boolean()),
     }),
     reply: staffOrder,
   },

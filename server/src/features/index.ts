@@ -3,6 +3,7 @@ import { accounts } from './accounts/feature.ts';
 import { announcements } from './announcements/feature.ts';
 import { buybox } from './buybox/feature.ts';
 import { catalog } from './catalog/feature.ts';
+import { connections } from './connections/feature.ts';
 import { dashboard } from './dashboard/feature.ts';
 import { imports } from './imports/feature.ts';
 import { integrations } from './integrations/feature.ts';
@@ -27,6 +28,7 @@ export const features: Feature[] = [
   announcements,
   buybox,
   catalog,
+  connections,
   dashboard,
   imports,
   integrations,
