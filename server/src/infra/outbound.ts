@@ -7,6 +7,8 @@ export interface OutboundRequest extends Pick<Dispatcher.RequestOptions, 'body'>
   headers?: Record<string, string>;
   /** Covers the whole exchange, body included. */
   timeoutMs: number;
+  /** A lower cap than the client's own. Reading a longer body throws. */
+  maxReplyBytes?: number;
 }
 
 /** The one way out of the server: HTTPS to a public address, with no redirects and a cap on the reply. */
@@ -27,14 +29,24 @@ export function createOutbound({ maxReplyBytes, sandboxUrl, resolve }: OutboundO
     autoSelectFamily: true,
     lookup: publicOnlyLookup(resolve ?? ((host) => lookup(host, { all: true }))),
   };
-  const dispatcher = new Agent({ maxResponseSize: maxReplyBytes, ...(sandboxUrl ? {} : { connect: guarded }) });
+  // The cap is a setting of undici's agent, and callers name only a few, so each cap has an agent of its own.
+  const agents = new Map<number, Agent>();
+  function agentFor(maxResponseSize: number): Agent {
+    const agent =
+      agents.get(maxResponseSize) ?? new Agent({ maxResponseSize, ...(!sandboxUrl && { connect: guarded }) });
+    agents.set(maxResponseSize, agent);
+    return agent;
+  }
   return {
-    async request(url, { timeoutMs, ...options }) {
+    async request(url, { timeoutMs, maxReplyBytes: cap = maxReplyBytes, ...options }) {
       const isSandbox = url.origin === sandboxUrl;
       if (!isSandbox) assertPublicUrl(url);
       const target = sandboxUrl && !isSandbox ? `${sandboxUrl}/${url.host}${url.pathname}${url.search}` : url;
+      const dispatcher = agentFor(Math.min(cap, maxReplyBytes));
       return request(target, { ...options, dispatcher, signal: AbortSignal.timeout(timeoutMs) });
     },
-    close: () => dispatcher.destroy(),
+    async close() {
+      await Promise.all([...agents.values()].map((agent) => agent.destroy()));
+    },
   };
 }

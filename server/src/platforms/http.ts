@@ -50,12 +50,23 @@ export interface PlatformHttpOptions {
   /** How many times faster than life the platform's time runs: 1 everywhere but in the sandbox. */
   speed: number;
   timeoutMs: number;
+  /** Blanked in every reply, since a platform may quote the keys that it was sent. */
+  secrets: string[];
 }
 
 export const PLATFORM_TIMEOUT_MS = 20_000;
 /** A longer wait is handed back, so that it holds no worker. */
 export const LONGEST_WAIT_MS = 12_000;
 const ATTEMPTS = 3;
+const MAX_REPLY_BYTES = 64_000_000;
+/** Shorter text turns up by chance in ordinary words, and in the data of a good reply. */
+const SHORTEST_BLANKED = { inMessage: 5, inData: 12 };
+
+export const blanked = (text: string, keys: string[], shortest = SHORTEST_BLANKED.inMessage): string =>
+  keys
+    .filter((key) => key.length >= shortest)
+    .sort((a, b) => b.length - a.length)
+    .reduce((rest, key) => rest.replaceAll(key, '••••'), text);
 
 export function createPlatformHttp(options: PlatformHttpOptions): PlatformHttp {
   const backoffMs = (attempt: number) => (1000 * 2 ** attempt) / options.speed;
@@ -90,7 +101,8 @@ export function createPlatformHttp(options: PlatformHttpOptions): PlatformHttp {
   };
 }
 
-async function exchange({ outbound, timeoutMs }: PlatformHttpOptions, request: PlatformRequest): Promise<Reply> {
+async function exchange(options: PlatformHttpOptions, request: PlatformRequest): Promise<Reply> {
+  const { outbound, timeoutMs } = options;
   const url = URL.parse(request.url);
   if (!url) throw new PlatformError('refused', 'The address is not valid');
   for (const [name, value] of Object.entries(request.query ?? {})) {
@@ -107,10 +119,13 @@ async function exchange({ outbound, timeoutMs }: PlatformHttpOptions, request: P
       },
       body: isJson ? JSON.stringify(request.json) : (request.body ?? null),
       timeoutMs,
+      maxReplyBytes: MAX_REPLY_BYTES,
     });
     const bytes = Buffer.from(await body.arrayBuffer());
-    const text = new TextDecoder().decode(bytes);
-    return { status: statusCode, ok: statusCode < 300, headers, bytes, text, json: parseJson(text) };
+    const ok = statusCode < 300;
+    const secrets = [...options.secrets, request.headers?.authorization?.split(' ').at(-1) ?? ''];
+    const text = blanked(new TextDecoder().decode(bytes), secrets, SHORTEST_BLANKED[ok ? 'inData' : 'inMessage']);
+    return { status: statusCode, ok, headers, bytes, text, json: parseJson(text) };
   } catch (error) {
     throw failureOf(error, url, timeoutMs);
   }

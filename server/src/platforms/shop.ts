@@ -8,11 +8,12 @@ export function openShop(
   connector: Connector,
   keys: Record<string, string>,
   memory: ShopMemory,
-  options: Omit<PlatformHttpOptions, 'throttleWaitMs'>,
+  options: Omit<PlatformHttpOptions, 'throttleWaitMs' | 'secrets'>,
 ): Shop {
+  const secrets = connector.keyFields.flatMap(({ name, secret }) => (secret && keys[name]) || []);
   return {
     keys,
-    http: createPlatformHttp({ ...options, throttleWaitMs: connector.throttleWaitMs }),
+    http: createPlatformHttp({ ...options, secrets, throttleWaitMs: connector.throttleWaitMs }),
     forget: (name) => void memory.delete(name),
     remember<T>(name: string, load: () => Promise<{ value: T; ttlMs: number }>) {
       const known = memory.get(name);

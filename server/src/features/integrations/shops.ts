@@ -1,0 +1,45 @@
+import type { PlatformId } from '@reseller/core';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../../infra/context.ts';
+import type { Shop } from '../../platforms/connector.ts';
+import { PlatformError } from '../../platforms/errors.ts';
+import { blanked, PLATFORM_TIMEOUT_MS } from '../../platforms/http.ts';
+import { openShop, type ShopMemory } from '../../platforms/shop.ts';
+import { type Connection, connectionsOf, selectConnections } from './connection.ts';
+import { awaitQuota } from './quotas.ts';
+
+export const SHOP_TAKEN = 'This shop is connected to another account';
+
+const memories = new LRUCache<string, ShopMemory>({ max: 20_000, memoMethod: () => new Map() });
+
+/** `urgent` is for taking listings off sale, and may use the part of each quota that is kept for that. */
+export function shopOf(ctx: Context, connection: Connection, { urgent = false } = {}): Shop {
+  const { id, keysVersion, connector } = connection;
+  const { sandbox } = ctx.config;
+  const shop = openShop(connector, connection.openKeys(), memories.memo(`${id} ${keysVersion}`), {
+    outbound: ctx.outbound,
+    awaitQuota: (name) => awaitQuota(ctx, connection, name, urgent),
+    speed: sandbox?.speed ?? 1,
+    timeoutMs: sandbox?.platformTimeoutMs ?? PLATFORM_TIMEOUT_MS,
+  });
+  if (!connection.isShopTaken) return shop;
+  return { ...shop, http: { ...shop.http, send: () => Promise.reject(new PlatformError('auth', SHOP_TAKEN)) } };
+}
+
+/** Any member's shop will do for reading a platform's categories. Chance spreads the calls over their quotas. */
+export async function anyWorkingShop(ctx: Context, platform: PlatformId): Promise<Shop | undefined> {
+  const [connection] = await connectionsOf(
+    ctx,
+    selectConnections(ctx)
+      .where('platform', '=', platform)
+      .where('status', '!=', 'failed')
+      .orderBy(sql`status = 'ok' desc, random()`)
+      .limit(1),
+  );
+  return connection && shopOf(ctx, connection);
+}
+
+/** For a platform's words. Secrets are blanked as each reply arrives; this blanks the other key fields too. */
+export const withoutKeys = (connection: Connection, text: string): string =>
+  blanked(text, Object.values(connection.openKeys()));

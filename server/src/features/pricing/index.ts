@@ -1,0 +1,2 @@
+export { feesInForce } from './fee-schedules.ts';
+export { headlineCommission, loadPricing, type Pricing, sellingTermsOf } from './terms.ts';
