@@ -1,0 +1,1 @@
+export { type PreparedProduct, prepareDrafts } from './drafts.ts';
