@@ -1,0 +1,68 @@
+import { PLATFORM_NAMES } from '@reseller/core';
+import type { ItemOf } from '@reseller/core/api';
+import { formatAge, formatCount, t } from '../../i18n/index.ts';
+import { Amount, PlatformMark, ProductImage, Row, Stack, StatusPill, Text, type Tone } from '../../ui/index.ts';
+import { variantName } from './variant-name.ts';
+
+type Listing = ItemOf<'GET /listings'>;
+
+export const STATE_TONES = {
+  live: 'positive',
+  in_review: 'info',
+  rejected: 'negative',
+  paused: 'warning',
+} as const satisfies Record<Listing['state'], Tone>;
+
+/** Why something failed or is not on sale, followed by the platform's own words. */
+export function Reason({ reason, detail }: Pick<Listing, 'reason' | 'detail'>) {
+  return (
+    <>
+      {reason && <Text variant="caption">{t(`listings.reasons.${reason}`)}</Text>}
+      {detail ? (
+        <Text variant="caption" color="muted" selectable>
+          {detail}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+/** Without `onPress` it is on its own product's page, where the platform is what tells rows apart. */
+export function ListingRow({ listing, onPress }: { listing: Listing; onPress?: () => void }) {
+  const { platform, state, pricedBy, syncedAt } = listing;
+  const facts = [
+    onPress && PLATFORM_NAMES[platform],
+    Object.keys(listing.options).length > 0 && variantName(listing),
+    t('catalog.stockIs', { stock: formatCount(listing.stock) }),
+  ];
+  return (
+    <Row
+      title={onPress ? listing.name : PLATFORM_NAMES[platform]}
+      titleLines={2}
+      leading={onPress ? <ProductImage url={listing.thumbnailUrl} /> : <PlatformMark platform={platform} />}
+      chevron={false}
+      onPress={onPress}
+      subtitle={
+        <Stack gap="xs">
+          <Stack row gap="sm" justify="space-between">
+            <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+            <Amount strong value={listing.price} />
+          </Stack>
+          <Stack row wrap gap="xs">
+            <StatusPill tone={STATE_TONES[state]} label={t(`listings.states.${state}`)} />
+            {pricedBy !== 'rule' && <StatusPill tone="info" label={t(`listings.pricedBy.${pricedBy}`)} />}
+            {state === 'live' && !listing.inSync && <StatusPill label={t('listings.updating')} />}
+          </Stack>
+          <Reason reason={listing.reason} detail={listing.detail} />
+          {syncedAt && (
+            <Text variant="caption" color="muted">
+              {t('listings.lastSync', { age: formatAge(syncedAt) })}
+            </Text>
+          )}
+        </Stack>
+      }
+    />
+  );
+}
