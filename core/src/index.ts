@@ -1,5 +1,6 @@
 export * from './api-client.ts';
 export * from './barcode.ts';
+export * from './bulk-price.ts';
 export * from './carriers.ts';
 export * from './days.ts';
 export * from './errors.ts';

@@ -99,9 +99,14 @@ export async function updateProducts(tx: Tx, changes: ProductChange[]): Promise<
   const renamed = sql`renamed as (select id, name, words from products where id = any(${renamedIds}))`;
 
   if (renamedIds.length > 0) {
+    // Row by row through the key: given a join, the planner would read the whole index.
     await sql`
       with ${renamed}
-      delete from product_words where (word, name_length, product_id) in (${wordRows('renamed')})`.execute(tx.db);
+      delete from product_words where ctid = any(array(
+        select (
+          select ctid from product_words w
+          where (w.word, w.name_length, w.product_id) = (gone.word, gone.name_length, gone.product_id))
+        from (${wordRows('renamed')}) gone))`.execute(tx.db);
   }
   const changed = await rowsOf(
     tx,

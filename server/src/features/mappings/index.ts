@@ -1,1 +1,2 @@
+export { mapByName } from './by-name.ts';
 export { type PreparedProduct, prepareDrafts } from './drafts.ts';

@@ -12,13 +12,11 @@ import { sql } from 'kysely';
 import { type Context, type Tx, transaction } from '../../infra/context.ts';
 import { noteOfferChange } from '../offer-changes/index.ts';
 
-export interface ProductPrice {
+interface ProductPrice {
   productId: string;
   salePrice: Minor;
-}
-
-export interface SinglePrice extends ProductPrice {
-  variantId: string;
+  /** These replace all the single prices that the product had. */
+  singles: { variantId: string; salePrice: Minor }[];
 }
 
 /** One change to a member's store at a time, so that two of them neither interleave nor deadlock. */
@@ -26,13 +24,9 @@ export async function lockStore(tx: Tx, userId: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${`store ${userId}`}, 0))`.execute(tx.db);
 }
 
-/** The caller has locked the store. `singles` replace all the single prices that these products had. */
-export async function savePrices(
-  tx: Tx,
-  userId: string,
-  prices: ProductPrice[],
-  singles: SinglePrice[],
-): Promise<void> {
+/** The caller has locked the store. */
+export async function savePrices(tx: Tx, userId: string, prices: ProductPrice[]): Promise<void> {
+  const singles = prices.flatMap(({ productId, singles }) => singles.map((single) => ({ ...single, productId })));
   const productIds = prices.map(({ productId }) => productId);
   await sql`
     insert into store_items (user_id, product_id, sale_price, added_at)
@@ -73,7 +67,7 @@ export function putInStore(ctx: Context, userId: string, productId: string, inpu
         throw invalidField(`variants.${index}.id`, 'not_found', "must be one of this product's, once");
       checkPrice(`variants.${index}.salePrice`, toMinor(salePrice), resellerPrice);
       unpriced.delete(id);
-      return { productId, variantId: id, salePrice: toMinor(salePrice) };
+      return { variantId: id, salePrice: toMinor(salePrice) };
     });
     const singles =
       given ??
@@ -86,7 +80,7 @@ export function putInStore(ctx: Context, userId: string, productId: string, inpu
 
     const salePrice = toMinor(input.salePrice);
     for (const resellerPrice of unpriced.values()) checkPrice('salePrice', salePrice, resellerPrice);
-    await savePrices(tx, userId, [{ productId, salePrice }], singles);
+    await savePrices(tx, userId, [{ productId, salePrice, singles }]);
   });
 }
 

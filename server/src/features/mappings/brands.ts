@@ -1,0 +1,46 @@
+import type { PlatformId } from '@reseller/core';
+import type { BodyOf } from '@reseller/core/api';
+import { sql } from 'kysely';
+import { type Context, rowsOf } from '../../infra/context.ts';
+import { getSettings } from '../settings/index.ts';
+import { keyOf } from './attribute-rules.ts';
+import { best, likenessTo } from './likeness.ts';
+import { remoteBrands, requireBrands } from './platform-lists.ts';
+
+/** Spellings of one brand are one row, under the commonest. Products without a brand count under the default one. */
+export async function listBrandMappings(ctx: Context, platform: PlatformId) {
+  const { defaultBrand } = await getSettings(ctx);
+  const counts = await rowsOf(
+    ctx,
+    sql<{ brand: string; products: number }>`
+      select coalesce(brand, ${defaultBrand}) as brand, count(*)::int as products
+      from products where active group by 1 order by 2 desc, 1`,
+  );
+  const rows = await ctx.db.selectFrom('brandMappings').selectAll().where('platform', '=', platform).execute();
+  const mappings = new Map(rows.map((row) => [row.brandKey, { id: row.remoteId, name: row.remoteName }]));
+  return [...Map.groupBy(counts, ({ brand }) => keyOf(brand))].map(([key, spellings]) => ({
+    brand: spellings[0]?.brand ?? key,
+    products: spellings.reduce((sum, { products }) => sum + products, 0),
+    remote: mappings.get(key) ?? null,
+  }));
+}
+
+export async function findRemoteBrands(ctx: Context, platform: PlatformId, q: string) {
+  const likeQuery = likenessTo(q);
+  const found = await remoteBrands(ctx, platform, q);
+  return best(found, ({ name }) => 1 + likeQuery(name) + Number(keyOf(name) === keyOf(q)));
+}
+
+export async function mapBrand(
+  ctx: Context,
+  platform: PlatformId,
+  { brand, remote }: BodyOf<'PUT /admin/mappings/{platform}/brands'>,
+): Promise<void> {
+  requireBrands(platform);
+  const mapping = { remoteId: remote.id, remoteName: remote.name };
+  await ctx.db
+    .insertInto('brandMappings')
+    .values({ platform, brandKey: keyOf(brand), ...mapping })
+    .onConflict((conflict) => conflict.columns(['platform', 'brandKey']).doUpdateSet(mapping))
+    .execute();
+}

@@ -1,0 +1,108 @@
+import { invalidField, notFound, type PlatformId } from '@reseller/core';
+import type { BodyOf, QueryOf } from '@reseller/core/api';
+import { sql } from 'kysely';
+import { type Context, rowsOf } from '../../infra/context.ts';
+import type { RemoteCategory } from '../../platforms/connector.ts';
+import { categoryPaths, wordsOf } from '../catalog/index.ts';
+import { BRAND_SOURCE, keyOf, rulesOf } from './attribute-rules.ts';
+import { best, likenessTo } from './likeness.ts';
+import { remoteCategories, remoteCategory } from './platform-lists.ts';
+import { countReady } from './readiness.ts';
+
+const MOST_SOURCES = 200;
+
+const written = (path: string[]) => path.join(' > ');
+
+export async function listCategoryMappings(ctx: Context, platform: PlatformId) {
+  const counts = await countReady(ctx, [platform]);
+  const rows = await ctx.db.selectFrom('categoryMappings').selectAll().where('platform', '=', platform).execute();
+  const mappings = new Map(rows.map((row) => [row.categoryId, row]));
+  const paths = await categoryPaths(ctx);
+  return [...counts]
+    .map(([categoryId, { products, ready }]) => {
+      const mapping = mappings.get(categoryId);
+      return {
+        categoryId,
+        path: written(paths.get(categoryId) ?? []),
+        products,
+        ready: ready[platform] ?? 0,
+        remote: mapping ? { id: mapping.remoteId, name: mapping.remoteName } : null,
+        attributes: mapping?.rules.map(({ id, source, fallback }) => ({ id, source, fallback })) ?? [],
+      };
+    })
+    .sort((a, b) => a.path.localeCompare(b.path, 'tr'));
+}
+
+/** A category's own name counts for more than those above it. */
+export function categoriesLike(path: string[], categories: RemoteCategory[]): RemoteCategory[] {
+  const [likeName, likePath] = [likenessTo(path.at(-1) ?? ''), likenessTo(written(path))];
+  return best(categories, (category) => 3 * likeName(category.name) + likePath(written(category.path)));
+}
+
+function categoriesMatching(q: string, categories: RemoteCategory[]): RemoteCategory[] {
+  const [wanted, likeName] = [wordsOf(q), likenessTo(q)];
+  return best(categories, ({ name, path }) => {
+    const words = wordsOf(written(path));
+    return wanted.every((start) => words.some((word) => word.startsWith(start))) ? 1 + likeName(name) : 0;
+  });
+}
+
+export async function findRemoteCategories(
+  ctx: Context,
+  platform: PlatformId,
+  { q, categoryId = '' }: QueryOf<'GET /admin/mappings/{platform}/remote-categories'>,
+) {
+  const ours = q ? [] : (await categoryPaths(ctx)).get(categoryId);
+  if (!ours)
+    throw invalidField('categoryId', categoryId ? 'not_found' : 'required', 'must name a category, without "q"');
+  const categories = await remoteCategories(ctx, platform);
+  const found = q ? categoriesMatching(q, categories) : categoriesLike(ours, categories);
+  return found.map(({ id, path }) => ({ id, name: written(path) }));
+}
+
+/** The names of the options and attributes that a category's products have, commonest first. */
+async function sourcesIn(ctx: Context, categoryId: string): Promise<string[]> {
+  const rows = await rowsOf(
+    ctx,
+    sql<{ source: string }>`
+      select source from products p join variants v on v.product_id = p.id, jsonb_object_keys(attributes || options) source
+      where category_id = ${categoryId} group by source order by count(*) desc, source limit ${MOST_SOURCES}`,
+  );
+  const spellings = Map.groupBy([...rows.map(({ source }) => source), BRAND_SOURCE], keyOf);
+  return [...spellings.values()].flatMap((names) => names.slice(0, 1));
+}
+
+export async function describeAttributes(
+  ctx: Context,
+  platform: PlatformId,
+  { remoteId, categoryId }: QueryOf<'GET /admin/mappings/{platform}/remote-attributes'>,
+) {
+  const { attributes } = await remoteCategory(ctx, platform, remoteId, 'remoteId');
+  const sources = await sourcesIn(ctx, categoryId);
+  const items = attributes.map(({ id, name, required, allowsCustom, values }) => {
+    const likeName = likenessTo(name);
+    const [suggestedSource = null] = best(sources, (source) => (likeName(source) >= 0.5 ? likeName(source) : 0));
+    return { id, name, required, allowsCustom, values: values.map((value) => value.name), suggestedSource };
+  });
+  return { items: items.sort((a, b) => Number(b.required) - Number(a.required)), nextCursor: null, sources };
+}
+
+export async function mapCategory(
+  ctx: Context,
+  platform: PlatformId,
+  categoryId: string,
+  input: BodyOf<'PUT /admin/mappings/{platform}/categories/{categoryId}'>,
+): Promise<void> {
+  if (!(await categoryPaths(ctx)).has(categoryId)) throw notFound('category');
+  const { id, path, attributes } = await remoteCategory(ctx, platform, input.remote.id, 'remote.id');
+  const mapping = {
+    remoteId: id,
+    remoteName: written(path),
+    rules: JSON.stringify(rulesOf(attributes, input.attributes)),
+  };
+  await ctx.db
+    .insertInto('categoryMappings')
+    .values({ platform, categoryId, ...mapping })
+    .onConflict((conflict) => conflict.columns(['platform', 'categoryId']).doUpdateSet(mapping))
+    .execute();
+}
