@@ -1,0 +1,57 @@
+// Every npm script starts here. It is plain JavaScript, because it must run on Node 20 before anything is installed.
+import { join } from 'node:path';
+import { launch, toolsFor } from '../bin/launch.mjs';
+import { CHROMIUM, POSTGRES, provide, REDIS } from '../bin/toolchain.mjs';
+import { buildClients, bundleServer, installPackages, ROOT, run } from './steps.mjs';
+
+const ORPHAN_CHECK_MS = 500;
+
+async function withPackages(tools) {
+  await installPackages(tools);
+  return tools;
+}
+
+async function withClients(tools) {
+  await buildClients(await withPackages(tools));
+  return tools;
+}
+
+const inApp = (tools, script, ...args) => run(tools, ['npm', 'run', '--silent', script, '--', ...args], { cwd: 'app' });
+
+const TASKS = {
+  async reseller(args) {
+    const prepare = ['demo', 'serve'].includes(args[0]) ? withClients : withPackages;
+    launch(await prepare(toolsFor(args)), join(ROOT, 'server/src/main.ts'), args, process.env.INIT_CWD);
+  },
+  /** With arguments, only the Vitest files that they pick. */
+  async test(args) {
+    const tools = await withClients(provide([POSTGRES, REDIS, CHROMIUM]));
+    if (args.length === 0) await inApp(tools, 'test');
+    await run(tools, ['vitest', 'run', ...args]);
+  },
+  async lint() {
+    const tools = await withPackages(provide([]));
+    await run(tools, ['biome', 'ci', '--error-on-warnings']);
+    await run(tools, ['depcruise', 'core/src', 'server/src', 'sandbox/src', 'app/src', 'backoffice/src']);
+    await run(tools, ['knip']);
+  },
+  async typecheck() {
+    const tools = await withPackages(provide([]));
+    for (const cwd of ['.', 'app', 'backoffice']) await run(tools, ['tsc'], { cwd });
+  },
+  'export-native': async () => inApp(await withPackages(provide([])), 'export:native'),
+  bench: async (args) =>
+    run(await withClients(provide([POSTGRES, REDIS, CHROMIUM])), ['node', 'bench/main.ts', ...args]),
+  soak: async (args) => run(await withPackages(provide([POSTGRES, REDIS])), ['node', 'soak/main.ts', ...args]),
+  /** Builds what the package ships. npm calls it before packing, and when installing from git. */
+  async prepare() {
+    if (process.env.npm_command !== 'ci') await bundleServer(await withClients(provide([])));
+  },
+};
+
+// npm cannot pass on a kill, and what is left behind would keep the port and the database.
+const npmPid = process.ppid;
+setInterval(() => process.ppid !== npmPid && process.kill(process.pid, 'SIGTERM'), ORPHAN_CHECK_MS).unref();
+
+const [task, ...args] = process.argv.slice(2);
+await TASKS[task](args);
