@@ -20,9 +20,18 @@ import { loadKeyring, loadSigningKey } from './infra/secrets.ts';
 /** One process's hold on an installation. A command starts the parts that it needs. */
 export interface Installation extends AsyncDisposable {
   ctx: Context;
+  databaseUrl: string;
   /** Answers the address that it listens on. */
   startApi(): Promise<string>;
   startWorker(): Promise<void>;
+}
+
+/** `DATABASE_URL` when it is set; otherwise a Postgres of our own in the data folder. */
+export async function reachDatabase(config: Config): Promise<{ url: string } & AsyncDisposable> {
+  await mkdir(config.dataDir, { recursive: true });
+  if (config.databaseUrl) return { url: config.databaseUrl, [Symbol.asyncDispose]: async () => {} };
+  const { url, stop } = await startPrivatePostgres(join(config.dataDir, 'postgres'));
+  return { url, [Symbol.asyncDispose]: stop };
 }
 
 export async function openInstallation(
@@ -30,11 +39,8 @@ export async function openInstallation(
   { log = createLog(config.logLevel), now = () => new Date() }: { log?: Logger; now?: () => Date } = {},
 ): Promise<Installation> {
   await using opening = new AsyncDisposableStack();
-  await mkdir(config.dataDir, { recursive: true });
+  const databaseUrl = opening.use(await reachDatabase(config)).url;
   const keyring = await loadKeyring(config);
-  const databaseUrl =
-    config.databaseUrl ??
-    opening.adopt(await startPrivatePostgres(join(config.dataDir, 'postgres')), (postgres) => postgres.stop()).url;
   const { db, pool } = opening.adopt(openDb(databaseUrl, log), (opened) => opened.db.destroy());
   await migrate(db);
   const signingKey = await loadSigningKey(db, keyring);
@@ -68,6 +74,7 @@ export async function openInstallation(
   const running = opening.move();
   return {
     ctx,
+    databaseUrl,
     async startApi() {
       const gates = { authenticate: createAuthenticator(ctx), logStaffAction: logStaffAction(ctx) };
       port = running.adopt(await startHttp(ctx, features, gates), close).port;

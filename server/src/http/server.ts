@@ -9,6 +9,7 @@ import { apiRouter, type Gatekeepers } from './api.ts';
 import { answerErrors } from './errors.ts';
 import type { Feature } from './handlers.ts';
 import { serveLiveSocket } from './live-socket.ts';
+import { observeRequests } from './observe.ts';
 import { singlePageApp } from './web-pages.ts';
 
 const FINISH_REQUESTS_WITHIN_MS = 10_000;
@@ -41,6 +42,7 @@ export async function startHttp(ctx: Context, features: Feature[], gates: Gateke
   const { config } = ctx;
   const app = express().disable('etag').disable('x-powered-by').set('trust proxy', config.trustedProxies);
   app.use(securityHeaders(config.publicUrl?.startsWith('https:') ?? false));
+  app.use(observeRequests(ctx));
   app.use(API_PREFIX, apiRouter(ctx, Object.assign({}, ...features.map(({ routes }) => routes)), gates));
   for (const { pages } of features) if (pages) app.use(pages(ctx));
   app.use('/api', refuseUnknown);

@@ -22,6 +22,9 @@ export interface Bus {
   close(): Promise<void>;
 }
 
+/** Each running process has one connection of this name. */
+const LISTENER_NAME = 'reseller listener';
+
 const CHANNEL = 'reseller';
 const FLUSH_AFTER_MS = 15;
 const RECONNECT_AFTER_MS = 1000;
@@ -52,7 +55,12 @@ export async function openBus(connectionString: string, pool: pg.Pool, log: Logg
   }
 
   async function listen() {
-    client = new pg.Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 5000 });
+    client = new pg.Client({
+      connectionString,
+      application_name: LISTENER_NAME,
+      keepAlive: true,
+      connectionTimeoutMillis: 5000,
+    });
     client.on('error', (err) => log.warn({ err }, 'lost the listening connection'));
     client.once('end', () => void setTimeout(reconnect, RECONNECT_AFTER_MS).unref());
     client.on('notification', ({ payload = '' }) => {
@@ -102,4 +110,10 @@ function payloadsOf(origin: string, lines: string[]): string[] {
     payload += `\n${line}`;
   }
   return [...payloads, payload];
+}
+
+/** How many processes have this database open, this one included. */
+export async function countProcesses(pool: pg.Pool): Promise<number> {
+  const listeners = 'select from pg_stat_activity where datname = current_database() and application_name = $1';
+  return (await pool.query(listeners, [LISTENER_NAME])).rows.length;
 }

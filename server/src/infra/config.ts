@@ -32,7 +32,9 @@ export interface SandboxLink {
 }
 
 /** A wrong setting. The command prints its message without a stack. */
-export class SettingError extends Error {}
+export class SettingError extends Error {
+  override name = 'SettingError';
+}
 
 const text = Joi.string().trim().empty('');
 const url = (...scheme: string[]) =>

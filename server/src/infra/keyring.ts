@@ -9,8 +9,8 @@ export interface Keyring {
   /** `boundTo` names the row, so that a sealed value copied into another row does not open. */
   seal(plain: string, boundTo: string): Buffer;
   open(sealed: Buffer, boundTo: string): string;
-  /** Whether the newest key sealed it. */
-  isCurrent(sealed: Buffer): boolean;
+  /** How a value begins when the newest key sealed it. */
+  version: Buffer;
 }
 
 export const newMasterKey = (): string => randomBytes(KEY_BYTES).toString('base64');
@@ -23,14 +23,15 @@ function readKey(text: string) {
   return { bytes, version: createHash('sha256').update(bytes).digest().subarray(0, VERSION_END) };
 }
 
+export const splitKeys = (masterKeys: string): string[] => masterKeys.trim().split(/[\s,]+/);
+
 /** `masterKeys` lists the newest key first, then any that a rotation has not finished with. */
 export function createKeyring(masterKeys: string): Keyring {
-  const [newest = '', ...older] = masterKeys.trim().split(/[\s,]+/);
+  const [newest = '', ...older] = splitKeys(masterKeys);
   const current = readKey(newest);
   const keys = [current, ...older.map(readKey)];
-  const versionOf = (sealed: Buffer) => sealed.subarray(0, VERSION_END);
   return {
-    isCurrent: (sealed) => current.version.equals(versionOf(sealed)),
+    version: current.version,
     seal(plain, boundTo) {
       const nonce = randomBytes(NONCE_END - VERSION_END);
       const cipher = createCipheriv('aes-256-gcm', current.bytes, nonce).setAAD(Buffer.from(boundTo));
@@ -38,7 +39,7 @@ export function createKeyring(masterKeys: string): Keyring {
       return Buffer.concat([current.version, nonce, cipher.getAuthTag(), text]);
     },
     open(sealed, boundTo) {
-      const key = keys.find(({ version }) => version.equals(versionOf(sealed)));
+      const key = keys.find(({ version }) => version.equals(sealed.subarray(0, VERSION_END)));
       if (!key) throw new SettingError('The master key is not the one that sealed this database. Check "MASTER_KEY".');
       const decipher = createDecipheriv('aes-256-gcm', key.bytes, sealed.subarray(VERSION_END, NONCE_END));
       decipher.setAAD(Buffer.from(boundTo)).setAuthTag(sealed.subarray(NONCE_END, TAG_END));

@@ -6,7 +6,7 @@ import type { Config } from './config.ts';
 import { type Db, newId } from './db.ts';
 import { createKeyring, type Keyring, newMasterKey } from './keyring.ts';
 
-const masterKeyFile = ({ dataDir }: Config) => join(dataDir, 'master.key');
+export const masterKeyFile = ({ dataDir }: Config) => join(dataDir, 'master.key');
 
 /** `MASTER_KEY` when it is set; otherwise a key that the first run makes and keeps in the data folder. */
 export async function loadKeyring(config: Config): Promise<Keyring> {
@@ -17,7 +17,7 @@ export async function loadKeyring(config: Config): Promise<Keyring> {
 }
 
 /** Of several processes that start together, one wins, and none sees a half-written file. */
-export async function createOnce(file: string, content: string): Promise<void> {
+async function createOnce(file: string, content: string): Promise<void> {
   const draft = `${file}.${newId()}`;
   await writeFile(draft, content, { mode: 0o600, flush: true });
   try {

@@ -44,6 +44,9 @@ const CHECKS: Record<string, RawBuilder<unknown>> = {
       from order_returns r join return_lines rl on rl.return_id = r.id join order_lines l on l.id = rl.line_id
       where r.status = 'confirmed' group by r.order_id
     ) back on back.order_id = o.id`,
+  'A top-up is credited once': sql`
+    select t.id, coalesce(credited, 0), coalesce(e.amount, 0) from top_ups t
+    full join (select * from ledger_entries where type = 'topup') e on e.cause = 'topup:' || t.id and e.user_id = t.user_id`,
   'Reserved stock is what open orders hold': sql`
     select sku, reserved, coalesce(held.total, 0) from variants v left join (
       select variant_id, sum(qty) as total from order_lines l join orders o on o.id = l.order_id

@@ -1,0 +1,81 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { cp, mkdir, rename } from 'node:fs/promises';
+import { join, relative, resolve } from 'node:path';
+import pg from 'pg';
+import { SettingError } from '../infra/config.ts';
+import { runPostgresProgram } from '../infra/postgres-programs.ts';
+import { reachDatabase } from '../installation.ts';
+import { audit } from './audit.ts';
+import { openExisting, prepareConfig } from './data-folder.ts';
+
+const DUMP = 'database.dump';
+const FILES = 'files';
+
+/** The password goes by the environment, since any user can read a command's arguments. */
+function runOn(databaseUrl: string, program: string, args: string[]) {
+  const url = new URL(databaseUrl);
+  const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
+  url.password = '';
+  return runPostgresProgram(program, ['--no-owner', '--no-privileges', `--dbname=${url}`, ...args], { env }).catch(
+    (error) => {
+      throw new SettingError(error.stderr || error.message);
+    },
+  );
+}
+
+const isEmpty = (dir: string, isIgnored = (_name: string) => false) =>
+  !existsSync(dir) || readdirSync(dir).every(isIgnored);
+const isCluster = (name: string) => name.startsWith('postgres');
+
+export async function backup(folder: string): Promise<void> {
+  const target = resolve(folder);
+  if (!isEmpty(target)) throw new SettingError(`${target} is not empty. Give each backup a new folder.`);
+  await using installation = await openExisting();
+  const { dataDir, masterKey } = installation.ctx.config;
+  if (!relative(dataDir, target).startsWith('..')) throw new SettingError('A backup cannot go inside "DATA_DIR".');
+  await mkdir(target, { recursive: true });
+
+  // The queue holds nothing that the rows do not. Files come second, so that every row's file is there.
+  const unfinished = join(target, `${DUMP}.unfinished`);
+  await runOn(installation.databaseUrl, 'pg_dump', [
+    '--format=custom',
+    '--exclude-schema=bullmq',
+    `--file=${unfinished}`,
+  ]);
+  await cp(dataDir, join(target, FILES), {
+    recursive: true,
+    filter: (path) => !isCluster(relative(dataDir, path)) && existsSync(path),
+  });
+  await rename(unfinished, join(target, DUMP));
+  console.log(`Backed up to ${target}.`);
+  console.log(
+    masterKey
+      ? 'Restoring it needs the present MASTER_KEY.'
+      : 'It holds the master key: keep it as safe as the server.',
+  );
+}
+
+async function assertNoTables(databaseUrl: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  const { rowCount } = await client
+    .query("select from pg_tables where schemaname = 'public'")
+    .finally(() => client.end());
+  if (rowCount) throw new SettingError('The database is not empty. Restore into a new one.');
+}
+
+export async function restore(folder: string): Promise<void> {
+  const source = resolve(folder);
+  if (!existsSync(join(source, DUMP))) throw new SettingError(`${source} is not a finished backup: it has no ${DUMP}.`);
+  const config = prepareConfig();
+  if (!isEmpty(config.dataDir, isCluster))
+    throw new SettingError(`${config.dataDir} is not empty. Set "DATA_DIR" to a new folder.`);
+  await using database = await reachDatabase(config);
+  await assertNoTables(database.url);
+  await runOn(database.url, 'pg_restore', ['--single-transaction', join(source, DUMP)]);
+  for (const name of readdirSync(join(source, FILES))) {
+    await cp(join(source, FILES, name), join(config.dataDir, name), { recursive: true });
+  }
+  console.log(`Restored into ${config.dataDir}.`);
+  await audit();
+}

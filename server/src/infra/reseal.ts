@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import { type Context, rowsOf } from './context.ts';
+import type { Keyring } from './keyring.ts';
+
+const ROWS_AT_ONCE = 500;
+
+/** Every `bytea` column named `sealed…` is bound to its table's primary key, so none can be forgotten here. */
+const sealedColumns = sql<{ table: string; column: string; key: string }>`
+  select t.relname as table, sealed.attname as column, id.attname as key
+  from pg_class t
+  join pg_attribute sealed on sealed.attrelid = t.oid and sealed.attname like 'sealed%' and sealed.atttypid = 'bytea'::regtype
+  join pg_index i on i.indrelid = t.oid and i.indisprimary
+  join pg_attribute id on id.attrelid = t.oid and id.attnum = i.indkey[0]
+  where t.relnamespace = 'public'::regnamespace`;
+
+/** Seals again, under the newest key, whatever an older one sealed. Each row commits by itself. Answers how many. */
+export async function resealAll(ctx: Context, keyring: Keyring): Promise<number> {
+  let resealed = 0;
+  for (const names of await rowsOf(ctx, sealedColumns)) {
+    const [table, column, key] = [sql.id(names.table), sql.id(names.column), sql.id(names.key)];
+    const stale = sql<{ id: string; sealed: Buffer }>`
+      select ${key} as id, ${column} as sealed from ${table}
+      where position(${keyring.version} in ${column}) <> 1 limit ${ROWS_AT_ONCE}`;
+    for (let rows = await rowsOf(ctx, stale); rows.length > 0; rows = await rowsOf(ctx, stale)) {
+      for (const { id, sealed } of rows) {
+        const fresh = keyring.seal(keyring.open(sealed, id), id);
+        // A value that was saved again meanwhile is left as it is.
+        await sql`update ${table} set ${column} = ${fresh} where ${key} = ${id} and ${column} = ${sealed}`.execute(
+          ctx.db,
+        );
+      }
+      resealed += rows.length;
+    }
+  }
+  return resealed;
+}
