@@ -1,1 +1,5 @@
-export { type Sandbox, type SandboxOptions, startSandbox } from './server.ts';
+export { callControl } from './control-client.ts';
+export { type DemoProduct, demoProducts } from './demo/catalog.ts';
+export { drawProduct, drawReceipt } from './demo/pictures.ts';
+export { startSandbox } from './server.ts';
+export { buyerNumber } from './taxonomy.ts';

@@ -21,6 +21,7 @@ export function openSavedState(file: string | undefined) {
       if (!states.has(name)) states.set(name, initialState());
       return states.get(name) as State;
     },
+    save,
     touch() {
       touched = true;
     },

@@ -4,12 +4,13 @@ import { type } from 'arktype';
 import express, { type ErrorRequestHandler, Router } from 'express';
 import { createClock } from './clock.ts';
 import { marketplaceControl, readControlBody } from './control.ts';
+import { marketPages } from './demo/market.ts';
 import { Faults } from './faults.ts';
 import { marketplaces } from './marketplaces/index.ts';
 import { createQuotaCounter } from './quotas.ts';
 import { openSavedState } from './saved-state.ts';
 import { services } from './services/index.ts';
-import type { Definition, Service } from './simulator.ts';
+import type { Definition, Marketplace, Service } from './simulator.ts';
 
 export interface SandboxOptions {
   host?: string;
@@ -22,6 +23,8 @@ export interface SandboxOptions {
 
 export interface Sandbox {
   url: string;
+  /** Writes the state file now. It is also written every second while calls come. */
+  save(): void;
   close(): Promise<void>;
 }
 
@@ -35,6 +38,7 @@ export async function startSandbox(options: SandboxOptions = {}): Promise<Sandbo
   const saved = openSavedState(options.stateFile);
   const control = Router().use(express.json({ limit: '1mb' }));
   const hosted: Pick<Service, 'servesHost' | 'api'>[] = [];
+  const built = new Map<string, Marketplace>();
 
   function build<Made extends Service>(name: string, definition: Definition<unknown, Made>, faults: Faults): Made {
     const made = definition.create({
@@ -51,6 +55,7 @@ export async function startSandbox(options: SandboxOptions = {}): Promise<Sandbo
   for (const [name, definition] of Object.entries(marketplaces)) {
     const faults = new Faults();
     const marketplace = build(name, definition, faults);
+    built.set(name, marketplace);
     control.use(`/${name}`, marketplaceControl(marketplace, faults));
     hosted.push({
       servesHost: marketplace.servesHost,
@@ -68,6 +73,12 @@ export async function startSandbox(options: SandboxOptions = {}): Promise<Sandbo
     next();
   });
   app.use('/control', control);
+  app.use(
+    marketPages(
+      built,
+      saved.stateOf('shown keys', () => new Map()),
+    ),
+  );
   app.use('/:host', (req, res, next) => {
     res.locals.host = req.params.host;
     const service = hosted.find(({ servesHost }) => servesHost(req.params.host));
@@ -79,6 +90,7 @@ export async function startSandbox(options: SandboxOptions = {}): Promise<Sandbo
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    save: saved.save,
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');
