@@ -1,0 +1,1 @@
+export { checkBuybox } from './rounds.ts';

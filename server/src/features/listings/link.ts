@@ -1,0 +1,27 @@
+import type { Context } from '../../infra/context.ts';
+import type { Connector, Shop } from '../../platforms/connector.ts';
+import { PlatformError } from '../../platforms/errors.ts';
+import { type Connection, loadConnection, shopOf, withoutKeys } from '../integrations/index.ts';
+
+/** All that a call to a connection's platform needs. */
+export interface Link {
+  connection: Connection;
+  connector: Connector;
+  shop: Shop;
+}
+
+/** Undefined once the connection has been removed. */
+export async function linkTo(ctx: Context, integrationId: string, { urgent = false } = {}): Promise<Link | undefined> {
+  const connection = await loadConnection(ctx, integrationId);
+  return connection && { connection, connector: connection.connector, shop: shopOf(ctx, connection, { urgent }) };
+}
+
+/** A call's answer, or its failure as a value whose words are fit to store. */
+export async function ask<T>({ connection }: Link, call: T): Promise<Awaited<T> | PlatformError> {
+  try {
+    return await call;
+  } catch (error) {
+    if (!(error instanceof PlatformError)) throw error;
+    return new PlatformError(error.kind, withoutKeys(connection, error.message), error.retryAfterMs);
+  }
+}

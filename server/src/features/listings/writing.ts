@@ -1,0 +1,96 @@
+import { sql } from 'kysely';
+import { type Context, rowOf, rowsOf, transaction } from '../../infra/context.ts';
+import type { Handle } from '../../platforms/connector.ts';
+import { PlatformError } from '../../platforms/errors.ts';
+import { isWaitingIn, LOST, newBatch, offerUpdateOf, openBatches, send, settle } from './batches.ts';
+import { createSome } from './creating.ts';
+import { ask, type Link } from './link.ts';
+import { HOUR, paceOf } from './pace.ts';
+import { changeListings, LISTING_COLUMNS, lockListings, refOf, withIds } from './rows.ts';
+import type { Batch, Listing } from './tables.ts';
+import type { DutyPlan } from './turns.ts';
+
+/** A batch that is still open after this long is taken for lost, and its listings are read back. */
+const BATCH_EXPIRES_MS = 4 * HOUR;
+
+type OpenBatch = Batch & { ticket: Handle; sentAt: Date };
+
+const ticketsOf = ({ connection }: Link) =>
+  sql`listing_batches where integration_id = ${connection.id} and ticket is not null`;
+
+const hasRoom = (link: Link) =>
+  sql`(select count(*) from ${ticketsOf(link)}) < ${link.connector.maxOpenBatches ?? Number.MAX_SAFE_INTEGER}`;
+
+const updatesOf = ({ connection }: Link) => sql`integration_id = ${connection.id} and state <> 'unsent'`;
+const createsOf = ({ connection }: Link) => sql`integration_id = ${connection.id} and state = 'unsent'`;
+
+const earliest = (which: ReturnType<typeof updatesOf>) =>
+  sql`(select min(write_due_at) from listings where ${which} and write_due_at is not null)`;
+
+async function checkOneBatch(ctx: Context, link: Link): Promise<void> {
+  const pace = paceOf(ctx.config);
+  // Moved on before the call, so that a batch whose check fails does not stand before the others.
+  const [batch] = await rowsOf(
+    ctx,
+    sql<OpenBatch>`
+      update listing_batches set check_at = ${pace.after(link.connector.pollMs.batch)}
+      where id = (select id from ${ticketsOf(link)} order by check_at limit 1)
+      returning id, integration_id, kind, listing_ids, ticket, sent_at`,
+  );
+  if (!batch) return;
+  const members = sql<Listing>`select ${LISTING_COLUMNS} from listings where ${withIds(batch.listingIds)}`;
+  const waiting = (await rowsOf(ctx, members)).filter((listing) => isWaitingIn(listing, batch));
+  const answer = await ask(link, link.connector.checkBatch?.(link.shop, batch.ticket, waiting.map(refOf)));
+  const isExpired = pace.isOlderThan(batch.sentAt, BATCH_EXPIRES_MS);
+  if (answer instanceof PlatformError && answer.kind !== 'refused' && !isExpired) throw answer;
+  const outcome = !answer || answer instanceof PlatformError ? LOST : answer;
+  await settle(ctx, [{ batch, outcome: isExpired ? { results: outcome.results } : outcome }]);
+}
+
+async function updateSome(ctx: Context, link: Link): Promise<void> {
+  const { connection, connector, shop } = link;
+  const { batch, offers } = await transaction(ctx, async (tx) => {
+    const isDue = sql`${updatesOf(link)} and write_due_at <= now()`;
+    const first = sql`select id from listings where ${isDue} order by write_due_at limit ${connector.batchSizes.update}`;
+    const due = await lockListings(tx, sql`id = any(array(${first})) and ${isDue}`);
+    const batch = newBatch('update', connection.id, due);
+    const offers = due.map((listing) =>
+      offerUpdateOf(listing, {
+        price: listing.price !== listing.sentPrice,
+        stock: listing.stock !== listing.sentStock,
+      }),
+    );
+    if (due.length > 0) await openBatches(tx, [batch]);
+    await changeListings(tx, due, ({ price, stock, sentStock, revision, doubt }) => ({
+      ...{ batchId: batch.id, sentPrice: price, sentStock: stock, isSendingStock: stock !== sentStock },
+      ...{ revision: revision + 1, doubt: doubt === 'arrival' ? doubt : null },
+    }));
+    return { batch, offers };
+  });
+  if (offers.length > 0) await send(ctx, link, batch, () => connector.updateOffers(shop, offers));
+}
+
+/** Each step takes one piece of each kind of work, so that a large publish job starves neither of the others. */
+export const writing: DutyPlan = {
+  duty: 'write',
+  holdsUp: sql`(write_due_at is not null or batch_id is not null)`,
+  async step(ctx, link) {
+    const due = await rowOf(
+      ctx,
+      sql<Record<'check' | 'update' | 'create', boolean | null>>`
+        select (select min(check_at) from ${ticketsOf(link)}) <= now() + interval '5 ms' as check,
+          has_room and ${earliest(updatesOf(link))} <= now() as update,
+          has_room and ${earliest(createsOf(link))} <= now() as create
+        from (select ${hasRoom(link)} as has_room) room`,
+    );
+    // An update may take the last room for an open batch, so the create then waits for the next step.
+    const mayCreate = due.create && !(due.update && link.connector.maxOpenBatches);
+    if (due.update) await updateSome(ctx, link);
+    if (mayCreate) await createSome(ctx, link);
+    if (due.check) await checkOneBatch(ctx, link);
+    return Boolean(due.check || due.update || due.create);
+  },
+  nextDueAt: (link) => sql`least(
+    (select min(check_at) from ${ticketsOf(link)}),
+    case when ${hasRoom(link)} then least(${earliest(updatesOf(link))}, ${earliest(createsOf(link))}) end)`,
+};
