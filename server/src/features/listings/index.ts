@@ -1,5 +1,4 @@
 export { countListingsOnSale, markOffersUnknown, syncListings, unlinkListings, wakeConnection } from './connection.ts';
 export { offersOfListings } from './offers.ts';
 export { LISTED_STATES, requestListings } from './requests.ts';
-export type { Reason } from './tables.ts';
 export { setUndercutPrices } from './undercuts.ts';
