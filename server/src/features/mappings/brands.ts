@@ -2,6 +2,7 @@ import type { PlatformId } from '@reseller/core';
 import type { BodyOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
+import type { Named } from '../../platforms/connector.ts';
 import { getSettings } from '../settings/index.ts';
 import { keyOf } from './attribute-rules.ts';
 import { best, likenessTo } from './likeness.ts';
@@ -25,10 +26,22 @@ export async function listBrandMappings(ctx: Context, platform: PlatformId) {
   }));
 }
 
+function spellingsOf(name: string): Set<string> {
+  const capitals = (text: string) => text.toLocaleUpperCase('tr');
+  return new Set([name, name.toLocaleLowerCase('tr').replace(/(?<=^|\s)\S/gu, capitals), capitals(name)]);
+}
+
+/** Trendyol's search minds case, so the usual spellings are tried until one finds the very name. */
 export async function findRemoteBrands(ctx: Context, platform: PlatformId, q: string) {
+  const isExact = ({ name }: Named) => keyOf(name) === keyOf(q);
+  const found = new Map<string, Named>();
+  for (const spelling of spellingsOf(q)) {
+    const brands = await remoteBrands(ctx, platform, spelling);
+    for (const brand of brands) found.set(brand.id, brand);
+    if (brands.some(isExact)) break;
+  }
   const likeQuery = likenessTo(q);
-  const found = await remoteBrands(ctx, platform, q);
-  return best(found, ({ name }) => 1 + likeQuery(name) + Number(keyOf(name) === keyOf(q)));
+  return best([...found.values()], (brand) => 1 + likeQuery(brand.name) + Number(isExact(brand)));
 }
 
 export async function mapBrand(

@@ -85,8 +85,8 @@ test('staff are told when a list cannot be read', async () => {
   const categoriesOf = (platform) => refusal(read('remote-categories', { q: 'giyim' }, platform));
   expect((await categoriesOf('n11')).code).toBe('not_connected');
   expect((await categoriesOf('shopify')).fields).toEqual({ platform: 'invalid' });
-  await trendyol.revokeKeys();
-  expect((await refusal(read('remote-brands', { q: 'Poyraz' }))).code).toBe('platform_failed');
+  await (await connect('n11')).revokeKeys();
+  expect((await categoriesOf('n11')).code).toBe('platform_failed');
 });
 
 test('mapping by name makes a catalog ready on all nine platforms', async () => {
