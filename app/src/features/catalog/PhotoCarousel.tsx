@@ -1,62 +1,36 @@
-import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { formatCount, t } from '../../i18n/index.ts';
-import { makeStyles, ProductImage, radius, space } from '../../ui/index.ts';
+import { ProductImage, space } from '../../ui/index.ts';
 import type { Product } from './queries.ts';
 
-const HEIGHT = 240;
+/** Small enough for the next photo to show at the edge, and for the price field to fit beneath. */
+const PHOTO_SIZE = 220;
 
 export function PhotoCarousel({ images }: Pick<Product, 'images'>) {
-  const styles = useStyles();
-  const [width, setWidth] = useState(0);
-  const [shown, setShown] = useState(0);
-  if (images.length === 0) {
-    return (
-      <View style={[styles.frame, styles.page]}>
-        <ProductImage url={null} size={HEIGHT / 2} />
-      </View>
-    );
-  }
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <ScrollView
-        horizontal
-        pagingEnabled
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setShown(Math.round(Math.abs(nativeEvent.contentOffset.x) / width))}
-      >
-        {images.map(({ id, url }, index) => (
-          <View key={id} style={[styles.page, { width }]}>
-            <ProductImage url={url} size={HEIGHT} label={t('catalog.photo', { number: formatCount(index + 1) })} />
-          </View>
-        ))}
-      </ScrollView>
-      {images.length > 1 && (
-        <View aria-hidden style={styles.dots}>
-          {images.map(({ id }, index) => (
-            <View key={id} style={[styles.dot, index === shown && styles.shownDot]} />
-          ))}
-        </View>
-      )}
-    </View>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      snapToInterval={PHOTO_SIZE + space.md}
+      decelerationRate="fast"
+      showsHorizontalScrollIndicator={false}
+      style={styles.edgeToEdge}
+      contentContainerStyle={styles.photos}
+    >
+      {images.length === 0 && <ProductImage url={null} size={PHOTO_SIZE / 2} />}
+      {images.map(({ id, url }, index) => (
+        <ProductImage
+          key={id}
+          url={url}
+          size={PHOTO_SIZE}
+          label={t('catalog.photo', { number: formatCount(index + 1) })}
+        />
+      ))}
+    </ScrollView>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  frame: { borderRadius: radius.sheet, overflow: 'hidden', backgroundColor: colors.wash },
-  page: { alignItems: 'center' },
-  dots: {
-    position: 'absolute',
-    bottom: space.sm,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    gap: 6,
-    padding: 6,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
-  },
-  dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.muted },
-  shownDot: { width: 16, backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({
+  edgeToEdge: { flexGrow: 0, marginHorizontal: -space.edge },
+  photos: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingHorizontal: space.edge },
+});

@@ -9,7 +9,7 @@ import { ProductListings } from '../listings/ProductListings.tsx';
 import { variantName } from '../listings/variant-name.ts';
 import { PhotoCarousel } from './PhotoCarousel.tsx';
 import { OrderButton, ResellerFooter } from './ProductFooter.tsx';
-import { Profit } from './Profit.tsx';
+import { ProfitDetails } from './Profit.tsx';
 import { createPriceDraft } from './price-draft.ts';
 import { isInStore, type Product, useProduct, useToggleFavorite, type Variant } from './queries.ts';
 import { SalePriceField } from './SalePriceField.tsx';
@@ -49,7 +49,7 @@ function ProductPage({ id }: { id: string }) {
             </Stack>
             {isReseller && selling && (
               <>
-                <Profit {...selling} />
+                <ProfitDetails {...selling} />
                 <SellingActions {...selling} />
                 <ProductListings productId={id} />
               </>

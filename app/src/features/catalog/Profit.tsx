@@ -21,58 +21,55 @@ import { type Selling, type TypedPrices, useTypedPrices, validPrice } from './pr
 import { type Terms, useTerms } from './queries.ts';
 import { headlineProfit, type PlatformTerms, platformSale } from './selling-terms.ts';
 
-/** Everything that follows from the typed price. */
-export function Profit(selling: Selling) {
-  const { product, variant } = selling;
-  const prices = useTypedPrices(selling);
-  const price = validPrice(prices, variant);
-  const costsDiffer = product.variants.some((other) => other.resellerPrice !== variant.resellerPrice);
+/** The headline figure, and what was taken off the price to reach it. */
+export function Profit({ product, variant, price }: Selling & { price: Minor | null }) {
   return (
     <QueryView query={useTerms(product.id)}>
-      {(terms) => (
-        <>
-          <Headline {...selling} terms={terms} price={price} />
-          {(prices.singles || (costsDiffer && price !== null)) && (
-            <VariantProfits {...selling} terms={terms} prices={prices} />
-          )}
-          {price !== null && terms.platforms.length > 0 && (
-            <Section title={t('catalog.youKeep')} note={t('catalog.youKeepNote')}>
-              {terms.platforms.map((platform, index) => (
-                <YouKeep
-                  key={platform.platform}
-                  terms={platform}
-                  sale={platformSale(price, product, variant, platform)}
-                  startsOpen={index === 0}
-                />
-              ))}
-            </Section>
-          )}
-        </>
-      )}
-    </QueryView>
-  );
-}
-
-function Headline({ product, variant, terms, price }: Selling & { terms: Terms; price: Minor | null }) {
-  const lines = price === null ? null : headlineProfit(price, product, variant, terms);
-  return (
-    <Section padded>
-      <Stack gap="sm">
-        <Stack row wrap gap="md" justify="space-between" aria-live="polite">
-          <Text variant="heading">{t('catalog.profit')}</Text>
-          {lines && <Amount testID="profit" variant="title" kind="profit" value={lines.profit} />}
-        </Stack>
-        {lines ? (
+      {(terms) => {
+        if (price === null) return <Text color="muted">{t('catalog.profitHint')}</Text>;
+        const lines = headlineProfit(price, product, variant, terms);
+        return (
           <Stack gap="xs">
+            <Stack row wrap gap="md" justify="space-between" aria-live="polite">
+              <Text variant="heading">{t('catalog.profit')}</Text>
+              <Amount testID="profit" variant="title" kind="profit" value={lines.profit} />
+            </Stack>
             <Deduction label={t('catalog.resellerPrice')} value={toMinor(variant.resellerPrice)} />
             <Deduction label={commissionLabel(terms)} value={lines.commission} />
             <Deduction label={t('catalog.shipping')} value={lines.cargo} />
           </Stack>
-        ) : (
-          <Text color="muted">{t('catalog.profitHint')}</Text>
-        )}
-      </Stack>
-    </Section>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+/** The profit on each variant, where they differ, and on each connected platform. */
+export function ProfitDetails(selling: Selling) {
+  const { product, variant } = selling;
+  const terms = useTerms(product.id).data;
+  const prices = useTypedPrices(selling);
+  if (!terms) return null;
+  const price = validPrice(prices, variant);
+  const costsDiffer = product.variants.some((other) => other.resellerPrice !== variant.resellerPrice);
+  return (
+    <>
+      {(prices.singles || (costsDiffer && price !== null)) && (
+        <VariantProfits {...selling} terms={terms} prices={prices} />
+      )}
+      {price !== null && terms.platforms.length > 0 && (
+        <Section title={t('catalog.youKeep')} note={t('catalog.youKeepNote')}>
+          {terms.platforms.map((platform, index) => (
+            <YouKeep
+              key={platform.platform}
+              terms={platform}
+              sale={platformSale(price, product, variant, platform)}
+              startsOpen={index === 0}
+            />
+          ))}
+        </Section>
+      )}
+    </>
   );
 }
 

@@ -1,8 +1,10 @@
 import { t } from '../../i18n/index.ts';
 import { AmountField, Section, Stack, SwitchRow } from '../../ui/index.ts';
 import { variantName } from '../listings/variant-name.ts';
-import { priceProblem, type Selling, typedFor, useTypedPrices } from './price-draft.ts';
+import { Profit } from './Profit.tsx';
+import { priceProblem, type Selling, typedFor, useTypedPrices, validPrice } from './price-draft.ts';
 
+/** The profit sits right under the field, so that the keyboard does not cover it. */
 export function SalePriceField(selling: Selling) {
   const { product, variant, draft } = selling;
   const prices = useTypedPrices(selling);
@@ -17,7 +19,7 @@ export function SalePriceField(selling: Selling) {
 
   return (
     <Section>
-      <Stack padding="lg">
+      <Stack padding="lg" gap="md">
         <AmountField
           large
           ref={draft.input}
@@ -31,6 +33,7 @@ export function SalePriceField(selling: Selling) {
             )
           }
         />
+        <Profit {...selling} price={validPrice(prices, variant)} />
       </Stack>
       {product.variants.length > 1 && (
         <SwitchRow title={t('catalog.priceSingly')} value={singles !== null} onChange={priceSingly} />

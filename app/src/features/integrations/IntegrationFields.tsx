@@ -1,7 +1,19 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useApiMutation } from '../../api/index.ts';
 import { amountToType, t } from '../../i18n/index.ts';
-import { AmountField, Button, confirm, Row, Section, Stack, Text, TextField, toastError } from '../../ui/index.ts';
+import {
+  AmountField,
+  Button,
+  confirm,
+  Icon,
+  Row,
+  Section,
+  Stack,
+  Text,
+  TextField,
+  toastError,
+} from '../../ui/index.ts';
 import type { Integration } from './queries.ts';
 import type { IntegrationForm, KeyName } from './useIntegrationForm.ts';
 
@@ -53,7 +65,13 @@ export function TermsFields({ integration, form }: FieldsProps) {
   if (!open) {
     return (
       <Section>
-        <Row title={t('integrations.terms')} subtitle={t('integrations.termsHint')} onPress={() => setOpen(true)} />
+        <Row
+          title={t('integrations.terms')}
+          subtitle={t('integrations.termsHint')}
+          trailing={<Icon icon={ChevronDown} color="muted" size={18} />}
+          chevron={false}
+          onPress={() => setOpen(true)}
+        />
       </Section>
     );
   }
