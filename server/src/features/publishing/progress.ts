@@ -3,12 +3,10 @@ import { type Context, type Job, type Lane, rowsOf, tell, transaction } from '..
 import { requestListings, wakeConnection } from '../listings/index.ts';
 import { assess, PRODUCTS_PER_STEP, SKIPPING } from './readiness.ts';
 import type { Mode, Part } from './tables.ts';
+import { IS_UNFINISHED, tally } from './tally.ts';
 
-export const PUBLISHING: Lane = { name: 'publishing', concurrency: 9 };
-
-/** An item that has no answer by then fails. Its listing goes on trying. */
-const JOB_DEADLINE = sql`interval '6 hours'`;
-const IS_UNFINISHED = sql`done + failed + skipped < total`;
+/** Few slots, because the fan-out waits for every step that is adding listings. */
+export const PUBLISHING: Lane = { name: 'publishing', concurrency: 3 };
 
 type NextProducts = Part & { jobId: string; userId: string; mode: Mode; staged: number; total: number };
 
@@ -47,43 +45,6 @@ async function stageSome(ctx: Context, integrationId: string): Promise<void> {
   });
   if (staged + productIds.length === next.total) await wakeConnection(ctx, integrationId);
   advanceSoon(ctx, integrationId);
-}
-
-/** Ends the items whose listings all have an answer. One refused variant fails its product. */
-async function tally(ctx: Context, integrationId: string): Promise<void> {
-  const jobs = await rowsOf(
-    ctx,
-    sql<{ jobId: string; userId: string }>`
-      with answered as (
-        select job_id, platform, product_id from publish_parts join publish_items i using (job_id, platform)
-        where integration_id = ${integrationId} and ${IS_UNFINISHED} and outcome = 'pending'
-          and (started_at < now() - ${JOB_DEADLINE} or not exists (
-            select from listings l
-            where l.integration_id = ${integrationId} and l.product_id = i.product_id and awaited is not null))),
-      judged as (
-        select answered.*, worst.detail,
-          case when worst.id is null then 'connection_removed' else worst.reason end as reason
-        from answered left join lateral (
-          select l.id, case when awaited is null then failure else 'platform_timeout' end as reason,
-            case when awaited is null then failure_detail else l.detail end as detail
-          from variants v join listings l on l.integration_id = ${integrationId} and l.variant_id = v.id
-          where v.product_id = answered.product_id order by reason nulls last limit 1) worst on true),
-      ended as (
-        update publish_items i set reason = judged.reason, detail = judged.detail, outcome = case
-          when judged.reason is null then 'done' when judged.reason = any(${SKIPPING}) then 'skipped' else 'failed' end
-        from judged
-        where (i.job_id, i.platform, i.product_id) = (judged.job_id, judged.platform, judged.product_id)
-          and i.outcome = 'pending'
-        returning i.job_id, i.platform, i.outcome)
-      update publish_parts p set done = p.done + c.done, failed = p.failed + c.failed, skipped = p.skipped + c.skipped
-      from (
-        select job_id, platform, count(*) filter (where outcome = 'done') as done,
-          count(*) filter (where outcome = 'failed') as failed, count(*) filter (where outcome = 'skipped') as skipped
-        from ended group by job_id, platform) c
-      where (p.job_id, p.platform) = (c.job_id, c.platform)
-      returning p.job_id, (select user_id from publish_jobs where id = p.job_id)`,
-  );
-  for (const { jobId, userId } of jobs) tell(ctx, userId, { type: 'job', id: jobId });
 }
 
 /** One bounded step of a connection's unfinished jobs. It never calls the platform: the reconciler does. */
