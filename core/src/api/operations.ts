@@ -27,7 +27,7 @@ export const operationRoutes = {
   'GET /admin/settings': { summary: 'Read the settings', access: 'staff', reply: settings },
   'PATCH /admin/settings': { summary: 'Change settings', access: 'staff', body: s.partial(settings), reply: settings },
   'GET /admin/today': {
-    summary: 'Count what needs doing',
+    summary: 'Count what needs doing, up to 1000 of each kind',
     access: 'staff',
     reply: s.object({
       toPack: s.count,

@@ -1,6 +1,8 @@
 import type { Bps, FeeSchedule, Minor, PlatformId } from '@reseller/core';
 import type { PlatformHttp, Quota, Reply } from './http.ts';
-import type { OrderPart, OrderQuery, RemoteReturn, Shipment, UnreadableOrder } from './orders.ts';
+import type { Handle, OrderPart, OrderQuery, RemoteReturn, Shipment, UnreadableOrder } from './orders.ts';
+
+export type { Handle };
 
 /**
  * One platform, as translation only: no database, no clock of its own, no retries.
@@ -81,9 +83,6 @@ export interface KeyField {
 
 /** `category` and `brand` are the operator's mappings; `ean13` is a barcode with a valid check digit. */
 export type Need = 'category' | 'brand' | 'image' | 'ean13';
-
-/** What a connector wants back later. It is stored as JSON, and only that connector reads it. */
-export type Handle = Record<string, string>;
 
 export interface Named {
   id: string;

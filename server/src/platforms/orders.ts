@@ -1,5 +1,7 @@
 import type { Bps, Minor } from '@reseller/core';
-import type { Handle } from './connector.ts';
+
+/** What a connector wants back later. It is stored as JSON, and only that connector reads it. */
+export type Handle = Record<string, string>;
 
 export interface OrderQuery {
   /** Everything changed since then is wanted. The caller has allowed for overlap. */

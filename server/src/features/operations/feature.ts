@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import type { Feature } from '../../http/handlers.ts';
 import { openApiDocument } from '../../http/openapi.ts';
+import { metricsPage } from './metrics.ts';
+import { countToday } from './today.ts';
 
 const document = JSON.stringify(openApiDocument());
 
@@ -11,5 +13,7 @@ export const operations: Feature = {
       return { status: 'ok' as const };
     },
     'GET /openapi.json': () => ({ contentType: 'application/json', content: document }),
+    'GET /admin/today': countToday,
   },
+  pages: metricsPage,
 };
