@@ -36,6 +36,7 @@ export const moneyRoutes = {
       topUpNeeded: s.amount,
       transactions: s.list(transaction),
       announcements: s.list(announcement),
+      /** Counted up to 100. */
       unreadNotifications: s.count,
       /** Resellers only. */
       monthProfit: s.optional(s.amount),

@@ -1,0 +1,1 @@
+export { latestAnnouncements, postAnnouncement } from './announcements.ts';

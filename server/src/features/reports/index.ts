@@ -1,0 +1,1 @@
+export { netProfit } from './profit.ts';

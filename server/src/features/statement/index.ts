@@ -1,0 +1,2 @@
+export { latestTransactions } from './entries.ts';
+export { spanOf } from './period.ts';
