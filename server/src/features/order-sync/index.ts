@@ -1,0 +1,1 @@
+export { importOrdersNow } from './turns.ts';
