@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ItemOf } from '@reseller/core/api';
+import { formatAge } from '../../i18n/index.ts';
+import { Row, Text } from '../../ui/index.ts';
+import { UnreadDot } from '../../ui/UnreadDot.tsx';
+
+export function AnnouncementRow({ id, title, body, publishedAt, read }: ItemOf<'GET /announcements'>) {
+  const { navigate } = useNavigation();
+  return (
+    <Row
+      title={title}
+      titleLines={2}
+      strong={!read}
+      subtitle={
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {formatAge(publishedAt)} · {body}
+        </Text>
+      }
+      trailing={read ? undefined : <UnreadDot />}
+      onPress={() => navigate('Announcement', { id })}
+    />
+  );
+}

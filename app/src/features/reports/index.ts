@@ -1,0 +1,1 @@
+export { ProfitSum } from './ProfitSum.tsx';

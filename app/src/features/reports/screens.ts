@@ -1,0 +1,4 @@
+import type { Screens } from '../../navigation/routes.ts';
+import { ReportsScreen } from './ReportsScreen.tsx';
+
+export const reportsScreens = { Reports: ReportsScreen } satisfies Screens;

@@ -1,0 +1,2 @@
+export { PeriodPicker, usePeriod } from './PeriodPicker.tsx';
+export { TransactionRow } from './TransactionRow.tsx';
