@@ -25,8 +25,6 @@ interface Action {
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
   icon?: Glyph;
-  /** For a screen reader, when the label alone does not say what it acts on. */
-  spokenLabel?: string;
   loading?: boolean;
   /** 44 pt high rather than 52. */
   compact?: boolean;
@@ -45,7 +43,7 @@ export function Button(props: ButtonProps) {
   const { text, fill } = VARIANTS[variant];
   return (
     <Touchable
-      aria-label={props.spokenLabel ?? label}
+      aria-label={label}
       aria-busy={loading}
       disabled={useDisabled(props) || loading}
       onPress={() => onPress()}

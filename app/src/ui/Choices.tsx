@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { formatCount, isRtl } from '../i18n/index.ts';
 import { Text } from './Text.tsx';
@@ -51,8 +51,12 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChoicesP
 export function Tabs<Value>({ label, options, value, onChange }: ChoicesProps<Value>) {
   const styles = useStyles();
   const scroller = useRef<ScrollViewInstance>(null);
-  // Layout positions count from the left, which right-to-left scrolling does not.
-  const reveal = (x: number) => isRtl || scroller.current?.scrollTo({ x: Math.max(0, x - 2 * size.target) });
+  const starts = useRef(new Map<Value, number>());
+  const reveal = useCallback(() => {
+    // Layout positions count from the left, which right-to-left scrolling does not.
+    if (!isRtl) scroller.current?.scrollTo({ x: Math.max(0, (starts.current.get(value) ?? 0) - 2 * size.target) });
+  }, [value]);
+  useEffect(reveal, [reveal]);
   return (
     <ScrollView
       {...SIDEWAYS}
@@ -65,12 +69,14 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoicesProps<Va
           const selected = option.value === value;
           return (
             <Touchable
-              // A new key makes the selected tab report its place, so that it can be scrolled into view.
-              key={`${option.value}-${selected}`}
+              key={String(option.value)}
               role="tab"
               aria-selected={selected}
               onPress={() => onChange(option.value)}
-              onLayout={selected ? (event) => reveal(event.nativeEvent.layout.x) : undefined}
+              onLayout={({ nativeEvent }) => {
+                starts.current.set(option.value, nativeEvent.layout.x);
+                if (selected) reveal();
+              }}
               style={[styles.tab, selected && styles.selectedTab]}
             >
               <Text strong color={selected ? 'accent' : 'muted'}>

@@ -17,7 +17,7 @@ type ToggleRowProps = Toggle & Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'l
 /** The whole row is the switch, so it is one large target and one stop for a screen reader. */
 export function SwitchRow({ value, onChange, disabled, ...row }: ToggleRowProps) {
   const colors = useColors();
-  const track = value ? colors.accent : colors.muted;
+  const track = value ? colors.accent : colors.idle;
   return (
     <Touchable
       role="switch"
@@ -82,6 +82,6 @@ const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = makeStyles((colors) => ({
   target: { ...centred, width: size.target, height: size.target },
-  box: { ...centred, width: 24, height: 24, borderRadius: 12, borderWidth: 1.5, borderColor: colors.muted },
+  box: { ...centred, width: 24, height: 24, borderRadius: 12, borderWidth: 1.5, borderColor: colors.idle },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

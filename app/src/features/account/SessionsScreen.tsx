@@ -1,9 +1,21 @@
 import type { ItemOf } from '@reseller/core/api';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useApiMutation, useApiQuery } from '../../api/index.ts';
 import { formatAge, formatDate, t } from '../../i18n/index.ts';
-import { Button, confirm, IconBadge, QueryView, Row, Screen, Section, toast, toastError } from '../../ui/index.ts';
+import {
+  Button,
+  confirm,
+  IconBadge,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  toast,
+  toastError,
+} from '../../ui/index.ts';
 
 type Session = ItemOf<'GET /sessions'>;
 
@@ -54,13 +66,13 @@ function SessionRow({
 }) {
   const revoke = useApiMutation('DELETE /sessions/{id}', { refreshes: ['account'] });
   const button = (
-    <Button
+    <IconButton
       writes
-      compact
-      variant="danger"
-      label={t('account.sessions.revoke')}
-      spokenLabel={t('account.sessions.revokeDevice', { device })}
-      loading={revoke.isPending}
+      mirrored
+      icon={LogOut}
+      color="negative"
+      label={t('account.sessions.revokeDevice', { device })}
+      disabled={revoke.isPending}
       onPress={() =>
         askToRevoke(t('account.sessions.revokeTitle', { device }), () => revoke.mutateAsync({ params: { id } }))
       }

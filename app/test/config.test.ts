@@ -1,0 +1,28 @@
+import { execFileSync } from 'node:child_process';
+import { Platform } from 'react-native';
+
+const nativeProjects = () =>
+  JSON.parse(
+    execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
+      cwd: `${__dirname}/..`,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    }),
+  )._internal.modResults;
+
+const ASKED = {
+  ios: ({ infoPlist }) => Object.keys(infoPlist).flatMap((key) => /^NS(\w+)UsageDescription$/.exec(key)?.[1] ?? []),
+  android: ({ manifest }) =>
+    manifest.manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name'].replace('android.permission.', '')),
+};
+
+const USED = {
+  ios: 'Camera FaceID PhotoLibrary PhotoLibraryAdd',
+  android: 'CAMERA INTERNET READ_EXTERNAL_STORAGE USE_BIOMETRIC USE_FINGERPRINT VIBRATE WRITE_EXTERNAL_STORAGE',
+};
+
+test('the native project asks only for the permissions that the app uses', () => {
+  const asked = ASKED[Platform.OS](nativeProjects()[Platform.OS]);
+  expect(asked.sort().join(' ')).toBe(USED[Platform.OS]);
+});
