@@ -1,3 +1,4 @@
+import { text } from 'node:stream/consumers';
 import { ApiError, invalidField, LIMITS } from '@reseller/core';
 import type { Access, Route } from '@reseller/core/api';
 import express, { type Request, type Response, type Router } from 'express';
@@ -20,19 +21,25 @@ const ROLES: Record<Exclude<Access, 'public'>, Role[]> = {
   staff: ['staff'],
 };
 
-const parseJson = express.json({ limit: LIMITS.jsonBodyBytes, type: () => true, inflate: false });
-
-const readJson = (req: Request, res: Response) =>
-  new Promise((resolve, reject) => parseJson(req, res, (error) => (error ? reject(error) : resolve(req.body ?? {}))));
-
-async function* readUpload(req: Request, mostBytes: number): AsyncIterable<Buffer> {
-  const tooLarge = () => new ApiError('too_large', `The file is larger than ${mostBytes / 1e6} MB`);
+/** Express's own parser reads an oversized body to its end before it refuses it. */
+async function* readBytes(req: Request, mostBytes: number): AsyncIterable<Buffer> {
+  const tooLarge = () => new ApiError('too_large', `The body is larger than ${mostBytes / 1e6} MB`);
   if (Number(req.headers['content-length']) > mostBytes) throw tooLarge();
   let bytes = 0;
   for await (const chunk of req.iterator({ destroyOnReturn: false })) {
     bytes += chunk.length;
     if (bytes > mostBytes) throw tooLarge();
     yield chunk;
+  }
+}
+
+async function readJson(req: Request): Promise<unknown> {
+  const body = await text(readBytes(req, LIMITS.jsonBodyBytes));
+  try {
+    return JSON.parse(body || '{}');
+  } catch {
+    // The parser's message can quote the body, and with it a password.
+    throw invalidField('body', 'invalid', 'must be a JSON object');
   }
 }
 
@@ -78,13 +85,13 @@ function serve(ctx: Context, spec: ListedRoute, handle: (ctx: Context, call: nev
     const input = {
       params: readParams?.(req.params),
       query: readQuery?.(req.query),
-      body: readBody?.(await readJson(req, res)),
+      body: readBody?.(await readJson(req)),
     };
     const call = {
       ...input,
       user,
       clientAddress,
-      upload: spec.uploadBytes && readUpload(req, spec.uploadBytes),
+      upload: spec.uploadBytes && readBytes(req, spec.uploadBytes),
       idempotencyKey: spec.idempotent && readIdempotencyKey(req),
     };
     const act = async () => handle(ctx, call as never);

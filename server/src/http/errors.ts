@@ -1,4 +1,4 @@
-import { ApiError, ERROR_STATUSES, invalidField, LIMITS } from '@reseller/core';
+import { ApiError, ERROR_STATUSES, invalidField } from '@reseller/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isDatabaseAway } from '../infra/db.ts';
@@ -9,9 +9,9 @@ export function refusalOf(error: unknown): ApiError | undefined {
   if (isDatabaseAway(error)) return new ApiError('unavailable', 'The database is not answering; try again shortly');
   // Express marks what it could not parse with a status. Its message can quote the body, so it is not passed on.
   const { status = 500 } = error as { status?: number };
-  if (status === 413) return new ApiError('too_large', `The body is larger than ${LIMITS.jsonBodyBytes / 1e6} MB`);
+  if (status === 413) return new ApiError('too_large', 'The body is too large');
   if (error instanceof URIError) return invalidField('path', 'invalid', 'is not a valid address');
-  return status < 500 ? invalidField('body', 'invalid', 'must be a JSON object in UTF-8') : undefined;
+  return status < 500 ? invalidField('body', 'invalid', 'could not be read') : undefined;
 }
 
 export function answerErrors(log: Logger): ErrorRequestHandler {
