@@ -22,7 +22,7 @@ export interface PriceRule {
 
 export const DEFAULT_PRICE_RULE: PriceRuleText = {
   adjustType: 'percent',
-  value: '0',
+  value: '0.00',
   lossProtection: true,
   minMarginPct: '0',
   undercut: false,

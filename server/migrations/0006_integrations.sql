@@ -15,7 +15,7 @@ create table integrations (
   cargo_cost bigint check (cargo_cost >= 0),
   stock_cap integer not null default 100 check (stock_cap > 0),
   price_rule jsonb not null default '{
-    "adjustType": "percent", "value": "0", "lossProtection": true,
+    "adjustType": "percent", "value": "0.00", "lossProtection": true,
     "minMarginPct": "0", "undercut": false, "undercutStep": "1.00"
   }',
   last_error text,
