@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { type Context, type Tx, transaction } from '../../infra/context.ts';
 import { newId } from '../../infra/db.ts';
+import { LEASE, whileRenewing } from '../../infra/lease.ts';
 import type { OfferUpdate, WriteOutcome } from '../../platforms/connector.ts';
 import { PlatformError } from '../../platforms/errors.ts';
 import { connectors } from '../../platforms/index.ts';
 import { afterWrite, type Ending } from './after-write.ts';
-import { LEASE, whileRenewing } from './lease.ts';
 import { ask, type Link } from './link.ts';
 import { paceOf } from './pace.ts';
 import { changeListings, lockListings, refOf, withIds } from './rows.ts';

@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 import { type Context, rowsOf, transaction } from '../../infra/context.ts';
 import { newId } from '../../infra/db.ts';
+import { LEASE, whileRenewing } from '../../infra/lease.ts';
 import { PlatformError } from '../../platforms/errors.ts';
 import { reportFailure, reportSuccess } from '../integrations/index.ts';
 import { answer, FAILURE_REASONS } from './after-write.ts';
-import { LEASE, whileRenewing } from './lease.ts';
 import { type Link, linkTo } from './link.ts';
 import { AT_ONCE, MINUTE, paceOf, SECOND } from './pace.ts';
 import { changeListings, lockListings } from './rows.ts';
