@@ -206,7 +206,7 @@ test.each(['the socket', 'polling, when the socket drops'])(
     const reseller = await world.reseller({ balance: '500.00' });
     const page = await openPhone(world.url, { as: reseller });
     let connected = false;
-    let drop;
+    let drop: (() => Promise<void>) | undefined;
     await page.routeWebSocket(/live/, (socket) => {
       if (drop) return socket.close();
       drop = () => socket.close();
