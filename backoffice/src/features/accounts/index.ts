@@ -1,0 +1,3 @@
+export { NewPasswordInput } from './fields.tsx';
+export { SignInPage } from './SignInPage.tsx';
+export { signOut } from './sign-in.ts';

@@ -1,0 +1,1 @@
+export { ProductTable } from './ProductTable.tsx';

@@ -1,0 +1,2 @@
+export { ConnectionTable } from './ConnectionTable.tsx';
+export { FeeSchedules } from './FeeSchedules.tsx';

@@ -1,0 +1,1 @@
+export { UnreadableOrderTable } from './UnreadableOrderTable.tsx';

@@ -1,0 +1,2 @@
+export { OrderTable } from './OrderTable.tsx';
+export { ReturnTable } from './ReturnTable.tsx';

@@ -1,0 +1,1 @@
+export { TransferTable } from './TransferTable.tsx';

@@ -1,0 +1,27 @@
+import { defineWords } from '../i18n/index.ts';
+
+export const t = defineWords({
+  today: ['Today', 'Bugün'],
+  packing: ['Packing', 'Paketleme'],
+  orders: ['Orders', 'Siparişler'],
+  returns: ['Returns', 'İadeler'],
+  transfers: ['Transfers', 'Havaleler'],
+  members: ['Members', 'Üyeler'],
+  connections: ['Connections', 'Bağlantılar'],
+  announcements: ['Announcements', 'Duyurular'],
+  products: ['Catalog', 'Katalog'],
+  mappings: ['Mappings', 'Eşleştirmeler'],
+  summary: ['Month’s summary', 'Aylık özet'],
+  log: ['Audit log', 'İşlem kayıtları'],
+  settings: ['Settings', 'Ayarlar'],
+  menu: ['Menu', 'Menü'],
+  account: ['My account', 'Hesabım'],
+  signOut: ['Sign out', 'Çıkış yap'],
+  light: ['Light colours', 'Açık renkler'],
+  dark: ['Dark colours', 'Koyu renkler'],
+  skip: ['Skip to the page', 'Sayfaya geç'],
+  missing: ['No such page', 'Böyle bir sayfa yok'],
+  toToday: ['Go to Today', 'Bugün sayfasına git'],
+  broken: ['This page could not be shown', 'Bu sayfa gösterilemedi'],
+  reload: ['Reload', 'Yeniden yükle'],
+});

@@ -1,0 +1,8 @@
+export * from './actions.tsx';
+export * from './cells.tsx';
+export * from './DataTable.tsx';
+export * from './filters.tsx';
+export * from './Loaded.tsx';
+export * from './Page.tsx';
+export { SearchSelect } from './SearchSelect.tsx';
+export type { Tone } from './theme.ts';

@@ -1,0 +1,57 @@
+import axe from 'axe-core';
+import { expect, onTestFinished } from 'vitest';
+import { openPage } from './browser.ts';
+
+/** The back office's sign-in page at a desk. Anything that the content policy refuses fails the test. */
+export async function openBackOffice({ url }, path = '/', options = {}) {
+  const page = await openPage({ viewport: { width: 1360, height: 860 }, locale: 'en-GB', ...options });
+  const refused = [];
+  page.on('console', (message) => /Content.Security.Policy/i.test(message.text()) && refused.push(message.text()));
+  onTestFinished(() => expect(refused).toEqual([]));
+  const visit = (to) => page.goto(`${url}/admin${to}`);
+  await visit(path);
+  return Object.assign(page, {
+    visit,
+    field: (label) => page.getByLabel(label, { exact: true }).and(page.locator('input, textarea, select')),
+    /** In the open dialog, if there is one. */
+    async push(name) {
+      const dialog = page.getByRole('dialog');
+      await ((await dialog.count()) > 0 ? dialog : page).getByRole('button', { name, exact: true }).first().click();
+    },
+    see: (text) => page.getByText(text).first().waitFor(),
+    row: (text) => page.getByRole('row').filter({ hasText: text }),
+  });
+}
+
+export async function enterCredentials(page, { login, password }) {
+  await page.locator('[autocomplete=username]').fill(login);
+  await page.locator('[autocomplete=current-password]').fill(password);
+  await page.keyboard.press('Enter');
+}
+
+/** `place` is a world, or any `{url, staff: {login, password}}`. */
+export async function signInAsStaff(place, path = '/', options = {}) {
+  const page = await openBackOffice(place, path, options);
+  await enterCredentials(page, place.staff);
+  await page.getByRole('navigation').waitFor();
+  return page;
+}
+
+/** Types as a barcode scanner does: into whatever has the focus, ending with Enter. */
+export async function scan(page, code) {
+  await page.keyboard.type(code);
+  await page.keyboard.press('Enter');
+}
+
+export async function untilLoaded(page) {
+  await page.getByRole('heading', { level: 1 }).waitFor();
+  await page.waitForFunction(() => !document.querySelector('[aria-busy=true]'));
+}
+
+export async function seriousAccessFaults(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"] })');
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
