@@ -3,6 +3,7 @@ import type { Bps } from '@reseller/core';
 import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
 import type { OrderPart } from '../../platforms/orders.ts';
+import { codeKey } from '../catalog/index.ts';
 import type { Connection } from '../integrations/index.ts';
 import {
   findGoods,
@@ -41,17 +42,17 @@ export async function openParts(ctx: Context, connection: Connection): Promise<K
  */
 async function identifierFor(ctx: Context, { id, userId }: Connection, parts: OrderPart[]): Promise<Identify> {
   const lines = parts.flatMap((part) => part.lines);
-  const skus = lines.flatMap(({ sku }) => (sku ? [sku, sku.toUpperCase()] : []));
-  const barcodes = lines.flatMap(({ barcode }) => barcode || []);
+  const skus = [...new Set(lines.flatMap(({ sku }) => sku || []))];
+  const barcodes = [...new Set(lines.flatMap(({ barcode }) => barcode || []))];
   const goods = await rowsOf(
     ctx,
     sql<{ variantId: string; sku: string; barcode: string; commissionBps: Bps | null }>`
       select variant_id, sku, barcode, commission_bps from listings
-      where integration_id = ${id} and (upper(sku collate "C") = any(${skus}) or barcode = any(${barcodes}))
+      where integration_id = ${id} and (code_key(sku) = any(${skus.map(codeKey)}) or barcode = any(${barcodes}))
       union all
       select v.id, v.sku, '', null from variants v
       join store_items i on i.user_id = ${userId} and i.product_id = v.product_id
-      where v.sku = any(${skus})`,
+      where code_key(v.sku) = any(${skus.map(codeKey)})`,
   );
   return (line) => {
     const found = findGoods(goods, line);
