@@ -1,0 +1,4 @@
+import '@formatjs/intl-pluralrules/locale-data/fa.js';
+
+export { default as notices } from '@reseller/core/locales/fa/notices.json';
+export const files = require.context('.', false, /\.json$/);
