@@ -26,6 +26,6 @@ export async function countToday(ctx: Context): Promise<ReplyOf<'GET /admin/toda
         ${count(sql`integrations where status = 'failed' and removed_at is null`)} as failing_connections,
         ${count(sql`products p where active and exists (
           select from variants v where v.product_id = p.id and v.active and v.stock <= ${lowStockAt})`)} as low_stock,
-        0 as held_imports`,
+        ${count(sql`imports where status = 'held'`)} as held_imports`,
   );
 }

@@ -1,0 +1,1 @@
+export { decide as decideImport, previewFile } from './runs.ts';
