@@ -108,19 +108,29 @@ export function unitsLeft(order: Order, refunds: unknown): Map<string, number> {
 }
 
 export async function* readOrders(shop: WooShop, { since, open }: OrderQuery) {
+  const openByOrder = Map.groupBy(open, ({ handle }) => handle.orderId);
   // Orders in the trash are listed only when asked for.
   for (const status of open.length > 0 ? [undefined, 'trash'] : [undefined]) {
     for await (const page of pagesOf(shop, since, status)) {
       if (page.length === 0) continue;
       const provinces = await provincesOf(shop);
-      const parts = await Array.fromAsync(page, async (order) => {
-        const refunds = await refundsOf(shop, order);
-        return readOrder(order.number ?? order.id, () => toParts(read(Order, order), refunds, provinces));
+      const parts = await Array.fromAsync(page, async (row) => {
+        const refunds = await refundsOf(shop, row);
+        return readOrder(row.number ?? row.id, () => {
+          const order = read(Order, row);
+          return [...toParts(order, refunds, provinces), ...deletedFrom(order, openByOrder.get(order.id) ?? [])];
+        });
       });
       yield parts.flat();
     }
   }
 }
+
+/** A line that the merchant deletes from an order leaves no trace in it. */
+const deletedFrom = (order: Order, known: OrderPart[]): OrderPart[] =>
+  known
+    .filter(({ handle }) => !order.line_items.some((line) => line.id === handle.lineId))
+    .map((part) => ({ ...part, status: 'cancelled', changedAt: order.date_modified_gmt }));
 
 export async function readReturns(shop: WooShop, since: Date): Promise<RemoteReturn[]> {
   const claims: RemoteReturn[] = [];
