@@ -71,12 +71,16 @@ export const blanked = (text: string, keys: string[], shortest = SHORTEST_BLANKE
 export function createPlatformHttp(options: PlatformHttpOptions): PlatformHttp {
   const backoffMs = (attempt: number) => (1000 * 2 ** attempt) / options.speed;
 
+  function throttledForMs(reply: Reply, attempt: number): number | undefined {
+    const platformMs = options.throttleWaitMs?.(reply);
+    if (platformMs !== undefined) return Math.ceil(platformMs / options.speed);
+    return reply.status === 429 ? (retryAfterMs(reply) ?? backoffMs(attempt)) : undefined;
+  }
+
   async function attemptOnce(request: PlatformRequest, attempt: number): Promise<Reply> {
     for (const quota of request.quotas ?? []) await options.awaitQuota(quota);
     const reply = await exchange(options, request);
-    const waitMs =
-      options.throttleWaitMs?.(reply) ??
-      (reply.status === 429 ? (retryAfterMs(reply) ?? backoffMs(attempt)) : undefined);
+    const waitMs = throttledForMs(reply, attempt);
     if (waitMs !== undefined) throw new PlatformError('throttled', 'The platform asked us to slow down', waitMs);
     if (reply.status >= 500) throw new PlatformError('unavailable', `The platform answered HTTP ${reply.status}`);
     return reply;

@@ -84,7 +84,7 @@ export function availablePoints({ shop: { bucket }, clock }: Visit): number {
 }
 
 export function costReport(clock: Clock, requested: number, actual: number | null, currentlyAvailable: number) {
-  const throttleStatus = { maximumAvailable: BUCKET_POINTS, currentlyAvailable, restoreRate: restoreRateOf(clock) };
+  const throttleStatus = { maximumAvailable: BUCKET_POINTS, currentlyAvailable, restoreRate: POINTS_PER_SECOND };
   return { cost: { requestedQueryCost: requested, actualQueryCost: actual, throttleStatus } };
 }
 
