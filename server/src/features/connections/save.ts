@@ -21,7 +21,7 @@ export async function save(
 ) {
   const { keys: typed = {}, ...terms } = input;
   const old = await findConnection(ctx, userId, platform);
-  const keys = mergeKeys(connectors[platform], old?.openKeys() ?? {}, typed);
+  const keys = mergeKeys(connectors[platform], old?.openKeys(), typed);
   const shopId = connectors[platform].shopId(keys);
   await assertShopIsFree(ctx, userId, platform, shopId);
   if (old && old.shopId !== shopId)

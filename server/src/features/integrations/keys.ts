@@ -2,8 +2,16 @@ import { ApiError, type FieldProblems } from '@reseller/core';
 import type { Connector } from '../../platforms/connector.ts';
 import type { Keys } from './connection.ts';
 
-/** The saved keys with the typed ones laid over them. Empty text clears an optional field, and keeps any other. */
-export function mergeKeys({ keyFields }: Connector, saved: Keys, typed: Keys): Keys {
+/** A saved secret never follows a change of shop, or editing a store's address would send it to the new host. */
+export function mergeKeys(connector: Connector, saved: Keys | undefined, typed: Keys): Keys {
+  const keys = layOver(connector, saved ?? {}, typed);
+  if (!saved || connector.shopId(keys) === connector.shopId(saved)) return keys;
+  const isSecret = (name: string) => connector.keyFields.some((field) => field.name === name && field.secret);
+  return layOver(connector, Object.fromEntries(Object.entries(saved).filter(([name]) => !isSecret(name))), typed);
+}
+
+/** Empty text clears an optional field, and keeps any other. */
+function layOver({ keyFields }: Connector, saved: Keys, typed: Keys): Keys {
   const problems: FieldProblems = {};
   const keys: Keys = {};
   for (const name of Object.keys(typed)) {
