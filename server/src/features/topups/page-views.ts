@@ -17,7 +17,6 @@ const ENGLISH = {
   pending: 'Waiting for the bank',
   pendingNote: 'Your balance will be updated once the payment is confirmed. Do not pay again.',
   backToApp: 'Back to the app',
-  closeWindow: 'You can close this window.',
 };
 
 const TURKISH: typeof ENGLISH = {
@@ -34,7 +33,6 @@ const TURKISH: typeof ENGLISH = {
   pending: 'Bankanın onayı bekleniyor',
   pendingNote: 'Ödeme onaylanınca bakiyeniz güncellenecek. Yeniden ödeme yapmayın.',
   backToApp: 'Uygulamaya dön',
-  closeWindow: 'Bu pencereyi kapatabilirsiniz.',
 };
 
 const WORDS = { en: ENGLISH, tr: TURKISH };
@@ -117,23 +115,17 @@ export function testPaymentPage({ amount }: TopUp, language: PageLanguage): stri
   return page(language, words.testTitle, content);
 }
 
-/** A phone's browser sheet closes when it reaches the app's own address. */
+/** Leads back to the app by itself. A phone's browser sheet closes when it reaches the app's own address. */
 export function resultPage({ id, status, startedOnPhone }: TopUp, language: PageLanguage): string {
   const words = WORDS[language];
   const state = status === 'paid' || status === 'failed' ? status : 'pending';
-  const appUrl = `reseller://top-ups/${id}`;
+  const appUrl = `${startedOnPhone ? 'reseller:/' : ''}/top-ups/${id}`;
   const content = `
     <section class="result">
       ${icon(state, `color: var(--${state}); background: var(--${state}-tint)`)}
       <h1>${words[state]}</h1>
       <p>${words[`${state}Note`]}</p>
-      ${startedOnPhone ? '' : `<p>${words.closeWindow}</p>`}
     </section>
-    ${startedOnPhone ? `<footer><a class="button" href="${appUrl}">${words.backToApp}</a></footer>` : ''}`;
-  return page(
-    language,
-    words[state],
-    content,
-    startedOnPhone ? `<meta http-equiv="refresh" content="1;url=${appUrl}">` : '',
-  );
+    <footer><a class="button" href="${appUrl}">${words.backToApp}</a></footer>`;
+  return page(language, words[state], content, `<meta http-equiv="refresh" content="1;url=${appUrl}">`);
 }

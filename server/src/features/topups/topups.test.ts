@@ -210,7 +210,7 @@ describe('by card, on the test page', () => {
     });
     const inBrowser = await startCardTopUp({ api: apiAs(world.url, token) }, '10');
     const result = await submitForm(inBrowser.paymentUrl, { success: 'true' });
-    expect(result).toMatch(/Payment received[\s\S]*close this window/);
+    expect(result).toMatch(/url=\/top-ups\/[\s\S]*Payment received/);
     expect(result).not.toContain('reseller://');
   });
 
