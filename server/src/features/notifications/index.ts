@@ -5,7 +5,6 @@ import { expoNotifier } from './push.ts';
 
 export { countUnread, markRead, retitleAnnouncementNotices, withdrawAnnouncementNotices } from './inbox.ts';
 export type { Notice } from './notifier.ts';
-export { knownLocale, wordsOf } from './words.ts';
 
 const NOTIFIERS: Notifier[] = [localNotifier, expoNotifier];
 

@@ -2,6 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { NOTICE_TARGETS, type NoticeKind, PLATFORM_NAMES } from '@reseller/core';
 import { sql } from 'kysely';
 import { CHORES, type Context, type Job, rowsOf } from '../../infra/context.ts';
+import { knownLocale, wordsOf } from '../../infra/words.ts';
+import { idleLimit } from '../accounts/index.ts';
 import { dropDeviceTokens } from './device-tokens.ts';
 import {
   fetchReceipts,
@@ -12,7 +14,6 @@ import {
   sendMessages,
 } from './expo-gateway.ts';
 import { isAddressee, type Notifier, noticeValues } from './notifier.ts';
-import { knownLocale, wordsOf } from './words.ts';
 
 /** Keeps full requests under Expo's 600 messages a second. */
 const PAUSE_BETWEEN_REQUESTS_MS = 200;
@@ -41,6 +42,7 @@ export const expoNotifier: Notifier = {
       insert into pushes (session_id, token, kind, params, target_id, due_at, created_at)
       select s.id, s.push_token, ${noticeValues(notice)}, ${now}, ${now}
       from users u join sessions s on s.user_id = u.id and not s.revoked and s.push_token is not null
+        and s.last_seen_at > now() - ${idleLimit}
       where ${isAddressee(to)} and ${isWanted}`.execute(ctx.db);
     if (numAffectedRows) wakeSender(ctx);
   },

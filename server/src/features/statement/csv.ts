@@ -3,7 +3,7 @@ import type { QueryOf } from '@reseller/core/api';
 import { type Options, stringify } from 'csv-stringify/sync';
 import type { FileReply } from '../../http/handlers.ts';
 import type { Context } from '../../infra/context.ts';
-import { knownLocale, wordsOf } from '../notifications/index.ts';
+import { knownLocale, wordsOf } from '../../infra/words.ts';
 import { entriesAfter, type Stretch, stretchOf, type Transaction, toTransaction } from './entries.ts';
 
 const ROWS_AT_A_TIME = 1000;

@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { packagePath } from '../../infra/paths.ts';
+import { packagePath } from './paths.ts';
 
 type Catalog = 'notices' | 'statement';
 type Words = Record<string, string>;
