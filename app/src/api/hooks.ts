@@ -73,9 +73,10 @@ export function usePagedQuery<R extends Route>(
   useRefetchOnReturn(shared.queryKey, LIST_FRESH_FOR_MS);
   const query = useInfiniteQuery({
     ...shared,
-    initialPageParam: undefined as string | undefined,
+    // Null, because that is what the saved cache gives back.
+    initialPageParam: null as string | null,
     queryFn: ({ pageParam: cursor }) =>
-      request(route, { ...input, query: { ...input.query, cursor } }) as Promise<Page>,
+      request(route, { ...input, query: { ...input.query, cursor: cursor ?? undefined } }) as Promise<Page>,
     getNextPageParam: (page: Page) => page.nextCursor,
   });
   // Rows of another search must not pass for this one's when its own cannot come.

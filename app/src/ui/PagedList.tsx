@@ -20,6 +20,8 @@ interface PagedListProps<Item> {
   footer?: ReactNode;
 }
 
+const SPARE_ROWS = 12;
+
 /** An endless list that keeps a constant number of rows mounted. Put it in `<Screen list>`. */
 export function PagedList<Item>({ query, keyOf, renderItem, empty, header, footer }: PagedListProps<Item>) {
   const refresh = useRefresh(query.refetch);
@@ -52,6 +54,7 @@ export function PagedList<Item>({ query, keyOf, renderItem, empty, header, foote
         }
         onEndReached={query.loadMore}
         onEndReachedThreshold={1.5}
+        maxItemsInRecyclePool={SPARE_ROWS}
         // New rows arrive at the top, and should be seen rather than pushed out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ItemOf } from '@reseller/core/api';
 import { formatAge } from '../../i18n/index.ts';
-import { Row, Text } from '../../ui/index.ts';
-import { UnreadDot } from '../../ui/UnreadDot.tsx';
+import { Row, Text, UnreadDot } from '../../ui/index.ts';
 
 export function AnnouncementRow({ id, title, body, publishedAt, read }: ItemOf<'GET /announcements'>) {
   const { navigate } = useNavigation();

@@ -1,6 +1,5 @@
 import { formatAmount, t } from '../../i18n/index.ts';
-import { Figures } from '../../ui/Figures.tsx';
-import { Stack, StatusPill, Text } from '../../ui/index.ts';
+import { Figures, Stack, StatusPill, Text } from '../../ui/index.ts';
 import type { Check } from './queries.ts';
 
 /** What a check found and decided. `when` is its time, in words. */

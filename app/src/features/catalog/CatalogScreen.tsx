@@ -10,8 +10,7 @@ import { useState } from 'react';
 import { useIsReseller, usePagedQuery } from '../../api/index.ts';
 import { formatCount, t } from '../../i18n/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { Button, IconButton, PagedList, Screen, SearchField, Stack, space, Tabs } from '../../ui/index.ts';
-import { useSettled } from '../../ui/useSettled.ts';
+import { Button, IconButton, PagedList, Screen, SearchField, Stack, space, Tabs, useSettled } from '../../ui/index.ts';
 import { CategoryChips } from './CategoryChips.tsx';
 import { ProductRow } from './ProductRow.tsx';
 

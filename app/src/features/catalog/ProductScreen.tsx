@@ -3,8 +3,18 @@ import { useState } from 'react';
 import { useIsReseller } from '../../api/index.ts';
 import { t } from '../../i18n/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { Figures } from '../../ui/Figures.tsx';
-import { Chips, IconButton, QueryView, Row, Screen, Section, Stack, StatusPill, Text } from '../../ui/index.ts';
+import {
+  Chips,
+  Figures,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  StatusPill,
+  Text,
+} from '../../ui/index.ts';
 import { ProductListings } from '../listings/ProductListings.tsx';
 import { variantName } from '../listings/variant-name.ts';
 import { PhotoCarousel } from './PhotoCarousel.tsx';

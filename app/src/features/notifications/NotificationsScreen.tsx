@@ -11,8 +11,7 @@ import { useEffect, useState } from 'react';
 import { useApiMutation, useOnline, usePagedQuery } from '../../api/index.ts';
 import { formatAge, noticeText, t } from '../../i18n/index.ts';
 import { openTarget } from '../../navigation/open-target.ts';
-import { IconBadge, PagedList, Row, Screen } from '../../ui/index.ts';
-import { UnreadDot } from '../../ui/UnreadDot.tsx';
+import { IconBadge, PagedList, Row, Screen, UnreadDot } from '../../ui/index.ts';
 
 type Notification = ItemOf<'GET /notifications'>;
 

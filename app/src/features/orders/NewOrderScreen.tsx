@@ -3,9 +3,9 @@ import { useApiQuery } from '../../api/index.ts';
 import { useDiscardGuard } from '../../forms/index.ts';
 import { amountToType, formatAmount, t } from '../../i18n/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { AmountRow } from '../../ui/AmountRow.tsx';
 import {
   AmountField,
+  AmountRow,
   Button,
   Chips,
   EmptyState,

@@ -4,9 +4,18 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Truck from 'lucide-react-native/icons/truck';
 import { openPage } from '../../device/browser-sheet';
 import { formatAmount, formatCount, formatDateTime, t } from '../../i18n/index.ts';
-import { AmountRow } from '../../ui/AmountRow.tsx';
-import { CopyRow } from '../../ui/CopyRow.tsx';
-import { Amount, ProductImage, Row, Section, Stack, StatusPill, Text, toastError } from '../../ui/index.ts';
+import {
+  Amount,
+  AmountRow,
+  CopyRow,
+  ProductImage,
+  Row,
+  Section,
+  Stack,
+  StatusPill,
+  Text,
+  toastError,
+} from '../../ui/index.ts';
 import { type Order, variantName } from './order.ts';
 import { Timeline } from './Timeline.tsx';
 

@@ -19,8 +19,8 @@ import {
   StatusPill,
   Tabs,
   Text,
+  useSettled,
 } from '../../ui/index.ts';
-import { useSettled } from '../../ui/useSettled.ts';
 import { type OrderItem, pillOf, sourceOf } from './order.ts';
 
 export function OrdersScreen({ navigation, route }: ScreenProps<'Orders'>) {

@@ -1,8 +1,7 @@
 import type { PlatformId, PriceRuleText } from '@reseller/core';
 import { useApiQuery } from '../../api/index.ts';
 import { formatAmount, formatCount, t } from '../../i18n/index.ts';
-import { Notice, QueryView, Section } from '../../ui/index.ts';
-import { useSettled } from '../../ui/useSettled.ts';
+import { Notice, QueryView, Section, useSettled } from '../../ui/index.ts';
 import { LosingNotice, SampleRow } from './PreviewParts.tsx';
 
 /** What a rule would do to the reseller's own products. */

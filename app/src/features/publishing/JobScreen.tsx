@@ -4,11 +4,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../../api/index.ts';
 import { formatCount, formatDateTime, t } from '../../i18n/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { Figures } from '../../ui/Figures.tsx';
 import {
   Button,
   Divider,
   ErrorNotice,
+  Figures,
   PagedList,
   PlatformMark,
   ProgressBar,

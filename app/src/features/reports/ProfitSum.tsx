@@ -1,8 +1,7 @@
 import { toMinor } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
 import { t } from '../../i18n/index.ts';
-import { AmountRow } from '../../ui/AmountRow.tsx';
-import { Stack } from '../../ui/index.ts';
+import { AmountRow, Stack } from '../../ui/index.ts';
 
 /** From revenue down to net profit, for one order or a whole period. */
 export function ProfitSum({ totals }: { totals: ReplyOf<'GET /reports'>['totals'] }) {

@@ -7,8 +7,7 @@ import { View } from 'react-native';
 import { api, usePagedQuery } from '../../api/index.ts';
 import { shareFile } from '../../device/share-file';
 import { locale, t } from '../../i18n/index.ts';
-import { AmountRow } from '../../ui/AmountRow.tsx';
-import { Button, makeStyles, PagedList, radius, Screen, space, toastError } from '../../ui/index.ts';
+import { AmountRow, Button, makeStyles, PagedList, radius, Screen, space, toastError } from '../../ui/index.ts';
 import { PeriodPicker, usePeriod } from './PeriodPicker.tsx';
 import { TransactionRow } from './TransactionRow.tsx';
 

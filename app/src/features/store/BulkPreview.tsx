@@ -1,7 +1,6 @@
 import type { ReplyOf } from '@reseller/core/api';
 import { formatAmount, formatCount, t } from '../../i18n/index.ts';
-import { Figures } from '../../ui/Figures.tsx';
-import { Notice, Section, Stack } from '../../ui/index.ts';
+import { Figures, Notice, Section, Stack } from '../../ui/index.ts';
 import { LosingNotice, SampleRow } from '../pricing/PreviewParts.tsx';
 
 export function BulkPreview({ preview }: { preview: ReplyOf<'POST /store/bulk-previews'> }) {

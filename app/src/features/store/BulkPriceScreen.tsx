@@ -18,8 +18,8 @@ import {
   space,
   Text,
   toast,
+  useSettled,
 } from '../../ui/index.ts';
-import { useSettled } from '../../ui/useSettled.ts';
 import { CategoryChips } from '../catalog/CategoryChips.tsx';
 import { BulkPreview } from './BulkPreview.tsx';
 

@@ -1,7 +1,6 @@
 import type { ReplyOf } from '@reseller/core/api';
 import { t } from '../../i18n/index.ts';
-import { CopyRow } from '../../ui/CopyRow.tsx';
-import { AmountField, DateField, Notice, Section, TextField } from '../../ui/index.ts';
+import { AmountField, CopyRow, DateField, Notice, Section, TextField } from '../../ui/index.ts';
 import type { useTransferForm } from './forms.ts';
 import { ReceiptField } from './ReceiptField.tsx';
 
