@@ -1,4 +1,4 @@
-import { CamelCasePlugin, type ColumnType, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, type ColumnType, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -30,6 +30,12 @@ function prepared(text: string, values: unknown[]): pg.QueryConfig {
   if (isWorthIt && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
   return { name: statementNames.get(text), text, values };
 }
+
+/**
+ * A list of a few ids, as an array whose length the planner cannot see. Given the length, Postgres finds a one-off plan
+ * cheaper than the prepared one, and plans again at every call.
+ */
+export const fewIds = (ids: string[]) => sql`(select ${ids}::uuid[])::uuid[]`;
 
 export function openDb(connectionString: string, log: Logger): { db: Db; pool: pg.Pool } {
   const pool = new pg.Pool({

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Role, SignedInUser } from '../../http/handlers.ts';
 import { type Context, rowsOf } from '../../infra/context.ts';
+import { fewIds } from '../../infra/db.ts';
 
 /** A session slides: it ends after this long unused, and in any case when its token expires. */
 export const idleLimit = sql`(case when u.role = 'staff' then interval '3 days' else interval '30 days' end)`;
@@ -31,7 +32,7 @@ async function loadSessions(ctx: Context, ids: string[]): Promise<Map<string, Se
         s.revoked or s.last_seen_at < now() - ${idleLimit} as has_ended,
         s.last_seen_at < now() - interval '1 minute' as is_stale
       from sessions s join users u on u.id = s.user_id
-      where s.id = any(${ids})`,
+      where s.id = any(${fewIds(ids)})`,
   );
   const seen = rows.filter((row) => row.isStale && !row.hasEnded).map((row) => row.sessionId);
   if (seen.length > 0) {

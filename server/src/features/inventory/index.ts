@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { rowsOf, type Tx } from '../../infra/context.ts';
+import { fewIds } from '../../infra/db.ts';
 import { noteOfferChange } from '../offer-changes/index.ts';
 
 /**
@@ -39,7 +40,7 @@ export async function moveStock(tx: Tx, move: keyof typeof MOVES, units: Units[]
   await sql`
     update variants v
     set on_hand = greatest(on_hand + qty * ${onHand}, 0), reserved = reserved + qty * ${reserved}
-    from unnest(${variantIds}::uuid[], ${units.map(({ qty }) => qty)}::integer[]) as moved (id, qty)
+    from unnest(${fewIds(variantIds)}, ${units.map(({ qty }) => qty)}::integer[]) as moved (id, qty)
     where v.id = moved.id`.execute(tx.db);
   if (move !== 'dispatch') await noteOfferChange(tx, { variantIds });
 }

@@ -1,6 +1,7 @@
 import { highestOf, type Minor } from '@reseller/core';
 import { sql } from 'kysely';
 import { rowsOf, type Tx } from '../../infra/context.ts';
+import { fewIds } from '../../infra/db.ts';
 
 /** A variant as it is sold to one member. */
 export interface Goods {
@@ -26,7 +27,7 @@ export async function lockGoods(tx: Tx, userId: string, variantIds: string[]): P
       from variants v
       join products p on p.id = v.product_id
       join users u on u.id = ${userId}
-      where v.id = any(${variantIds})
+      where v.id = any(${fewIds(variantIds)})
       order by v.id
       for no key update of v`,
   );

@@ -2,7 +2,8 @@ import { ApiError, invalidField, LIMITS, salePriceProblem, toDecimal, toMinor } 
 import type { BodyOf, ReplyOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import type { SignedInUser } from '../../http/handlers.ts';
-import { type Context, rowsOf, type Tx } from '../../infra/context.ts';
+import { type Context, rowsOf } from '../../infra/context.ts';
+import { violatedUnique } from '../../infra/db.ts';
 import { assertSameRequest, hashRequest } from '../../infra/idempotency.ts';
 import { withWallet } from '../wallet/index.ts';
 import { type Goods, lockGoods, shippingFor } from './goods.ts';
@@ -13,6 +14,11 @@ import { waitingTotals } from './waiting.ts';
 type OrderInput = BodyOf<'POST /orders'>;
 type Placed = Pick<OrderRow, 'id' | 'number' | 'status'>;
 
+interface Request {
+  key: string;
+  hash: string;
+}
+
 export async function placeOrder(
   ctx: Context,
   user: SignedInUser,
@@ -20,10 +26,18 @@ export async function placeOrder(
   key: string,
 ): Promise<ReplyOf<'POST /orders'>> {
   const request = { key, hash: hashRequest(input) };
-  const { id, number, status } = await withWallet(ctx, user.id, async (tx, wallet): Promise<Placed> => {
-    const earlier = await findEarlier(tx, user.id, request);
-    if (earlier) return earlier;
+  // A repeat is rare and can never succeed, as its key is unique, so its twin is looked for only after a refusal.
+  const { id, number, status } = await placeNew(ctx, user, input, request).catch(async (error) => {
+    const isRefused = error instanceof ApiError || violatedUnique(error);
+    const earlier = isRefused && (await findEarlier(ctx, user.id, request));
+    if (!earlier) throw error;
+    return earlier;
+  });
+  return { id, number: String(number), source: 'app', status };
+}
 
+function placeNew(ctx: Context, user: SignedInUser, input: OrderInput, request: Request): Promise<Placed> {
+  return withWallet(ctx, user.id, async (tx, wallet) => {
     const goods = await lockGoods(
       tx,
       user.id,
@@ -45,16 +59,11 @@ export async function placeOrder(
     const parcelCost = lines.some(({ isResale }) => isResale) ? shipping : 0n;
     return openOrder(tx, wallet, { lines, shipping, parcelCost, recipient: input.recipient, request });
   });
-  return { id, number: String(number), source: 'app', status };
 }
 
-async function findEarlier(
-  tx: Tx,
-  userId: string,
-  request: { key: string; hash: string },
-): Promise<Placed | undefined> {
+async function findEarlier(ctx: Context, userId: string, request: Request): Promise<Placed | undefined> {
   const [earlier] = await rowsOf(
-    tx,
+    ctx,
     sql<Placed & { requestHash: string }>`
       select id, number, status, request_hash from orders where user_id = ${userId} and request_key = ${request.key}`,
   );
