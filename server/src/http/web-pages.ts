@@ -1,10 +1,12 @@
 import { join } from 'node:path';
+import compression from 'compression';
 import express, { type Router } from 'express';
 
 /** Serves a single-page build: its files, and its page for every other address that a browser opens. */
 export function singlePageApp(dir: string): Router {
   const router = express.Router();
   router.use(
+    compression(),
     express.static(dir, {
       index: false,
       redirect: false,
