@@ -71,7 +71,7 @@ test.each(['light', 'dark'])(
       await untilLoaded(page);
       if (button) {
         await page.push(button);
-        await page.getByRole('dialog').getByRole('textbox').first().waitFor();
+        await page.getByRole('dialog').locator('input').first().waitFor();
         await untilLoaded(page);
       }
       if (await page.getByRole('button', { name: 'Try again' }).count()) faults.push(`${path} failed to load`);

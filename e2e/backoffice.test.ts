@@ -4,7 +4,7 @@ import { addPicture } from '../server/test/support/ready-products.ts';
 import { editVariant, openShop } from '../server/test/support/selling.ts';
 import { sendTransferNotice } from '../server/test/support/top-ups.ts';
 import { eventually, PASSWORD, startWorld } from '../server/test/support/world.ts';
-import { enterCredentials, openBackOffice, scan, signInAsStaff } from './support/backoffice.ts';
+import { enterCredentials, mapCategory, openBackOffice, scan, signInAsStaff } from './support/backoffice.ts';
 
 const world = await startWorld();
 
@@ -166,24 +166,16 @@ test('a product is created and edited, and a stock that moved meanwhile is not o
 
 test('mapping a category, its required attributes and a brand lets a reseller publish', async () => {
   const shop = await openShop(world);
-  const { id: categoryId } = await world.category('Kupa ve Bardak');
+  const { id: categoryId } = await world.category('Mutfak Aletleri');
   const mug = await addPicture(
     world,
     await world.product({ categoryId, brand: 'Lodos', description: 'El yapımı seramik kupa.' }),
   );
   const page = await signInAsStaff(world, '/mappings/trendyol');
-  await page.row('Kupa ve Bardak').getByRole('button', { name: 'Map' }).click();
-  await page.getByRole('radio').first().check();
-  await page.push('Save');
-  await page.see('Choose a field or a value');
-  for (const fallback of await page.getByRole('dialog').locator('input[aria-label$=otherwise]').all()) {
-    await fallback.click();
-    await page.getByRole('option').first().click();
-  }
-  await page.push('Save');
+  await mapCategory(page, 'Mutfak Aletleri');
   await page.row('Lodos').getByRole('button', { name: 'Map' }).click();
   await page.getByRole('radio', { name: 'Lodos', exact: true }).check();
   await page.push('Save');
-  await page.row('Kupa ve Bardak').getByText('1 of 1').waitFor();
+  await page.row('Mutfak Aletleri').getByText('1 of 1').waitFor();
   await shop.list([mug]);
 });

@@ -55,3 +55,16 @@ export async function seriousAccessFaults(page) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
+
+/** On a platform's mapping page: takes the first suggestion, and gives each required attribute a value. */
+export async function mapCategory(page, name) {
+  await page.row(name).getByRole('button', { name: 'Map' }).click();
+  await page.getByRole('radio').first().check();
+  await page.push('Save');
+  await page.see('Choose a field or a value');
+  for (const fallback of await page.getByRole('dialog').locator('input[aria-label$=otherwise]').all()) {
+    await fallback.click();
+    await page.getByRole('option').first().click();
+  }
+  await page.push('Save');
+}
