@@ -83,12 +83,12 @@ export function availablePoints({ shop: { bucket }, clock }: Visit): number {
   return Math.floor(BUCKET_POINTS - bucket.spent);
 }
 
-export function costReport(clock: Clock, requested: number, actual: number | null, currentlyAvailable: number) {
+export function costReport(requested: number, actual: number | null, currentlyAvailable: number) {
   const throttleStatus = { maximumAvailable: BUCKET_POINTS, currentlyAvailable, restoreRate: POINTS_PER_SECOND };
   return { cost: { requestedQueryCost: requested, actualQueryCost: actual, throttleStatus } };
 }
 
-export const throttledAnswer = (clock: Clock, requested: number, available: number) => ({
+export const throttledAnswer = (requested: number, available: number) => ({
   errors: [{ message: 'Throttled', extensions: { code: 'THROTTLED' } }],
-  extensions: costReport(clock, requested, null, available),
+  extensions: costReport(requested, null, available),
 });

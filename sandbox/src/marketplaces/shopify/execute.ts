@@ -111,11 +111,11 @@ async function run(visit: Visit, { query, variables, operationName }: GraphqlReq
     );
   }
   const available = availablePoints(visit);
-  if (cost > available) return throttledAnswer(visit.clock, cost, available);
+  if (cost > available) return throttledAnswer(cost, available);
   const result = await executeRootSelectionSet(args);
   const actual = args.operation.operation === 'mutation' ? cost : Math.min(cost, countObjects(result.data));
   if (isMetered) visit.shop.bucket.spent += actual;
-  return { ...result, extensions: costReport(visit.clock, cost, actual, availablePoints(visit)) };
+  return { ...result, extensions: costReport(cost, actual, availablePoints(visit)) };
 }
 
 /** The body of an HTTP 200, which is how Shopify reports a bad query too. */

@@ -47,7 +47,7 @@ export const shopify: Definition<{ shops: Map<string, Shop> }> = {
         }),
       sellerOf: (_req, host) => shopAt(host)?.id,
       throttle(req, res) {
-        if (req.path.endsWith('/graphql.json')) res.json(throttledAnswer(clock, THROTTLE_FAULT_POINTS, 0));
+        if (req.path.endsWith('/graphql.json')) res.json(throttledAnswer(THROTTLE_FAULT_POINTS, 0));
         else res.status(429).json({ errors: 'Too Many Requests' });
       },
       createSeller() {
