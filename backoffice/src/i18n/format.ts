@@ -46,6 +46,12 @@ export function formatMoment(moment: string): string {
   return (dayOf(date).slice(0, 4) === today().slice(0, 4) ? momentsThisYear : moments).format(date);
 }
 
+/** In the largest unit that divides it. */
+export function formatMinutes(minutes: number): string {
+  const [unit, size] = minutes % 1440 === 0 ? ['day', 1440] : minutes % 60 === 0 ? ['hour', 60] : ['minute', 1];
+  return (minutes / size).toLocaleString(locale, { style: 'unit', unit, unitDisplay: 'long' });
+}
+
 export const formatOptions = (options: Record<string, string>): string => Object.values(options).join(' / ');
 
 export const parseAmount = (typed: string): Minor | null => parseTypedAmount(typed, GROUP_MARK);

@@ -4,6 +4,7 @@ import type { ReplyOf } from '@reseller/core/api';
 import {
   Boxes,
   CalendarCheck,
+  FileUp,
   Landmark,
   ListOrdered,
   type LucideIcon,
@@ -38,6 +39,7 @@ const GROUPS: Destination[][] = [
   ],
   [
     { name: 'products', Icon: Boxes },
+    { name: 'imports', Icon: FileUp, count: 'heldImports' },
     { name: 'mappings', Icon: Waypoints },
   ],
   [

@@ -10,6 +10,7 @@ export const t = defineWords({
   connections: ['Connections', 'Bağlantılar'],
   announcements: ['Announcements', 'Duyurular'],
   products: ['Catalog', 'Katalog'],
+  imports: ['Import', 'İçe aktarma'],
   mappings: ['Mappings', 'Eşleştirmeler'],
   summary: ['Month’s summary', 'Aylık özet'],
   log: ['Audit log', 'İşlem kayıtları'],

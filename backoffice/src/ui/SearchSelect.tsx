@@ -4,7 +4,7 @@ import { common } from '../i18n/index.ts';
 
 const MOST_SHOWN = 100;
 
-const ignoringAccents: OptionsFilter = ({ options, search }) =>
+export const ignoringAccents: OptionsFilter = ({ options, search }) =>
   options
     .filter((option) => 'label' in option && fold(option.label).includes(fold(search.trim())))
     .slice(0, MOST_SHOWN);

@@ -4,5 +4,5 @@ export * from './DataTable.tsx';
 export * from './filters.tsx';
 export * from './Loaded.tsx';
 export * from './Page.tsx';
-export { SearchSelect } from './SearchSelect.tsx';
+export { ignoringAccents, SearchSelect } from './SearchSelect.tsx';
 export type { Tone } from './theme.ts';

@@ -15,6 +15,9 @@ export default function ProductsPage() {
       <Button component={Link} to="/products/categories" variant="default">
         {t('categories')}
       </Button>
+      <Button component={Link} to="/imports" variant="default">
+        {t('import')}
+      </Button>
       <Button component={Link} to="/products/new">
         {t('newProduct')}
       </Button>

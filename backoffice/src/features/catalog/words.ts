@@ -8,6 +8,7 @@ export const t = defineWords({
   low_stock: ['Low stock', 'Stoğu az'],
   inactive: ['Off sale', 'Satış dışı'],
   active: ['On sale', 'Satışta'],
+  import: ['Import', 'İçe aktar'],
   newProduct: ['New product', 'Yeni ürün'],
   create: ['Create product', 'Ürünü oluştur'],
   details: ['Details', 'Ürün bilgileri'],

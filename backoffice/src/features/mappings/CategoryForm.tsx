@@ -48,6 +48,11 @@ function AttributesForm({ platform, category, remote, items, sources }: Mapping 
     done: common('saved'),
   });
   const field = (row: Attribute, part: string) => form.getInputProps(`choices.${items.indexOf(row)}.${part}`);
+  // A select shows only what it lists, and a saved choice may have left the list since.
+  const withSaved = (listed: string[], row: Attribute, part: 'source' | 'fallback') => {
+    const choice = saved?.find(({ id }) => id === row.id)?.[part];
+    return [...new Set(choice ? [...listed, choice] : listed)];
+  };
   const columns: Column<Attribute>[] = [
     {
       header: t('attribute'),
@@ -59,7 +64,7 @@ function AttributesForm({ platform, category, remote, items, sources }: Mapping 
         <SearchSelect
           clearable
           aria-label={t('sourceOf', { name: row.name })}
-          data={sources}
+          data={withSaved(sources, row, 'source')}
           {...field(row, 'source')}
         />
       ),
@@ -69,7 +74,7 @@ function AttributesForm({ platform, category, remote, items, sources }: Mapping 
       cell(row) {
         const input = {
           'aria-label': t('fallbackOf', { name: row.name }),
-          data: [...new Set(row.values)],
+          data: withSaved(row.values, row, 'fallback'),
           ...field(row, 'fallback'),
         };
         return row.allowsCustom ? (

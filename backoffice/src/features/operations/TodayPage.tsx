@@ -7,6 +7,7 @@ import { LIVE, useRead } from '../../api/index.ts';
 import { defineWords, formatCount, formatDay } from '../../i18n/index.ts';
 import { Empty, Loaded, Page, Sheet, TextLink, type Tone } from '../../ui/index.ts';
 import { ProductTable } from '../catalog/index.ts';
+import { RunTable } from '../imports/index.ts';
 import { ConnectionTable } from '../integrations/index.ts';
 import { UnreadableOrderTable } from '../order-sync/index.ts';
 import { OrderTable, ReturnTable } from '../orders/index.ts';
@@ -21,6 +22,7 @@ const t = defineWords({
   flaggedOrders: ['Flagged orders', 'İşaretli siparişler'],
   unreadableOrders: ['Unreadable orders', 'Okunamayan siparişler'],
   failingConnections: ['Failing connections', 'Hatalı bağlantılar'],
+  heldImports: ['Held imports', 'Bekletilen aktarımlar'],
   lowStock: ['Low stock', 'Stoğu azalanlar'],
   seeAll: ['See all', 'Tümünü gör'],
   allDone: [
@@ -33,7 +35,7 @@ type Counts = ReplyOf<'GET /admin/today'>;
 
 const FIRST_ROWS = 5;
 
-const DUTIES: { name: Exclude<keyof Counts, 'dueToday' | 'heldImports'>; to: string; tone: Tone; rows: ReactNode }[] = [
+const DUTIES: { name: Exclude<keyof Counts, 'dueToday'>; to: string; tone: Tone; rows: ReactNode }[] = [
   { name: 'toPack', to: '/packing', tone: 'accent', rows: <OrderTable show="to_pack" limit={FIRST_ROWS} /> },
   { name: 'transfers', to: '/transfers', tone: 'accent', rows: <TransferTable status="pending" limit={FIRST_ROWS} /> },
   { name: 'returns', to: '/returns', tone: 'accent', rows: <ReturnTable status="requested" limit={FIRST_ROWS} /> },
@@ -55,6 +57,7 @@ const DUTIES: { name: Exclude<keyof Counts, 'dueToday' | 'heldImports'>; to: str
     tone: 'negative',
     rows: <ConnectionTable failing limit={FIRST_ROWS} />,
   },
+  { name: 'heldImports', to: '/imports?show=held', tone: 'warning', rows: <RunTable show="held" limit={FIRST_ROWS} /> },
   {
     name: 'lowStock',
     to: '/products?show=low_stock',

@@ -1,0 +1,131 @@
+import { Alert, Button, Progress, Stack, Text } from '@mantine/core';
+import { Link, useParams } from 'react-router';
+import { api, FOR_EDITING, useRead } from '../../api/index.ts';
+import { Confirm } from '../../forms/index.ts';
+import { common, formatCount, formatMoment, formatPercent } from '../../i18n/index.ts';
+import { DialogButton, Figures, RecordPage, Sheet, useAction } from '../../ui/index.ts';
+import { FieldsForm } from './FieldsForm.tsx';
+import { Rows } from './Rows.tsx';
+import { awaitsStaff, hasCounts, isWorking, type Preview, RunStatus } from './status.tsx';
+import { fieldName } from './terms.ts';
+import { t } from './words.ts';
+
+const PROGRESS_REFRESH_MS = 1000;
+
+const SHAPE_NAMES: Record<Preview['shape'], string> = {
+  shopify: 'Shopify',
+  woocommerce: 'WooCommerce',
+  google: 'Google Merchant',
+  ticimax: 'Ticimax',
+  other: '',
+};
+
+function Decisions({ run, isApplying, onApply }: { run: Preview; isApplying: boolean; onApply(): void }) {
+  const discard = () => api('POST /admin/imports/{id}/discard', { params: { id: run.id } });
+  return (
+    <>
+      <DialogButton label={t('discard')} disabled={isApplying}>
+        <Confirm send={discard} submitLabel={t('discard')} danger>
+          {t('discardHint')}
+        </Confirm>
+      </DialogButton>
+      <DialogButton label={t('chooseFields')} width={920} disabled={isApplying}>
+        <FieldsForm {...run} />
+      </DialogButton>
+      <Button loading={isApplying} onClick={onApply}>
+        {t('apply')}
+      </Button>
+    </>
+  );
+}
+
+function Notice(run: Preview) {
+  if (isWorking(run)) {
+    return (
+      <Sheet title={`${t(run.status)}: ${formatPercent(String(run.progressPct))}`} hint={t('carriesOn')}>
+        <Progress value={run.progressPct} aria-label={t(run.status)} />
+      </Sheet>
+    );
+  }
+  if (run.status === 'failed') {
+    return (
+      <Alert color="negative" title={t('failedTitle')}>
+        <span lang="en">{run.error}</span>
+      </Alert>
+    );
+  }
+  if (run.status === 'held' && run.heldFor) {
+    return (
+      <Alert color="warning" title={t(run.heldFor)}>
+        {t('heldHint')}
+      </Alert>
+    );
+  }
+  return awaitsStaff(run) && run.mappingFrom === 'suggested' && <Alert color="info">{t('suggested')}</Alert>;
+}
+
+function Contents(run: Preview) {
+  const mode = run.full ? 'full' : 'partial';
+  return (
+    <Sheet>
+      <Stack gap="xs">
+        <Figures
+          figures={[
+            [common('products'), formatCount(run.products)],
+            [t('variants'), formatCount(run.variants)],
+            [t('units'), formatCount(run.units)],
+            [fieldName('images'), formatCount(run.images)],
+            [t('unchanged'), formatCount(run.unchanged)],
+            [common('date'), formatMoment(run.createdAt)],
+          ]}
+        />
+        <Text c="dimmed">
+          {run.mappingFrom !== 'suggested' && t(run.mappingFrom, { shape: SHAPE_NAMES[run.shape] })} {t(`${mode}.hint`)}
+        </Text>
+      </Stack>
+    </Sheet>
+  );
+}
+
+export default function ImportPage() {
+  const params = { id: useParams().id ?? '' };
+  const apply = useAction(() => api('POST /admin/imports/{id}/apply', { params }));
+  const query = useRead(
+    'GET /admin/imports/{id}',
+    { params },
+    {
+      ...FOR_EDITING,
+      refetchInterval: ({ state }) =>
+        apply.isPending || (state.data && isWorking(state.data)) ? PROGRESS_REFRESH_MS : false,
+    },
+  );
+  const actionsFor = (run: Preview) =>
+    awaitsStaff(run) ? (
+      <Decisions run={run} isApplying={apply.isPending} onApply={() => apply.mutate()} />
+    ) : (
+      run.status === 'done' && (
+        <Button component={Link} to="/products" variant="default">
+          {t('openCatalog')}
+        </Button>
+      )
+    );
+  return (
+    <RecordPage
+      query={query}
+      parent={{ to: '/imports', label: t('imports') }}
+      head={(run) => ({ title: run.filename, badges: <RunStatus status={run.status} />, actions: actionsFor(run) })}
+    >
+      {(run) => (
+        <>
+          <Notice {...run} />
+          {hasCounts(run) && (
+            <>
+              <Contents {...run} />
+              <Rows run={run} />
+            </>
+          )}
+        </>
+      )}
+    </RecordPage>
+  );
+}
