@@ -50,7 +50,7 @@ export async function openInstallation(
     createOutbound({ maxReplyBytes: LIMITS.importBytes, sandboxUrl: config.sandbox?.url }),
     close,
   );
-  const queues = opening.adopt(openQueues({ databaseUrl, redisUrl: config.redisUrl }, log), close);
+  const queues = opening.adopt(await openQueues({ databaseUrl, redisUrl: config.redisUrl }, log), close);
 
   let port = config.port;
   const localUrl = () => `http://${['0.0.0.0', '::'].includes(config.host) ? '127.0.0.1' : config.host}:${port}`;

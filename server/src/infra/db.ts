@@ -41,7 +41,7 @@ export function openDb(connectionString: string, log: Logger): { db: Db; pool: p
   const pool = new pg.Pool({
     connectionString,
     types,
-    max: 20,
+    max: 16,
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,
     options: '-c jit=off',

@@ -1,39 +1,15 @@
-import { createPostgresBackend, Queue, type Job as QueuedJob, Worker, withBackend } from 'bullmq';
+import type { Job as QueuedJob } from 'bullmq';
 import type { Logger } from 'pino';
 import type { Context, Enqueue, Job, Lane } from './context.ts';
+import { isDatabaseAway } from './db.ts';
+import { type AnyQueue, type AnyWorker, onPostgres, onRedis } from './queue-backends.ts';
 
-/** Schedules are written again this often, because an emptied Redis forgets them. */
-const RESCHEDULE_EVERY_MS = 15_000;
-/** A killed worker's job is handed to another within about twice this. */
-const LOCK_MS = 15_000;
+/** Schedules are looked over this often, because an emptied Redis forgets them. */
+const RESCHEDULE_EVERY_MS = 5000;
+/** Each run of a schedule adds the next, so one that is lost would end it. It is begun again when this late. */
+const OVERDUE_MS = 15_000;
+const WARN_EVERY_MS = 5000;
 const JOB_OPTIONS = { removeOnComplete: true, removeOnFail: true };
-
-type Process = (job: QueuedJob) => Promise<unknown>;
-type AnyQueue = Pick<Queue, 'add' | 'upsertJobScheduler' | 'getJobScheduler' | 'close'> & NodeJS.EventEmitter;
-type AnyWorker = Pick<Worker, 'close'> & NodeJS.EventEmitter;
-
-interface Backend {
-  queue(lane: Lane): AnyQueue;
-  worker(lane: Lane, process: Process): AnyWorker;
-}
-
-const workerOptions = ({ concurrency }: Lane) => ({ concurrency, lockDuration: LOCK_MS, stalledInterval: LOCK_MS });
-
-function onRedis(url: string): Backend {
-  return {
-    queue: (lane) => new Queue(lane.name, { connection: { url, enableOfflineQueue: false } }),
-    worker: (lane, process) => new Worker(lane.name, process, { connection: { url }, ...workerOptions(lane) }),
-  };
-}
-
-function onPostgres(connectionString: string): Backend {
-  const postgres = withBackend(createPostgresBackend);
-  const connection = { connectionString, migrate: true, max: 3 };
-  return {
-    queue: (lane) => new postgres.Queue(lane.name, { connection }),
-    worker: (lane, process) => new postgres.Worker(lane.name, process, { connection, ...workerOptions(lane) }),
-  };
-}
 
 export interface Queues {
   enqueue: Enqueue;
@@ -42,13 +18,23 @@ export interface Queues {
   close(): Promise<void>;
 }
 
-export function openQueues(urls: { databaseUrl: string; redisUrl: string | undefined }, log: Logger): Queues {
-  const backend = urls.redisUrl ? onRedis(urls.redisUrl) : onPostgres(urls.databaseUrl);
+export async function openQueues(
+  urls: { databaseUrl: string; redisUrl: string | undefined },
+  log: Logger,
+): Promise<Queues> {
   const queues = new Map<string, AnyQueue>();
   const workers: AnyWorker[] = [];
+  const underWay = new Set<Promise<unknown>>();
   const stopping = new AbortController();
-  const warn = (err: unknown) => log.warn({ err }, 'the queue is not answering');
   let rescheduler: NodeJS.Timeout | undefined;
+  let warnedAt = 0;
+  const backend = urls.redisUrl ? onRedis(urls.redisUrl, warn) : await onPostgres(urls.databaseUrl);
+
+  function warn(err: unknown) {
+    if (Date.now() - warnedAt < WARN_EVERY_MS) return;
+    warnedAt = Date.now();
+    log.warn({ err }, 'the queue is not answering');
+  }
 
   function queueOf(lane: Lane): AnyQueue {
     const queue = queues.get(lane.name) ?? backend.queue(lane).on('error', warn);
@@ -60,8 +46,18 @@ export function openQueues(urls: { databaseUrl: string; redisUrl: string | undef
     for (const { name, lane, everyMs } of jobs) {
       if (!everyMs) continue;
       const every = Math.ceil(everyMs(ctx.config));
-      if ((await queueOf(lane).getJobScheduler(name))?.every === every) continue;
+      const stored = await queueOf(lane).getJobScheduler(name);
+      if (stored?.every === every && (stored.next ?? 0) > Date.now() - OVERDUE_MS) continue;
       await queueOf(lane).upsertJobScheduler(name, { every }, { opts: JOB_OPTIONS });
+    }
+  }
+
+  async function run(ctx: Context, job: Job<never> | undefined, data: unknown) {
+    try {
+      await job?.run(ctx, data as never, stopping.signal);
+    } catch (err) {
+      if (isDatabaseAway(err)) warn(err);
+      else if (!stopping.signal.aborted) log.error({ err, job: job?.name }, 'a job failed');
     }
   }
 
@@ -74,24 +70,24 @@ export function openQueues(urls: { databaseUrl: string; redisUrl: string | undef
         .catch(warn);
     },
     async work(ctx, jobs) {
-      async function process({ name, data }: QueuedJob) {
-        try {
-          await jobs.find((job) => job.name === name)?.run(ctx, data.data as never, stopping.signal);
-        } catch (err) {
-          if (!stopping.signal.aborted) log.error({ err, job: name }, 'a job failed');
-        }
+      const byName = new Map(jobs.map((job) => [job.name, job]));
+      function process({ name, data }: QueuedJob) {
+        const running = run(ctx, byName.get(name), data.data).finally(() => underWay.delete(running));
+        underWay.add(running);
+        return running;
       }
       for (const lane of new Map(jobs.map(({ lane }) => [lane.name, lane])).values()) {
         workers.push(backend.worker(lane, process).on('error', warn));
       }
-      await schedule(ctx, jobs);
+      await schedule(ctx, jobs).catch(warn);
       rescheduler = setInterval(() => schedule(ctx, jobs).catch(warn), RESCHEDULE_EVERY_MS);
     },
     async close() {
       stopping.abort();
       clearInterval(rescheduler);
-      await Promise.all(workers.map((worker) => worker.close()));
+      await Promise.all([...workers.map((worker) => worker.close(backend.closeWouldHang())), ...underWay]);
       await Promise.all([...queues.values()].map((queue) => queue.close()));
+      await backend.close();
     },
   };
 }
