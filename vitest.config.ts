@@ -17,6 +17,7 @@ export default defineConfig({
           ...withPostgres,
         },
       },
+      { test: { name: 'soak', include: ['soak/*.test.ts'], testTimeout: 600_000 } },
       { test: { name: 'browser', include: ['e2e/**/*.test.ts'], testTimeout: 180_000, ...withPostgres } },
     ],
   },
