@@ -3,6 +3,7 @@ import { type } from 'arktype';
 import type { Connector } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
 import { type Keys, type N11Shop, quotas, throttleWaitMs } from './client.ts';
+import { fees } from './fees.ts';
 import { queryProducts, readListings } from './listings.ts';
 import { accept, readOrders } from './orders.ts';
 import { approveReturn, readReturns } from './returns.ts';
@@ -35,7 +36,7 @@ export const n11: Connector<Keys> = {
   batchSizes: { create: MAX_TASK_ITEMS, update: MAX_TASK_ITEMS, read: 10_000 },
   pollMs: { batch: 5000, orders: 30_000 },
   needs: ['category', 'image'],
-  fees: { validFrom: '2026-01-01', commissionPct: '15', parcelFee: '0', withholdingPct: '1', cargo: null },
+  fees,
   throttleWaitMs,
 
   // The keys hold no seller number, and a shop's id is stored in the clear.

@@ -3,6 +3,7 @@ import type { ListingRef, RemoteListing } from '../connector.ts';
 import type { PlatformRequest } from '../http.ts';
 import { amount, id, percent, read } from '../replies.ts';
 import { call, type N11Shop } from './client.ts';
+import { withFees } from './fees.ts';
 
 const PAGE_SIZE = 250;
 /** A scan can step over a row when the list shifts under it, so a few absentees are asked for by name. */
@@ -49,7 +50,7 @@ function listingOf(sku: string, row: Product): RemoteListing {
     reason: state === 'rejected' || state === 'paused' ? textsIn(row.rejectInfo).join('; ') || status : undefined,
     price: (row.currencyType ?? 'TL') === 'TL' ? (row.salePrice ?? undefined) : undefined,
     stock: row.quantity ?? undefined,
-    commissionBps: row.commissionRate ?? undefined,
+    commissionBps: row.commissionRate == null ? undefined : withFees(row.commissionRate),
     ids: { productId: row.n11ProductId },
   };
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { connectorRig } from '../../../test/support/connector-rig.ts';
 import { connectorStory } from '../../../test/support/connector-story.ts';
+import { call } from './client.ts';
 import { n11 } from './index.ts';
 
 const rig = await connectorRig('n11', n11);
@@ -23,6 +24,16 @@ test("a wrong shipment template fails Test, which names the shop's own", async (
   await expect(n11.test(rig.shopWith({ ...keys, shipmentTemplate: 'Yok' }))).rejects.toThrow(keys.shipmentTemplate);
 });
 
+test('an invalid request is a refusal although it comes as HTTP 500, and an outage is not', async () => {
+  const me = await newStore();
+  const tooLarge = call(me.shop, '/ms/product-query', { query: { size: 251 } });
+  await expect(tooLarge).rejects.toMatchObject({ kind: 'refused', message: expect.stringContaining('Exception') });
+  const empty = call(me.shop, '/ms/product/tasks/product-create', { method: 'POST', json: { payload: { skus: [] } } });
+  await expect(empty).rejects.toMatchObject({ kind: 'refused' });
+  await me.fault('html', { times: 3 });
+  await expect(n11.test(me.shop)).rejects.toMatchObject({ kind: 'unavailable' });
+});
+
 test('variants and a short title go on sale; a duplicate is adopted and a banned title rejected', async () => {
   const me = await newStore();
   const [blue, , short] = await me.publish([
@@ -43,7 +54,7 @@ test('price and stock change apart, and a deleted listing or a lost task is not 
   const results = await me.update([blue, { price: 19_905n }], [grey, { stock: 0 }], [gone, { stock: 1 }]);
   expect(results.map(({ outcome }) => outcome)).toEqual(['accepted', 'accepted', 'missing']);
   expect(await me.readBack([blue, grey])).toMatchObject([
-    { price: 19_905n, stock: 25, commissionBps: 1500 },
+    { price: 19_905n, stock: 25, commissionBps: 1700 },
     { price: 24_990n, stock: 0, state: 'live' },
   ]);
   await me.fault('lose-batch');
@@ -76,7 +87,7 @@ test('an order is accepted, followed to delivery, and its return approved over S
   const [{ barcode, sku }] = await me.publish();
   const number = await me.buy([{ barcode, qty: 2 }]);
   const parts = await me.partsOf(number);
-  expect(parts).toMatchObject([{ status: 'ready', lines: [{ sku, qty: 2, revenue: 49_980n, commissionBps: 1500 }] }]);
+  expect(parts).toMatchObject([{ status: 'ready', lines: [{ sku, qty: 2, revenue: 49_980n, commissionBps: 1700 }] }]);
   await n11.accept(me.shop, parts);
   await n11.accept(me.shop, parts);
   for (const [action, status] of Object.entries({ ship: 'shipped', deliver: 'delivered' })) {

@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
 import type { OrderPart } from '../orders.ts';
 import { amount, id, percent, read } from '../replies.ts';
+import { USUAL_FEES, withFees } from './fees.ts';
 
 const STATUSES: Record<string, OrderPart['status']> = {
   created: 'ready',
@@ -41,6 +42,8 @@ const shipmentPackage = type({
     sellerInvoiceAmount: amount,
     'commissionRate?': percent.or('null'),
     'sellerCampaignCommissionRate?': percent.or('null'),
+    'netMarketingFeeRate?': percent.or('null'),
+    'netMarketplaceFeeRate?': percent.or('null'),
     'orderItemLineItemStatusName?': 'string | null',
   })
     .array()
@@ -48,6 +51,14 @@ const shipmentPackage = type({
 });
 
 export const lineIdsOf = ({ handle }: OrderPart): string[] => handle.lineIds?.split(',').filter(Boolean) ?? [];
+
+function commissionOf(line: (typeof shipmentPackage.infer)['lines'][number]) {
+  if (line.commissionRate == null) return undefined;
+  return withFees(line.commissionRate - (line.sellerCampaignCommissionRate ?? 0), {
+    marketingBps: line.netMarketingFeeRate ?? USUAL_FEES.marketingBps,
+    marketplaceBps: line.netMarketplaceFeeRate ?? USUAL_FEES.marketplaceBps,
+  });
+}
 
 export function partOf(row: unknown): OrderPart {
   const parcel = read(shipmentPackage, row);
@@ -74,7 +85,7 @@ export function partOf(row: unknown): OrderPart {
       sku: line.stockCode,
       qty: line.quantity,
       revenue: line.sellerInvoiceAmount,
-      commissionBps: line.commissionRate ? line.commissionRate - (line.sellerCampaignCommissionRate ?? 0) : undefined,
+      commissionBps: commissionOf(line),
     })),
     recipient: {
       name: to.fullName || parcel.customerfullName || '',
