@@ -13,6 +13,9 @@ const MOST_PAGES = 2000;
 /** No figure is published, and the limit is said to be tight. */
 export const quotas = { calls: { limit: 1, perMs: 1000 } } satisfies Record<string, Quota>;
 
+/** idefix answers wrong keys with a bare code. */
+const KEYS_ADVICE = 'idefix did not accept this vendor ID, API key and API secret.';
+
 const failure = type({ message: 'string' });
 
 /** `{vendor}` in the path stands for the seller's id. */
@@ -28,8 +31,9 @@ export async function call(
     headers: { 'x-api-key': Buffer.from(`${keys.apiKey}:${keys.apiSecret}`).toString('base64') },
     quotas: ['calls'],
   });
-  if (!reply.ok) throw refusal(reply, failure.allows(reply.json) ? reply.json.message : null);
-  return reply.json;
+  if (reply.ok) return reply.json;
+  const error = refusal(reply, failure.allows(reply.json) ? reply.json.message : null);
+  throw reply.status === 401 ? refusal(reply, `${KEYS_ADVICE} (${error.message})`) : error;
 }
 
 /** Hands a refusal back, where it is an answer: an expired batch, or an act that was done before. */

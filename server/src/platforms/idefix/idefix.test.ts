@@ -19,7 +19,10 @@ test('Test passes with the right keys, and fails with a wrong secret or vendor',
   await idefix.test(shop);
   for (const typo of [{ apiSecret: 'wrong' }, { vendorId: '7' }]) {
     const attempt = idefix.test(rig.shopWith({ ...keys, ...typo }));
-    await expect(attempt).rejects.toMatchObject({ kind: 'auth', message: 'VENDOR_TOKEN_NOT_EXIST' });
+    await expect(attempt).rejects.toMatchObject({
+      kind: 'auth',
+      message: expect.stringMatching(/^idefix did not accept .*VENDOR_TOKEN_NOT_EXIST/),
+    });
   }
 });
 

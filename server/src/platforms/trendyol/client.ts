@@ -56,9 +56,12 @@ export function messageOf({ json, status }: Reply): string {
   return errors?.[0]?.message?.trim() || message || exception || error || `Trendyol answered HTTP ${status}`;
 }
 
+/** Trendyol's own words for wrong keys are a code that means nothing to a seller. */
+const KEYS_ADVICE = 'Trendyol did not accept this seller ID, API key and API secret.';
+
 export function bodyOf(reply: Reply): unknown {
-  if (!reply.ok) throw refusal(reply, messageOf(reply));
-  return reply.json;
+  if (reply.ok) return reply.json;
+  throw refusal(reply, reply.status === 401 ? `${KEYS_ADVICE} (${messageOf(reply)})` : messageOf(reply));
 }
 
 export const call = async (shop: TrendyolShop, request: Call): Promise<unknown> => bodyOf(await send(shop, request));

@@ -15,7 +15,10 @@ async function newShop() {
 test('Test passes the right keys and refuses a wrong secret', async () => {
   const { shop, keys } = await newShop();
   await trendyol.test(shop);
-  await expect(trendyol.test(rig.shopWith({ ...keys, apiSecret: 'wrong' }))).rejects.toMatchObject({ kind: 'auth' });
+  await expect(trendyol.test(rig.shopWith({ ...keys, apiSecret: 'wrong' }))).rejects.toMatchObject({
+    kind: 'auth',
+    message: expect.stringMatching(/^Trendyol did not accept .*basic\.authorization\.failed/),
+  });
 });
 
 test('variants go on sale, a duplicate is adopted, and bad products fail alone', async () => {

@@ -42,8 +42,15 @@ export function send(shop: WooShop, path: string, request: Request = {}): Promis
   });
 }
 
+/** The store answers a key that it does not know as it would a visitor, with no word about keys. */
+const UNKNOWN_KEY_ADVICE = 'The store does not know this consumer key, or its host drops the Authorization header.';
+
 export function failureOf(reply: Reply): PlatformError {
-  if (WooError.allows(reply.json)) return refusal(reply, reply.json.message);
+  if (WooError.allows(reply.json)) {
+    const { code, message } = reply.json;
+    const isUnknownKey = reply.status === 401 && code.startsWith('woocommerce_rest_cannot_');
+    return refusal(reply, isUnknownKey ? `${UNKNOWN_KEY_ADVICE} (${message})` : message);
+  }
   const movedTo = URL.parse(String(reply.headers.location));
   if (movedTo) return new PlatformError('refused', `The store redirects to ${movedTo.origin}. Enter that address`);
   // A firewall's page says nothing about the keys, whatever its status.

@@ -24,6 +24,8 @@ test('Test takes an address as people type it, and needs writing rights and lira
   }
   const wrong = rig.shopWith({ ...seller.keys, consumerSecret: 'cs_wrong' });
   await expect(woocommerce.test(wrong)).rejects.toMatchObject({ kind: 'auth', message: 'Consumer secret is invalid.' });
+  const unknown = rig.shopWith({ ...wrong.keys, consumerKey: 'ck_unknown' });
+  await expect(woocommerce.test(unknown)).rejects.toThrow(/does not know this consumer key.*cannot list/);
   await set({ addsTax: true });
   await expect(woocommerce.test(seller.shop)).rejects.toThrow('would add tax');
   await set({ currency: 'EUR' });
