@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { connectorRig } from '../../../test/support/connector-rig.ts';
 import { connectorStory } from '../../../test/support/connector-story.ts';
 import { hepsiburada } from './index.ts';
+import { orderLine, partOf, partsOfPackage } from './lines.ts';
 
 const rig = await connectorRig('hepsiburada', hepsiburada);
 const outcomes = (results) => results.map((result) => result?.outcome);
@@ -96,6 +97,14 @@ test('a line keeps its id from feed to feed, up to its return', async () => {
   await vi.waitFor(() => hepsiburada.approveReturn(me.shop, claim), 10_000);
   await hepsiburada.approveReturn(me.shop, claim);
   expect(await readReturns()).toMatchObject([{ status: 'accepted' }]);
+});
+
+test("Hepsiburada's own discount takes nothing from the revenue, before packing or after", () => {
+  const orderDate = '2027-01-06T10:15:00';
+  const paid = { orderNumber: '1', merchantSku: 'KUPA', quantity: 2, totalPrice: { amount: 449.8 } };
+  const line = orderLine({ ...paid, id: 'a', orderDate, hbDiscount: { totalPrice: { amount: 50 } } });
+  const packed = partsOfPackage({ orderDate, items: [{ ...paid, lineItemId: 'a', totalHBDiscount: { amount: 50 } }] });
+  expect([partOf(line, 'ready'), ...packed].map(({ lines }) => lines[0].revenue)).toEqual([49_980n, 49_980n]);
 });
 
 test('a buyer cancels one unit and the rest stand; a packed order is unpacked to be cancelled', async () => {

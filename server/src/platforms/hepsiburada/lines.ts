@@ -21,6 +21,8 @@ export function statusNamed(name: string | null | undefined): OrderPart['status'
   return /^cancel/i.test(name ?? '') ? 'cancelled' : STATUSES[name?.toLowerCase() ?? ''];
 }
 
+const money = type({ 'amount?': amount.or('null') }).or('null');
+
 const goods = type({
   orderNumber: id,
   'merchantSKU?': 'string | null',
@@ -28,6 +30,9 @@ const goods = type({
   'productBarcode?': id.or('null'),
   quantity: 'number.integer > 0',
   totalPrice: { amount },
+  // One discount, as a line and as a package name it.
+  'hbDiscount?': type({ 'totalPrice?': money }).or('null'),
+  'totalHBDiscount?': money,
   'commissionRate?': percent.or('null'),
 });
 const dispatch = type({
@@ -74,7 +79,9 @@ function goodsOf(line: OrderLine): OrderPartLine {
   if (!sku && !barcode) throw new PlatformError('unreadable', 'An order line names no product');
   // The commission's amount is left out: whether it covers one unit or the line is not known.
   const commissionBps = line.commissionRate ?? undefined;
-  return { sku, barcode, qty: line.quantity, revenue: line.totalPrice.amount, commissionBps };
+  // The total is what the buyer paid. Hepsiburada makes up its own discount to the seller.
+  const theirDiscount = (line.hbDiscount?.totalPrice ?? line.totalHBDiscount)?.amount ?? 0n;
+  return { sku, barcode, qty: line.quantity, revenue: line.totalPrice.amount + theirDiscount, commissionBps };
 }
 
 /** A part is one line, since lines keep their id as they are packed and unpacked. `rest` are its other pieces. */
