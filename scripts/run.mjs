@@ -1,5 +1,5 @@
 // Every npm script starts here. It is plain JavaScript, because it must run on Node 20 before anything is installed.
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { launch, toolsFor } from '../bin/launch.mjs';
 import { CHROMIUM, POSTGRES, provide, REDIS } from '../bin/toolchain.mjs';
 import { buildClients, bundleServer, installPackages, ROOT, run } from './steps.mjs';
@@ -38,6 +38,12 @@ const TASKS = {
   async typecheck() {
     const tools = await withPackages(provide([]));
     for (const cwd of ['.', 'app', 'backoffice']) await run(tools, ['tsc'], { cwd });
+  },
+  /** Takes a folder of the platforms' own schemas and sample replies, which we may not ship. */
+  async 'check-specs'([folder = '.']) {
+    const { env } = await withPackages(provide([]));
+    const SPECS_FOLDER = resolve(process.env.INIT_CWD ?? '.', folder);
+    await run({ env: { ...env, SPECS_FOLDER } }, ['vitest', 'run'], { cwd: 'server/test/check-specs' });
   },
   'export-native': async () => inApp(await withPackages(provide([])), 'export:native'),
   bench: async (args) =>
