@@ -80,7 +80,7 @@ export const call = async (...request: Parameters<typeof send>): Promise<unknown
 const envelope = type({ success: 'boolean', 'data?': 'unknown', 'totalPages?': 'number | null' });
 
 /** The catalog reports failure inside HTTP 200, and may answer 403 to an address that called too often. */
-export function catalogBodyOf(reply: Reply) {
+function catalogBodyOf(reply: Reply) {
   if (reply.status === 403) throw new PlatformError('throttled', "Hepsiburada's catalog answered HTTP 403", 300_000);
   const body = read(envelope, bodyOf(reply));
   if (!body.success) throw failureOf(reply);
