@@ -51,9 +51,12 @@ create table variants (
   on_hand integer not null default 0 check (on_hand >= 0),
   reserved integer not null default 0 check (reserved >= 0),
   stock integer not null generated always as (greatest(on_hand - reserved, 0)) stored,
+  -- Finds low stock. An index on the stock itself would have to be written at every sale.
+  stock_digits integer not null generated always as (length(greatest(on_hand - reserved, 0)::text)) stored,
   active boolean not null default true
 ) with (fillfactor = 85);
 create index on variants (product_id);
+create index on variants (stock_digits) where active;
 create unique index variants_sku_key on variants (code_key(sku) text_pattern_ops);
 create unique index variants_barcode_key on variants (code_key(barcode) text_pattern_ops);
 

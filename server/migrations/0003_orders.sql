@@ -5,6 +5,16 @@ create table wallets (
   last_entry_at timestamptz not null default 'epoch'
 ) with (fillfactor = 50);
 
+-- The words that find an order, folded as core folds them.
+create function order_words(number integer, recipient jsonb, goods_text text, platform_number text, tracking_no text)
+returns tsvector language plpgsql immutable as $$
+declare
+  words text := concat_ws(' ', number, recipient ->> 'name', goods_text, platform_number, tracking_no);
+begin
+  words := translate(lower(regexp_replace(normalize(words, nfd), '[\u0300-\u036f]', '', 'g')), 'ı', 'i');
+  return array_to_tsvector(array_remove(regexp_split_to_array(words, '[[:space:][:punct:]]+'), ''));
+end $$;
+
 create table orders (
   id uuid primary key,
   number integer generated always as identity (start with 100001) unique,
@@ -35,27 +45,18 @@ create table orders (
   tracking_url text,
   ship_by timestamptz,
   created_at timestamptz not null,
-  moved_at timestamptz not null
+  moved_at timestamptz not null,
+  words tsvector generated always as (order_words(number, recipient, goods_text, platform_number, tracking_no)) stored
 );
 create unique index on orders (user_id, request_key) where request_key is not null;
+create index on orders (user_id, number);
 create index on orders (user_id, status, number);
 create index on orders (user_id, created_at);
 create index on orders (status, number);
 create index on orders (coalesce(ship_by, created_at), number) where status in ('new', 'preparing');
 create index on orders (number) where flag is not null;
 create index on orders (user_id) where unsent_to_platform;
-
--- The words that find an order, folded as core folds them. The cost steers the planner to the index.
-create function order_words(number integer, recipient jsonb, goods_text text, platform_number text, tracking_no text)
-returns tsvector language plpgsql immutable cost 10000 as $$
-declare
-  words text := concat_ws(' ', number, recipient ->> 'name', goods_text, platform_number, tracking_no);
-begin
-  words := translate(lower(regexp_replace(normalize(words, nfd), '[\u0300-\u036f]', '', 'g')), 'ı', 'i');
-  return array_to_tsvector(array_remove(regexp_split_to_array(words, '[[:space:][:punct:]]+'), ''));
-end $$;
-create index on orders using gin (order_words(number, recipient, goods_text, platform_number, tracking_no))
-  with (gin_pending_list_limit = 512);
+create index on orders using gin (words) with (gin_pending_list_limit = 512);
 
 -- Amounts are frozen when the order is placed. A partial cancellation takes its share out of them.
 create table order_lines (

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../infra/context.ts';
 import { getSettings } from '../settings/index.ts';
 import { browse, type Shelf } from './browsing.ts';
+import { lowStockIds } from './low-stock.ts';
 import { priceFor, type Viewer } from './viewer.ts';
 
 function memberShelf({ id, role }: Viewer, tab: QueryOf<'GET /products'>['tab'] = 'all'): Shelf {
@@ -46,6 +47,7 @@ export async function listProductsForStaff(ctx: Context, query: QueryOf<'GET /ad
       from variants where product_id = p.id`,
     extra: sql`json_build_object('sku', t.sku, 'variantCount', t.variant_count, 'active', p.active)`,
     conditions: [sql`t.variant_count > 0`, condition[query.show ?? 'all']],
+    ids: query.show === 'low_stock' ? sql`select distinct id from (${lowStockIds(lowStockAt)}) low` : undefined,
   };
   return browse(ctx, shelf, query, (rest: { sku: string; variantCount: number; active: boolean }) => rest);
 }

@@ -2,6 +2,7 @@ import { addDays, dayOf, startOfDay } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { type Context, rowOf } from '../../infra/context.ts';
+import { lowStockIds } from '../catalog/index.ts';
 import { getSettings } from '../settings/index.ts';
 
 /** Counting stops here, so that the page costs the same however far behind the warehouse is. */
@@ -24,8 +25,7 @@ export async function countToday(ctx: Context): Promise<ReplyOf<'GET /admin/toda
         ${count(sql`orders where flag is not null`)} as flagged_orders,
         ${count(sql`unreadable_orders where not dealt_with`)} as unreadable_orders,
         ${count(sql`integrations where status = 'failed' and removed_at is null`)} as failing_connections,
-        ${count(sql`products p where active and exists (
-          select from variants v where v.product_id = p.id and v.active and v.stock <= ${lowStockAt})`)} as low_stock,
+        ${count(sql`products where active and id in (${lowStockIds(lowStockAt)})`)} as low_stock,
         ${count(sql`imports where status = 'held'`)} as held_imports`,
   );
 }

@@ -1,7 +1,7 @@
 import { fold, ORDER_STATUSES, type OrderStatus, toDecimal } from '@reseller/core';
 import type { QueryOf } from '@reseller/core/api';
 import { sql } from 'kysely';
-import type { Context } from '../../infra/context.ts';
+import { type Context, rowOf } from '../../infra/context.ts';
 import { HIGHEST_INTEGER, integerCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
 import { thumbnailUrlOf } from '../catalog/index.ts';
 import { amountOf, type OrderRow } from './order.ts';
@@ -39,14 +39,29 @@ const firstLine = sql<FirstLine>`lateral (
   from order_lines l where l.order_id = o.id order by l.qty = 0, l.id limit 1
 )`;
 
-/** Each word typed must begin one of the order's own. */
-function matching(typed: string) {
+const SAMPLED_ORDERS = 1000;
+const COMMON_FROM_MATCHES = 5;
+
+/**
+ * Each word typed must begin one of the order's own. The index has to fetch every match before it can give the newest,
+ * so it serves rare words only. Common ones, by a sample of recent orders, soon fill a page as the list is walked.
+ */
+async function matching(ctx: Context, typed: string | undefined) {
+  if (!typed) return sql<boolean>`true`;
   const words = fold(typed).match(/[\p{L}\p{N}]+/gu) ?? [];
-  const query = words.map((word) => `'${word}':*`).join(' & ');
-  return sql<boolean>`order_words(o.number, recipient, goods_text, platform_number, tracking_no) @@ ${query}::tsquery`;
+  const query = sql`${words.map((word) => `'${word}':*`).join(' & ')}::tsquery`;
+  const unindexed = sql<boolean>`ts_match_vq(o.words, ${query})`;
+  const { matches } = await rowOf(
+    ctx,
+    sql<{ matches: number }>`
+      select count(*)::int as matches
+      from (select words from orders order by number desc limit ${sql.lit(SAMPLED_ORDERS)}) o where ${unindexed}`,
+  );
+  if (matches >= COMMON_FROM_MATCHES) return unindexed;
+  return sql<boolean>`o.number = any(array(select number from orders where words @@ ${query}))`;
 }
 
-function selectOrders(ctx: Context, { userId, status, q }: { userId?: string; status?: OrderStatus; q?: string }) {
+function selectOrders(ctx: Context, { userId, status }: { userId?: string; status?: OrderStatus }) {
   let orders = ctx.db
     .selectFrom('orders as o')
     .innerJoin(firstLine.as('first'), (join) => join.onTrue())
@@ -54,12 +69,12 @@ function selectOrders(ctx: Context, { userId, status, q }: { userId?: string; st
     .select(['goods', 'shipping', 'recipient', 'productName', 'imageId', 'units'])
     .limit(PAGE_ROWS);
   if (userId) orders = orders.where('userId', '=', userId);
-  if (status) orders = orders.where('o.status', '=', sql.lit(status));
-  return q ? orders.where(matching(q)) : orders;
+  return status ? orders.where('o.status', '=', sql.lit(status)) : orders;
 }
 
 export async function listOrders(ctx: Context, userId: string, query: QueryOf<'GET /orders'>) {
   const rows = await selectOrders(ctx, { ...query, userId })
+    .where(await matching(ctx, query.q))
     .where('o.number', '<', integerCursor(query.cursor, HIGHEST_INTEGER))
     .orderBy('o.number', 'desc')
     .execute();
@@ -68,6 +83,7 @@ export async function listOrders(ctx: Context, userId: string, query: QueryOf<'G
 
 export async function listOrdersForStaff(ctx: Context, query: QueryOf<'GET /admin/orders'>) {
   let orders = selectOrders(ctx, query)
+    .where(await matching(ctx, query.q))
     .select(['userId', 'shipBy', 'carrier', 'trackingNo'])
     .select(sql<string>`(select username from users where id = user_id)`.as('username'));
   const after = integerCursor(query.cursor, HIGHEST_INTEGER);
