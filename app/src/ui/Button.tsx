@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   compact: { minHeight: size.target, paddingHorizontal: space.lg },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   label: { flexShrink: 1 },
   iconButton: { ...centredPill, width: size.target, height: size.target },
 });

@@ -12,13 +12,13 @@ interface Figure {
   color?: ColorName;
 }
 
-/** A few labelled figures side by side. */
+/** A few labelled figures side by side. One that does not fit moves down whole, so an amount never breaks. */
 export function Figures({ figures, large }: { figures: readonly Figure[]; large?: boolean }) {
   const variant = large ? 'heading' : 'body';
   return (
     <Stack row wrap gap="md" align="flex-end">
       {figures.map(({ label, value, color }) => (
-        <Stack key={label} accessible style={{ flexGrow: 1, flexBasis: 88 }}>
+        <Stack key={label} accessible style={{ flexGrow: 1, minWidth: 88 }}>
           <Text variant="caption" color="muted">
             {label}
           </Text>

@@ -92,7 +92,7 @@ function Balance({ balance }: { balance: string | undefined }) {
           <Amount value={balance} variant="display" color="onHeader" maskable />
         )}
       </Touchable>
-      <Stack row gap="md" align="stretch">
+      <Stack wrap row gap="md" align="stretch">
         <Button
           grow
           compact

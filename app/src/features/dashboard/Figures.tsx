@@ -58,10 +58,9 @@ function Card({ label, onPress, children }: { label: string; onPress: () => void
 }
 
 const sheet = { padding: space.lg, borderRadius: radius.sheet } as const;
-const sharesRow = { flexGrow: 1, flexBasis: 140 } as const;
 
 const useStyles = makeStyles((colors) => ({
-  card: { ...sheet, ...sharesRow, gap: space.xs, backgroundColor: colors.surface },
+  card: { ...sheet, flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: space.xs, backgroundColor: colors.surface },
   shortfall: { ...sheet, backgroundColor: colors.warningTint },
-  words: { ...sharesRow, gap: space.xs },
+  words: { flexGrow: 1, flexBasis: 140, gap: space.xs },
 }));

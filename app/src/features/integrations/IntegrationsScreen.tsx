@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { PLATFORM_NAMES } from '@reseller/core';
 import { formatCount, t } from '../../i18n/index.ts';
-import { PlatformMark, QueryView, Row, Screen, Section } from '../../ui/index.ts';
+import { PlatformMark, QueryView, Row, Screen, Section, Stack, Text } from '../../ui/index.ts';
 import { IntegrationStatus } from './IntegrationStatus.tsx';
 import { type Integration, useIntegrations } from './queries.ts';
 
@@ -31,8 +31,18 @@ function Platforms({ integrations }: { integrations: Integration[] }) {
           key={platform}
           leading={<PlatformMark platform={platform} />}
           title={PLATFORM_NAMES[platform]}
-          subtitle={listingCount > 0 ? t('integrations.listingCount', { total: formatCount(listingCount) }) : undefined}
-          trailing={<IntegrationStatus status={status} />}
+          subtitle={
+            status === 'none' ? (
+              t('integrations.status.none')
+            ) : (
+              <Stack row wrap gap="sm">
+                <IntegrationStatus status={status} />
+                <Text variant="caption" color="muted">
+                  {t('integrations.listingCount', { total: formatCount(listingCount) })}
+                </Text>
+              </Stack>
+            )
+          }
           onPress={() => navigate('Integration', { platform })}
         />
       ))}

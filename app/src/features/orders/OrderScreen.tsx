@@ -65,9 +65,9 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
 function Heading(order: Order) {
   const { platform, platformNumber, createdAt } = order;
   return (
-    <Stack row gap="md">
+    <Stack row wrap gap="md">
       {platform ? <PlatformMark platform={platform} /> : <IconBadge icon={Smartphone} />}
-      <Stack grow>
+      <Stack grow style={{ minWidth: 140 }}>
         <Text strong>{sourceOf(order)}</Text>
         <Text variant="caption" color="muted" selectable>
           {[platformNumber, formatDateTime(createdAt)].filter(Boolean).join(' · ')}

@@ -21,7 +21,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>) {
         renderItem={(job) => (
           <Row
             title={t(`publishing.modes.${job.mode}`)}
-            subtitle={`${job.platforms.map(({ platform }) => PLATFORM_NAMES[platform]).join(', ')}\n${formatDateTime(job.createdAt)}`}
+            subtitle={`${formatDateTime(job.createdAt)} · ${job.platforms.map(({ platform }) => PLATFORM_NAMES[platform]).join(', ')}`}
             trailing={
               <>
                 <JobStatus job={job} />
