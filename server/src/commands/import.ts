@@ -1,22 +1,47 @@
 import { open } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { invalidField } from '@reseller/core';
-import { decideImport, previewFile } from '../features/imports/index.ts';
+import { applyImport, decide, previewOf, readImport, receiveFile } from '../features/imports/index.ts';
+import type { Context } from '../infra/context.ts';
 import { openQuietly, prepareConfig } from './data-folder.ts';
 
+const PROGRESS_EVERY_MS = 1000;
+
+function showProgress(ctx: Context, id: string): Disposable {
+  let shown = '';
+  async function show() {
+    const { status, progressPct } = await readImport(ctx, id);
+    const line = `${status === 'reading' ? 'Reading' : 'Applying'}: ${progressPct}%`;
+    if (line !== shown && progressPct < 100) console.error(line);
+    shown = line;
+  }
+  // Whatever fails here fails the import too, which reports it.
+  return setInterval(() => show().catch(() => {}), PROGRESS_EVERY_MS);
+}
+
 export async function importCatalog(file: string, options: { preview?: true; full?: true; json?: true }) {
-  if (options.full) throw invalidField('--full', 'invalid', 'is not supported');
   await using handle = await open(file);
   await using installation = await openQuietly(prepareConfig());
-  console.error(`Reading ${file}`);
-  const { id, variants } = await previewFile(installation.ctx, handle.createReadStream(), basename(file));
-  if (!options.preview) console.error(`Applying ${variants} variants`);
-  const result = await decideImport(installation.ctx, id, options.preview ? 'discarded' : 'applying');
+  const { ctx } = installation;
+  const id = await receiveFile(ctx, handle.createReadStream(), basename(file), options.full ?? false);
+  using _progress = showProgress(ctx, id);
+  await previewOf(ctx, id, Number.POSITIVE_INFINITY);
+  await decide(ctx, id, options.preview ? 'discarded' : 'applying');
+  await applyImport(ctx, id);
+  const result = await readImport(ctx, id);
+  const { products, added, changed, unchanged, zeroed, skipped, problems, mapping } = result;
+  if (skipped > 0 && added + changed + unchanged === 0) process.exitCode = 1;
   if (options.json) return console.log(JSON.stringify(result));
-  for (const { line, sku, detail } of result.problems) console.log(`Line ${line}, ${sku}: ${detail}`);
-  const { products, added, changed, unchanged, skipped } = result;
+  if (result.mappingFrom === 'suggested') {
+    const chosen = Object.entries(mapping.fields).filter(([, columns]) => columns.length > 0);
+    console.log(
+      `Columns, as guessed: ${chosen.map(([field, columns]) => `${field} = ${columns.join(', ')}`).join('; ')}`,
+    );
+  }
+  for (const { line, sku, detail } of problems) console.log(`Line ${line}${sku && `, ${sku}`}: ${detail}`);
+  if (skipped > problems.length)
+    console.log(`The back office lists the other ${skipped - problems.length} skipped rows.`);
   console.log(
-    `${products} products. Variants: ${added} added, ${changed} changed, ${unchanged} unchanged, ${skipped} skipped.`,
+    `${products} products. Variants: ${added} added, ${changed} changed, ${unchanged} unchanged, ${zeroed} zeroed, ${skipped} skipped.`,
   );
   if (options.preview) console.log('This was a preview, so nothing was changed.');
 }

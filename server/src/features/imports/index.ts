@@ -1,1 +1,3 @@
-export { decide as decideImport, previewFile } from './runs.ts';
+export { applyImport } from './apply.ts';
+export { readImport } from './previews.ts';
+export { decide, previewOf, receiveFile } from './runs.ts';

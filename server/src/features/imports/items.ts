@@ -1,9 +1,20 @@
-import { CURRENCY, divideRounded, fold, LIMITS, parseTypedAmount, toMinor } from '@reseller/core';
-import type { ItemOf } from '@reseller/core/api';
-import { headingOf, type Layout } from './layout.ts';
-import type { FileRecord } from './records.ts';
-
-export type Reason = NonNullable<ItemOf<'GET /admin/imports/{id}/rows'>['reason']>;
+import { fold, LIMITS } from '@reseller/core';
+import { codeKey } from '../catalog/index.ts';
+import {
+  amountReader,
+  type Cell,
+  figureOf,
+  hundredths,
+  quoted,
+  type Reason,
+  Skip,
+  stockOf,
+  vatPctOf,
+  weightKgOf,
+} from './figures.ts';
+import { headingOf } from './headings.ts';
+import type { Layout } from './layout.ts';
+import type { FileRecord } from './text.ts';
 
 /** Amounts are minor units as text. What the file does not give is left out. */
 export interface StagedProduct {
@@ -13,121 +24,160 @@ export interface StagedProduct {
   brand?: string | undefined;
   vatPct?: number | undefined;
   desi?: number | undefined;
+  weightKg?: number | undefined;
   shippingCost?: string | undefined;
 }
 export interface StagedVariant {
-  price: string;
-  options: Record<string, string>;
+  price?: string | undefined;
+  customerPrice?: string | undefined;
+  options?: Record<string, string> | undefined;
   barcode?: string | undefined;
   stock?: number | undefined;
 }
+/** With neither `variant` nor `reason`, a row only describes its product. */
 interface Item {
   productKey: string;
   sku: string;
   product?: StagedProduct | undefined;
+  images?: string[] | undefined;
   variant?: StagedVariant;
   reason?: Reason;
   detail?: string;
+  /** Of a row whose sku is in doubt: its short cells, any of which may name an item that must not be zeroed. */
+  mentions?: string[];
 }
 
-class Skip extends Error {
-  readonly reason: Reason;
-  constructor(reason: Reason, detail: string) {
-    super(detail);
-    this.reason = reason;
-  }
-}
+const MANGLED_CODE = /^(\d([.,]\d+)?E\+\d+|#[A-Z/0]+[!?]|#N\/A|#YOK)$/i;
+const SKU_IN_DOUBT: Reason[] = ['uneven_row', 'missing_sku', 'mangled_code'];
+const MOST_ADDRESS_LENGTH = 1000;
 
-const FOREIGN_SIGNS: Record<string, string> = { $: 'USD', '€': 'EUR', '£': 'GBP' };
-const CURRENCY_MARK = /[$€£₺]|\b[A-Z]{3}\b|TL/;
-const withoutApostrophe = (code: string) => code.replace(/^'/, '');
+const cut = (text: string, most: number) => (text.length > most ? text.slice(0, most).toWellFormed() : text);
+/** Without what people add to keep a spreadsheet from reading it as a number: '007 and ="007". */
+const codeOf = (text: string) => text.replace(/^="(.*)"$|^'(.*)$/, '$1$2').replace(/[\u200b-\u200f\ufeff]/g, '');
 
-export function itemReader({ shape, mapping, columns }: Layout) {
+/** Shopify's "Option1 Value" is named by "Option1 Name", and Ticimax's `Deger` by `Tanim`. */
+const nameColumnOf = (column: string) =>
+  column
+    .replace(/Value$/, 'Name')
+    .replace(/value(\(s\))?$/, 'name')
+    .replace(/Deger$/, 'Tanim');
+
+export function itemReader(layout: Layout): (record: FileRecord) => Item {
+  const { shape, mapping, columns } = layout;
   const headed = (heading: string) => columns.map(({ name }) => name).filter((name) => headingOf(name) === heading);
-  const [typeColumns, vatColumns] = [headed('type'), headed('kdvdahil')];
-  const groupMark = { '.': ',', ',': '.', none: '' }[mapping.decimalMark ?? 'none'];
+  const [typeColumns, idColumns] = [headed('type'), headed('id')];
+  const optionColumns = (mapping.fields.options ?? []).map((column) => ({ column, named: nameColumnOf(column) }));
+  const amountOf = amountReader(layout);
 
-  function hundredths(field: string, text: string, reason: Reason = 'invalid_number'): bigint {
-    const value = parseTypedAmount(text.replace(/([.,]\d\d)00$/, '$1'), groupMark);
-    if (value !== null && value >= 0n) return value;
-    if (!/^\d+[.,]\d{3}$/.test(text)) throw new Skip(reason, `The ${field} "${text}" must be a number, 0 or more.`);
-    throw new Skip('ambiguous_number', `The ${field} "${text}" reads two ways. Choose the decimal mark.`);
-  }
-
-  function stockOf(text: string): number | undefined {
-    const words = fold(text).replace(/[ _]/g, '');
-    if (!text) return undefined;
-    if (/^(instock|var)$/.test(words)) return mapping.inStockCount;
-    if (/^(outofstock|yok|-\d+)$/.test(words)) return 0;
-    const count = Number(hundredths('stock', text, 'invalid_stock')) / 100;
-    if (Number.isInteger(count) && count <= LIMITS.stock) return count;
-    throw new Skip('invalid_stock', `The stock "${text}" must be a whole number up to ${LIMITS.stock}.`);
-  }
-
-  return ({ cells }: FileRecord): Item => {
-    const first = (names: string[] = []) => names.map((name) => cells.get(name)?.[0]).find(Boolean) ?? '';
-    const text = (field: string) => first(mapping.fields[field]);
-    function within(field: string, most: number): string {
-      if (text(field).length > most) throw new Skip('too_long', `The ${field} is longer than ${most} characters.`);
-      return text(field);
-    }
-    function figure(field: string, most: number): number | undefined {
-      const value = text(field) ? Number(hundredths(field, text(field))) / 100 : undefined;
-      if (value === undefined || (value <= most && (field !== 'vatPct' || Number.isInteger(value)))) return value;
-      throw new Skip('invalid_number', `The ${field} "${text(field)}" is out of range.`);
-    }
-    function price(): bigint {
-      if (!text('price')) throw new Skip('missing_price', 'The row has no price. Fill it, or choose the price column.');
-      const [mark = text('currency').toUpperCase()] = CURRENCY_MARK.exec(text('price')) ?? [];
-      const currency = /^(₺|TL|)$/.test(mark) ? CURRENCY : (FOREIGN_SIGNS[mark] ?? mark);
-      const rate = currency === CURRENCY ? '1' : mapping.rates?.[currency];
-      if (!rate) throw new Skip('other_currency', `The price is in ${currency}. Give its rate.`);
-      const isNet = /^(false|0|hayir)$/.test(fold(first(vatColumns)));
-      if (isNet && !mapping.vat) throw new Skip('vat_excluded', 'The price is without VAT. Say whether to add it.');
-      const addsVat = mapping.vat === 'add' && (isNet || !first(vatColumns));
-      const vatPct = addsVat ? figure('vatPct', 99) : 0;
-      if (vatPct === undefined) throw new Skip('vat_excluded', 'The row has no VAT rate to add.');
-      const given = hundredths('price', text('price').replace(CURRENCY_MARK, '').trim(), 'invalid_price');
-      const amount = divideRounded(given * toMinor(rate) * BigInt(100 + vatPct), 10_000n);
-      if (amount > 0n && amount <= 100_000_000_00n) return amount;
-      throw new Skip('invalid_price', `The price "${text('price')}" must be above 0, and at most 100 million.`);
-    }
-
-    const options: Record<string, string> = {};
-    for (const column of mapping.fields.options ?? []) {
-      const nameColumn = column.replace(/Value$/, 'Name').replace(/value\(s\)$/, 'name');
-      const name = (nameColumn !== column && first([nameColumn])) || column;
-      if (first([column]) && first([column]) !== 'Default Title') options[name] = first([column]).slice(0, 100);
-    }
-    const ownCode = shape === 'shopify' ? [text('productCode'), ...Object.values(options)].join('-') : '';
-    const sku = (withoutApostrophe(text('sku')) || ownCode).slice(0, 101).toWellFormed();
-    const item: Item = { productKey: (text('productCode') || sku).slice(0, 300).toWellFormed(), sku };
-    const type = shape === 'woocommerce' ? first(typeColumns) : '';
-    try {
-      if (/virtual|downloadable|grouped|external/.test(type)) throw new Skip('not_shippable', `Its type is "${type}".`);
-      if (text('name') && type !== 'variation') {
-        const [category = ''] = shape === 'woocommerce' ? text('category').split(', ') : [text('category')];
-        const levels = category.split(shape === 'ticimax' ? '/' : '>').map((level) => level.trim().slice(0, 100));
-        item.product = {
-          name: within('name', 300),
-          category: levels.filter(Boolean).slice(0, 8),
-          description: within('description', 100_000) || undefined,
-          brand: within('brand', 100) || undefined,
-          vatPct: figure('vatPct', 99),
-          desi: figure('desi', 1000) || undefined,
-          shippingCost: text('shippingCost') ? String(hundredths('shippingCost', text('shippingCost'))) : undefined,
-        };
+  function optionsOf({ cells }: FileRecord): Record<string, string> | undefined {
+    const options: [string, string][] = [];
+    for (const { column, named } of optionColumns) {
+      for (const [place, value] of (cells.get(column) ?? []).entries()) {
+        const name = (named !== column && cells.get(named)?.[place]) || column.split(/[/:]/).at(-1) || column;
+        if (value && value !== 'Default Title') options.push([cut(name, 50), cut(value, 100)]);
       }
+    }
+    return options.length > 0 ? Object.fromEntries(options.slice(0, 10)) : undefined;
+  }
+
+  function imagesOf({ cells }: FileRecord): string[] | undefined {
+    const addresses = (mapping.fields.images ?? [])
+      .flatMap((column) => cells.get(column) ?? [])
+      .flatMap((text) => text.split(/[\s,;|](?=https?:)/i))
+      .map((text) =>
+        text
+          .trim()
+          .replace(/[,;|] ?$/, '')
+          .trim(),
+      )
+      .filter((address) => /^https?:\/\//i.test(address) && Buffer.byteLength(address) <= MOST_ADDRESS_LENGTH);
+    return addresses.length > 0 ? addresses.slice(0, LIMITS.imagesPerProduct) : undefined;
+  }
+
+  function categoryOf(text: string): string[] {
+    const [path = ''] = shape === 'woocommerce' ? text.split(', ') : [text];
+    const levels = path.split(shape === 'ticimax' ? '/' : '>').map((level) => cut(level.trim(), 100));
+    return levels.filter((level) => fold(level)).slice(0, 8);
+  }
+
+  /** Shopify names a product's options on its first row only. */
+  let optionNames = { productKey: '', cells: new Map<string, string[]>() };
+  function inheritOptionNames({ cells }: FileRecord, productKey: string) {
+    if (optionNames.productKey !== productKey) optionNames = { productKey, cells };
+    for (const { named } of optionColumns)
+      if (!cells.get(named)?.[0]) cells.set(named, optionNames.cells.get(named) ?? []);
+  }
+
+  return (record) => {
+    const { cells, numbers, uneven } = record;
+    const first = (names: string[] = []) => cells.get(names.find((name) => cells.get(name)?.[0]) ?? '\0')?.[0] ?? '';
+    const text = (field: string) => first(mapping.fields[field]);
+    function cell(field: string): Cell | undefined {
+      const column = mapping.fields[field]?.find((name) => cells.get(name)?.[0]);
+      if (!column) return undefined;
+      return { column, text: first([column]), decimalMark: numbers?.has(column) ? '.' : mapping.decimalMark };
+    }
+    function within(field: string, most: number): string | undefined {
+      if (text(field).length > most) throw new Skip('too_long', `The ${field} is longer than ${most} characters.`);
+      return text(field) || undefined;
+    }
+    function amount(field: string): string | undefined {
+      const given = cell(field);
+      const value = given && amountOf(given, first, cell('vatPct'));
+      if (given && field === 'price' && !value) throw new Skip('invalid_price', `${quoted(given)} must be above 0.`);
+      return value ? String(value) : undefined;
+    }
+    function productOf(name: string): StagedProduct {
+      const shipping = cell('shippingCost');
+      return {
+        name: name.replace(/\s+/g, ' ').normalize(),
+        category: categoryOf(text('category')),
+        description: within('description', 100_000),
+        brand: within('brand', 100),
+        vatPct: vatPctOf(cell('vatPct')),
+        desi: figureOf(cell('desi'), 1000) || undefined,
+        weightKg: weightKgOf(cell('weightKg')),
+        shippingCost:
+          shipping && String(/[$€£]/.test(shipping.text) ? (amount('shippingCost') ?? 0) : hundredths(shipping)),
+      };
+    }
+
+    if (shape === 'shopify') inheritOptionNames(record, text('productCode'));
+    const options = optionsOf(record);
+    const ownCode = shape === 'shopify' ? [text('productCode'), ...Object.values(options ?? {})].join('-') : '';
+    const sku = cut(codeOf(text('sku')) || ownCode, 101);
+    const type = shape === 'woocommerce' ? first(typeColumns) : '';
+    const productKey = cut(
+      text('productCode') || sku || (type && `id:${first(idColumns)}`) || `line ${record.line}`,
+      300,
+    );
+    const item: Item = { productKey: codeKey(productKey), sku };
+    try {
+      if (uneven) throw new Skip('uneven_row', uneven);
+      if (/virtual|downloadable|grouped|external/.test(type))
+        throw new Skip('not_shippable', `It is "${cut(type, 40)}".`);
+      item.images = imagesOf(record);
+      const name = within('name', 300);
+      if (name && type !== 'variation') item.product = productOf(name);
       if (type === 'variable' || (shape === 'shopify' && !text('price') && !text('sku'))) return item;
       if (!sku) throw new Skip('missing_sku', 'The row has no sku. Fill it, or choose the sku column.');
       if (sku.length > 100) throw new Skip('too_long', 'The sku is longer than 100 characters.');
-      const barcode = withoutApostrophe(within('barcode', 40)) || undefined;
-      const mangled = [sku, barcode].find((code) => /^\d([.,]\d+)?E\+\d+$/i.test(code ?? ''));
-      if (mangled) throw new Skip('mangled_code', `A spreadsheet cut the code to "${mangled}". Format it as text.`);
-      return { ...item, variant: { price: String(price()), options, barcode, stock: stockOf(text('stock')) } };
+      const barcode = codeOf(within('barcode', 40) ?? '') || undefined;
+      const mangled = [sku, barcode].find((code) => code && MANGLED_CODE.test(code));
+      if (mangled)
+        throw new Skip('mangled_code', `A spreadsheet turned the code into "${mangled}". Format it as text.`);
+      // The count comes first, so that a file's units include those of rows whose price is refused.
+      item.variant = { stock: stockOf(cell('stock'), mapping), options, barcode };
+      item.variant.price = amount('price');
+      item.variant.customerPrice = amount('customerPrice');
+      return item;
     } catch (error) {
       if (!(error instanceof Skip)) throw error;
-      return { ...item, reason: error.reason, detail: error.message };
+      const shortCells = [...cells.values()].flat().filter((value) => value && value.length <= 300);
+      const mentions = SKU_IN_DOUBT.includes(error.reason)
+        ? shortCells.map((value) => codeOf(value.trim()))
+        : undefined;
+      return { ...item, ...error, mentions };
     }
   };
 }

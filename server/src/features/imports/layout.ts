@@ -1,32 +1,17 @@
 import { createHash } from 'node:crypto';
-import { fold } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
-import { recordsOf, unreadable, VARIANT_PREFIX } from './records.ts';
+import { goesBy, HEADINGS, headingOf } from './headings.ts';
+import { recordsOf } from './records.ts';
+import { type FileRecord, MOST_COLUMNS, unreadable } from './text.ts';
+import { VARIANT_PREFIX } from './xml.ts';
 
 export type Layout = Pick<ReplyOf<'GET /admin/imports/{id}'>, 'shape' | 'mappingFrom' | 'mapping' | 'columns'>;
+export type Mapping = Layout['mapping'];
 
 const SAMPLED_RECORDS = 2000;
-
-export const headingOf = (column: string) => fold(column.split(/[/:]/).at(-1) ?? '').replace(/[^a-z0-9]/g, '');
-
-/** The headings that each field goes by, the likeliest first. */
-const HEADINGS = {
-  productCode: 'handle parent urunkartiid itemgroupid productcode modelkodu',
-  name: 'productname urunadi title name label ad',
-  description: 'bodyhtml fulldescription description aciklama',
-  brand: 'brand marka vendor',
-  category: 'kategoritree categories categorypath category kategori producttype type',
-  vatPct: 'kdvorani kdv vat tax',
-  desi: 'desi',
-  shippingCost: 'shippingcost kargoucreti',
-  sku: 'variantsku sku stokkodu stockcode variantgtin urunkodu productcode code id barcode barkod',
-  barcode: 'variantbarcode variantgtin barcode barkod gtin ean',
-  options:
-    'option1value option2value option3value attribute1values attribute2values variantvalue size beden color renk',
-  price: 'variantprice resellerprice bayifiyati regularprice satisfiyati price fiyat buyingprice',
-  currency: 'parabirimikodu currency currencyabbr parabirimi',
-  stock: 'variantinventoryqty variantstock stokadedi stock stok quantity stockquantity stokdurumu availability',
-};
+const MOST_COLUMNS_TO_A_FIELD = 40;
+/** These gather all their columns. Stock falls back from a count to "in stock". */
+const TAKES_SEVERAL = ['options', 'images'];
 const SIGNS = [
   ['shopify', 'handle'],
   ['woocommerce', 'regularprice'],
@@ -34,35 +19,62 @@ const SIGNS = [
   ['google', 'imagelink'],
 ] as const;
 
+async function* firstRecords(path: string): AsyncGenerator<FileRecord> {
+  let seen = 0;
+  for await (const record of await recordsOf(path)) {
+    if (!record.uneven) yield record;
+    if (++seen === SAMPLED_RECORDS) return;
+  }
+}
+
+/** The mark that the file's first prices show to be its decimal one, if they all agree. */
+export async function decimalMarkOf(path: string, { fields }: Mapping): Promise<Mapping['decimalMark']> {
+  const marks = new Set<string | undefined>();
+  for await (const { cells, numbers } of firstRecords(path)) {
+    for (const column of fields.price?.filter((name) => !numbers?.has(name)) ?? []) {
+      marks.add(/([.,])(\d{1,2}|\d{4,})\D*$/.exec(cells.get(column)?.[0] ?? '')?.[1]);
+    }
+  }
+  if (marks.has('.') === marks.has(',')) return undefined;
+  return marks.has('.') ? '.' : ',';
+}
+
+function suggestFields(columns: string[]): Mapping['fields'] {
+  const isOfVariant = (name: string) => Number(name.startsWith(VARIANT_PREFIX));
+  const names = columns.toSorted((a, b) => isOfVariant(b) - isOfVariant(a));
+  const fields = Object.entries(HEADINGS).map(([field, headings]): [string, string[]] => {
+    const matches = headings.split(/\s+/).map((heading) => names.filter((name) => goesBy(name, heading)));
+    const [likeliest = []] = matches.filter(({ length }) => length > 0);
+    const wordsForStock = field === 'stock' ? names.filter((name) => headingOf(name) === 'instock') : [];
+    const chosen = TAKES_SEVERAL.includes(field) ? matches.flat() : [...likeliest, ...wordsForStock];
+    return [field, [...new Set(chosen)].slice(0, MOST_COLUMNS_TO_A_FIELD)];
+  });
+  return Object.fromEntries(fields);
+}
+
 /** Looks at the file's first records, and suggests how to read it. */
 export async function surveyFile(path: string): Promise<{ shapeKey: string; layout: Layout }> {
   const samples = new Map<string, Set<string>>();
-  let seen = 0;
-  for await (const { cells } of recordsOf(path)) {
+  for await (const { cells } of firstRecords(path)) {
     for (const [name, [value]] of cells) {
       const values = samples.get(name) ?? new Set();
       samples.set(name, value && values.size < 3 ? values.add(value.slice(0, 100).toWellFormed()) : values);
     }
-    if (++seen === SAMPLED_RECORDS) break;
+    if (samples.size > MOST_COLUMNS) throw unreadable(`The file has more than ${MOST_COLUMNS} columns.`);
   }
-  if (seen === 0) throw unreadable('The file holds no products: a CSV needs a header row, and XML <product> elements.');
-  const isOfVariant = (name: string) => Number(name.startsWith(VARIANT_PREFIX));
-  const names = [...samples.keys()].sort((a, b) => isOfVariant(b) - isOfVariant(a));
-  const named = (heading: string) => names.filter((name) => headingOf(name) === heading);
-  const fields = Object.entries(HEADINGS).map(([field, headings]): [string, string[]] => {
-    const matches = headings
-      .split(' ')
-      .map(named)
-      .filter(({ length }) => length > 0);
-    return [field, (field === 'options' ? matches : matches.slice(0, 1)).flat()];
-  });
-  const shape = SIGNS.find(([, heading]) => named(heading).length > 0)?.[0] ?? 'other';
+  if (samples.size < 2) {
+    throw unreadable(
+      'The file holds no products: a table needs a header with rows that fit it, XML <product> elements.',
+    );
+  }
+  const names = [...samples.keys()];
+  const shape = SIGNS.find(([, heading]) => names.some((name) => headingOf(name) === heading))?.[0] ?? 'other';
   return {
     shapeKey: createHash('sha256').update(names.toSorted().join('\n')).digest('hex'),
     layout: {
       shape,
       mappingFrom: shape === 'other' ? 'suggested' : 'recognised',
-      mapping: { fields: Object.fromEntries(fields) },
+      mapping: { fields: suggestFields(names) },
       columns: [...samples].map(([name, values]) => ({ name, samples: [...values] })),
     },
   };

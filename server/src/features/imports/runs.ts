@@ -1,126 +1,81 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import { ApiError, invalidField, notFound } from '@reseller/core';
-import type { ItemOf, QueryOf, ReplyOf } from '@reseller/core/api';
+import { statSync } from 'node:fs';
+import { ApiError, invalidField, toDecimal, toMinor } from '@reseller/core';
 import { sql } from 'kysely';
-import { type Context, rowsOf, transaction } from '../../infra/context.ts';
-import { HIGHEST_ID, idCursor, integerCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
+import { type Context, rowsOf } from '../../infra/context.ts';
 import { newId } from '../../infra/db.ts';
+import { advanceImport, readFile } from './advance.ts';
 import { applyImport } from './apply.ts';
-import { type Layout, surveyFile } from './layout.ts';
-import { stage } from './stage.ts';
+import type { Layout, Mapping } from './layout.ts';
+import { type Preview, readImport } from './previews.ts';
+import { unreadable } from './text.ts';
+import { fileOf, removeFile, saveFile } from './uploads.ts';
 
-type Preview = ReplyOf<'GET /admin/imports/{id}'>;
-type Summary = ItemOf<'GET /admin/imports'>;
+/** A request does this much itself, and leaves more to a worker. */
+const WHILE_WAITING = { fileBytes: 10_000_000, applyMs: 10_000 };
+const UNDECIDED = sql`status in ('ready', 'held')`;
 
-const fileOf = (ctx: Context, id: string) => join(ctx.config.dataDir, 'imports', id);
+const alreadyDecided = ({ status }: Preview) => new ApiError('already_decided', `This import is already ${status}`);
 
-const SUMMARY = sql`counts || jsonb_build_object(
-  'id', id, 'filename', filename, 'createdAt', created_at, 'status', status, 'full', false, 'feedId', null,
-  'error', null, 'heldFor', null, 'images', 0, 'zeroed', 0, 'progressPct', case status when 'applying' then 0 else 100 end
-) as summary`;
-
-export async function readImport(ctx: Context, id: string): Promise<Preview> {
-  const [run] = await rowsOf(
-    ctx,
-    sql<{ summary: Summary; layout: Layout }>`select ${SUMMARY}, layout from imports where id = ${id}`,
-  );
-  if (!run) throw notFound('import');
-  const problems = await rowsOf(
-    ctx,
-    sql<Preview['problems'][number]>`
-    select line, sku, reason, detail from import_rows
-    where import_id = ${id} and outcome = 'skipped' order by position limit 100`,
-  );
-  return { ...run.summary, ...run.layout, problems };
-}
-
-export async function listImports(ctx: Context, { show, cursor }: QueryOf<'GET /admin/imports'>) {
-  const rows = await rowsOf(
-    ctx,
-    sql<{ summary: Summary }>`
-    select ${SUMMARY} from imports where id < ${idCursor(cursor, HIGHEST_ID)} ${show === 'held' ? sql`and status = 'held'` : sql``}
-    order by id desc limit ${PAGE_ROWS}`,
-  );
-  return pageOf(
-    rows,
-    ({ summary }) => summary.id,
-    ({ summary }) => summary,
-  );
-}
-
-export async function listRows(ctx: Context, id: string, { outcome, cursor }: QueryOf<'GET /admin/imports/{id}/rows'>) {
-  await readImport(ctx, id);
-  const rows = await rowsOf(
-    ctx,
-    sql<ItemOf<'GET /admin/imports/{id}/rows'> & { position: number }>`
-    select position, line, outcome, sku, coalesce(product ->> 'name', '') as name, changes, reason, detail,
-      round((variant ->> 'price')::numeric / 100, 2)::text as price, (variant ->> 'stock')::int as stock
-    from import_rows where import_id = ${id} and outcome = ${outcome} and position > ${integerCursor(cursor, 0)}
-    order by position limit ${PAGE_ROWS}`,
-  );
-  return pageOf(
-    rows,
-    ({ position }) => position,
-    ({ position: _, ...row }) => row,
-  );
-}
-
-export async function previewFile(ctx: Context, bytes: AsyncIterable<Buffer>, filename: string): Promise<Preview> {
+export async function receiveFile(ctx: Context, bytes: AsyncIterable<Buffer>, filename: string, isFull: boolean) {
   const id = newId();
-  const path = fileOf(ctx, id);
-  try {
-    await mkdir(dirname(path), { recursive: true });
-    await pipeline(bytes, createWriteStream(path));
-    const { shapeKey, layout: surveyed } = await surveyFile(path);
-    const [saved] = await rowsOf(
-      ctx,
-      sql<Pick<Layout, 'mapping'>>`
-      select layout -> 'mapping' as mapping from imports
-      where shape_key = ${shapeKey} and status = 'done' order by id desc limit 1`,
-    );
-    const layout: Layout = saved ? { ...surveyed, ...saved, mappingFrom: 'saved' } : surveyed;
-    await transaction(ctx, async (tx) => {
-      await sql`
-        insert into imports (id, filename, status, shape_key, layout, created_at)
-        values (${id}, ${filename}, 'reading', ${shapeKey}, ${JSON.stringify(layout)}, ${ctx.now()})`.execute(tx.db);
-      await stage(tx, id, path, layout);
-    });
-  } catch (error) {
-    await rm(path, { force: true });
-    throw error;
-  }
-  return readImport(ctx, id);
+  await saveFile(ctx, id, bytes);
+  await sql`
+    insert into imports (id, filename, is_full, status, created_at)
+    values (${id}, ${filename}, ${isFull}, 'reading', ${ctx.now()})`.execute(ctx.db);
+  return id;
 }
 
-/** A repeat of the same move is no error. */
-async function leaveReady(ctx: Context, id: string, status: Preview['status']): Promise<void> {
-  await sql`update imports set status = ${status} where id = ${id} and status = 'ready'`.execute(ctx.db);
-  const now = (await readImport(ctx, id)).status;
-  if (now === status || (status === 'applying' && now === 'done')) return;
-  throw new ApiError('already_decided', `This import is already ${now}`);
+export async function previewOf(ctx: Context, id: string, mostBytes = WHILE_WAITING.fileBytes): Promise<Preview> {
+  // The file is gone if a worker was quicker, and found it unreadable.
+  const bytes = statSync(fileOf(ctx, id), { throwIfNoEntry: false })?.size ?? 0;
+  if (bytes > mostBytes) ctx.enqueue(advanceImport, id, { onceBy: id });
+  else await readFile(ctx, id);
+  const preview = await readImport(ctx, id);
+  if (preview.error) throw unreadable(preview.error);
+  return preview;
 }
 
-export async function remap(ctx: Context, id: string, mapping: Layout['mapping']): Promise<Preview> {
-  const { shape, columns } = await readImport(ctx, id);
+/** Replies carry every amount with two decimals, however it was typed. */
+function withTwoDecimals({ rates, shippingCost, ...mapping }: Mapping): Mapping {
+  const padded = (amount: string) => toDecimal(toMinor(amount));
+  return {
+    ...mapping,
+    rates: rates && Object.fromEntries(Object.entries(rates).map(([code, rate]) => [code.toUpperCase(), padded(rate)])),
+    shippingCost: shippingCost && padded(shippingCost),
+  };
+}
+
+export async function remap(ctx: Context, id: string, mapping: Mapping): Promise<Preview> {
+  const { shape, columns, mapping: before } = await readImport(ctx, id);
+  // A feed's saved mapping may name a column that today's file lacks.
+  const allowed = new Set([...columns.map(({ name }) => name), ...Object.values(before.fields).flat()]);
   const unknown = Object.values(mapping.fields)
     .flat()
-    .find((column) => !columns.some(({ name }) => name === column));
+    .find((column) => !allowed.has(column));
   if (unknown) throw invalidField('fields', 'not_found', `names "${unknown}", which is no column of this file`);
-  const layout: Layout = { shape, columns, mapping, mappingFrom: 'saved' };
-  await transaction(ctx, async (tx) => {
-    await leaveReady(tx, id, 'reading');
-    await sql`update imports set layout = ${JSON.stringify(layout)} where id = ${id}`.execute(tx.db);
-    await stage(tx, id, fileOf(ctx, id), layout);
-  });
-  return readImport(ctx, id);
+  const layout: Layout = { shape, columns, mapping: withTwoDecimals(mapping), mappingFrom: 'saved' };
+  const [moved] = await rowsOf(
+    ctx,
+    sql`update imports set status = 'reading', layout = ${JSON.stringify(layout)}
+    where id = ${id} and ${UNDECIDED} returning id`,
+  );
+  if (!moved) throw alreadyDecided(await readImport(ctx, id));
+  return previewOf(ctx, id);
 }
 
+/** A repeat of the same decision is no error. */
 export async function decide(ctx: Context, id: string, status: 'applying' | 'discarded'): Promise<Preview> {
-  await leaveReady(ctx, id, status);
-  await rm(fileOf(ctx, id), { force: true });
-  if (status === 'applying') await applyImport(ctx, id);
-  return readImport(ctx, id);
+  await sql`update imports set status = ${status} where id = ${id} and ${UNDECIDED}`.execute(ctx.db);
+  const preview = await readImport(ctx, id);
+  if (preview.status !== status && !(status === 'applying' && preview.status === 'done')) throw alreadyDecided(preview);
+  await removeFile(ctx, id);
+  return preview;
+}
+
+export async function applyWhileWaiting(ctx: Context, id: string): Promise<Preview> {
+  await decide(ctx, id, 'applying');
+  await applyImport(ctx, id, AbortSignal.timeout(WHILE_WAITING.applyMs));
+  const result = await readImport(ctx, id);
+  if (result.status === 'applying') ctx.enqueue(advanceImport, id, { onceBy: id });
+  return result;
 }

@@ -1,0 +1,202 @@
+import { LIMITS } from '@reseller/core';
+import { type RawBuilder, sql } from 'kysely';
+import { rowOf, rowsOf, type Tx } from '../../infra/context.ts';
+import type { Preview } from './previews.ts';
+
+type Counts = Pick<
+  Preview,
+  'products' | 'variants' | 'units' | 'images' | 'added' | 'changed' | 'unchanged' | 'zeroed' | 'skipped'
+>;
+
+const PRODUCTS_IN_BATCH = 1000;
+/** A run that nobody watches is held when it goes beyond one of these. */
+const USUAL = { zeroedShare: 0.2, repricedShare: 0.2, fewItems: 3, priceStep: 0.1, priceLeap: 3 };
+
+const amount = (minor: RawBuilder<unknown>) => sql`round((${minor})::numeric / 100, 2)::text`;
+
+/** Into `judged`: each variant row with its match in the catalog, and why it is skipped if it is. */
+async function judgeRows(tx: Tx): Promise<void> {
+  await sql`
+    create temporary table judged on commit drop as
+    with ranked as (
+      select position, line, product_key, sku, sku_key, barcode_key, variant, reason, detail,
+        row_number() over (partition by sku_key order by reason is not null, position) as nth_sku,
+        row_number() over (partition by barcode_key order by reason is not null, position) as nth_barcode,
+        row_number() over (partition by product_key order by reason is not null, position) as nth_variant
+      from staged where variant is not null or reason is not null
+    ), matched as (
+      select r.*, v.id as variant_id, v.product_id, owner.id as barcode_owner,
+        named.product_key is not null or count(v.id) over (partition by r.product_key) > 0 as has_product
+      from ranked r
+      left join variants v on code_key(v.sku) = r.sku_key
+      left join variants owner on code_key(owner.barcode) = r.barcode_key
+      left join (select distinct product_key from staged where product is not null) named using (product_key)
+    )
+    select position, line, product_key, sku, variant, variant_id, product_id,
+      coalesce(reason, problem[1]) as reason, coalesce(detail, problem[2]) as detail
+    from matched, lateral (select case
+      when nth_sku > 1 then array['duplicate_sku', 'An earlier row has this sku.']
+      when nth_barcode > 1 and barcode_key is not null then array['barcode_taken', 'An earlier row has this barcode.']
+      when barcode_owner is not null and barcode_owner is distinct from variant_id
+        then array['barcode_taken', 'Another sku in the catalog has this barcode.']
+      when nth_variant > ${LIMITS.variantsPerProduct} then array['too_many_variants', 'The product has too many variants.']
+      when variant_id is null and not variant ? 'price'
+        then array['missing_price', 'This new item has no price. Fill it, or choose the price column.']
+      when not has_product then array['missing_name', 'No readable row names this new product.']
+    end as problem) verdict`.execute(tx.db);
+  await sql`analyze judged (position, product_key, variant_id, product_id, reason)`.execute(tx.db);
+}
+
+/**
+ * Into `heads`: each product of the file, and the one row that carries its fields. Where the file splits one of our
+ * products in several, none of them speaks for it.
+ */
+async function gatherProducts(tx: Tx): Promise<void> {
+  await sql`
+    create temporary table heads on commit drop as
+    with leads as (
+      select distinct on (product_key) product_key, position, product_id from judged where reason is null
+      order by product_key, product_id is null, position
+    ), pictures as (
+      select product_key, (array_agg(url order by position, place))[:${sql.lit(LIMITS.imagesPerProduct)}] as images
+      from (
+        select distinct on (product_key, url) product_key, url collate "C", position, place
+        from staged, unnest(images) with ordinality as listed (url, place) order by product_key, 2, position, place) once
+      group by product_key
+    )
+    select product_key, leads.position, product_id, product, description, images,
+      product_id is null or count(*) over (partition by product_id) = 1 as is_whole,
+      (row_number() over (order by leads.position) - 1) / ${PRODUCTS_IN_BATCH} + 1 as batch
+    from leads
+    left join pictures using (product_key)
+    left join (
+      select distinct on (product_key) product_key, product, description from staged where product is not null
+      order by product_key, position) described using (product_key)`.execute(tx.db);
+  await sql`analyze heads (product_key, position, product_id)`.execute(tx.db);
+}
+
+const isNews = (field: string) =>
+  sql`(h.product ->> ${sql.lit(field)}) is distinct from (s.digests ->> ${sql.lit(field)})`;
+
+const differences = (fields: RawBuilder<unknown>) => sql`(
+  select jsonb_agg(jsonb_build_object('field', field, 'old', left(coalesce(was, ''), 300), 'new', left(becomes, 300)))
+  from (values ${fields}) as fields (field, was, becomes) where becomes is not null and was is distinct from becomes)`;
+
+const VARIANT_CHANGES = differences(sql`
+  ('price', ${amount(sql`v.reseller_price`)}, ${amount(sql`j.variant ->> 'price'`)}),
+  ('customerPrice', ${amount(sql`v.customer_price`)}, ${amount(sql`j.variant ->> 'customerPrice'`)}),
+  ('stock', v.on_hand::text, j.variant ->> 'stock'),
+  ('barcode', v.barcode, j.variant ->> 'barcode'),
+  ('options', v.options::text, j.variant ->> 'options')`);
+
+const PRODUCT_CHANGES = differences(sql`
+  ('name', p.name, case when ${isNews('name')} then h.product ->> 'name' end),
+  ('brand', p.brand, case when ${isNews('brand')} then h.product ->> 'brand' end),
+  ('description', p.description, case when ${isNews('description')} then h.description end),
+  ('vatPct', p.vat_pct::text, h.product ->> 'vatPct'),
+  ('desi', p.desi::text, h.product ->> 'desi'),
+  ('weightKg', p.weight_kg::text, h.product ->> 'weightKg'),
+  ('shippingCost', ${amount(sql`p.shipping_cost`)}, ${amount(sql`h.product ->> 'shippingCost'`)}),
+  ('images', array_to_string(s.image_urls, ' '), array_to_string(h.images, ' '))`);
+
+async function recordRows(tx: Tx, id: string): Promise<void> {
+  await sql`delete from import_rows where import_id = ${id}`.execute(tx.db);
+  await sql`
+    insert into import_rows (
+      import_id, outcome, position, batch, line, product_key, sku, name, product, variant, changes, reason, detail)
+    select ${id},
+      case when j.reason is not null then 'skipped' when v.id is null then 'added'
+        when changes = '[]' then 'unchanged' else 'changed' end,
+      j.position, case when j.reason is null then h.batch end, j.line, j.product_key, j.sku,
+      coalesce(h.product ->> 'name', p.name, ''),
+      case when h.position = j.position and h.is_whole then json_build_object(
+        'fields', h.product, 'images', h.images,
+        'description', case when ${isNews('description')} then h.description end) end,
+      j.variant, changes, j.reason, j.detail
+    from judged j
+    left join heads h using (product_key)
+    left join variants v on v.id = j.variant_id
+    left join products p on p.id = j.product_id
+    left join supplied_products s on s.product_id = j.product_id
+    cross join lateral (
+      select coalesce(case when v.id is not null and j.reason is null then ${VARIANT_CHANGES} end, '[]')
+        || coalesce(case when v.id is not null and h.position = j.position and h.is_whole then ${PRODUCT_CHANGES} end, '[]')
+        as changes offset 0) compared`.execute(tx.db);
+}
+
+/** An item is missing only when no row, readable or not, can be meant for it. */
+async function recordMissing(tx: Tx, id: string, source: string): Promise<void> {
+  await sql`
+    with mentioned as materialized (
+      select sku_key as key from staged where variant is not null or reason is not null
+      union select code_key(mention) from staged, unnest(mentions) as mention
+    ), missing as (
+      select v.sku, v.on_hand, p.name, row_number() over (order by v.id)::int as nth
+      from supplied_variants s join variants v on v.id = s.variant_id join products p on p.id = v.product_id
+      where s.source = ${source} and v.on_hand > 0
+        and not exists (select from mentioned where key = code_key(v.sku))
+        and not exists (select from mentioned where key = code_key(v.barcode))
+        and not exists (select from mentioned where key = code_key(p.name))
+    )
+    insert into import_rows (import_id, outcome, position, batch, sku, name, variant, changes)
+    select ${id}, 'zeroed', nth, (nth - 1) / ${PRODUCTS_IN_BATCH} + 1, sku, name, '{"stock": 0}',
+      jsonb_build_array(jsonb_build_object('field', 'stock', 'old', on_hand::text, 'new', '0'))
+    from missing`.execute(tx.db);
+}
+
+/** Uploads have no name to go by. One belongs with the earlier uploads that supplied most of its known items. */
+async function sourceOfUpload(tx: Tx, id: string): Promise<string> {
+  const [likeliest] = await rowsOf(
+    tx,
+    sql<{ source: string }>`
+    select source from judged join supplied_variants using (variant_id) where source like 'upload %'
+    group by source order by count(*) desc, source limit 1`,
+  );
+  return likeliest?.source ?? `upload ${id}`;
+}
+
+/** Works out what each row of `staged` would do, and keeps it in `import_rows`. */
+export async function compare(tx: Tx, { id, feedId, isFull }: { id: string; feedId: string | null; isFull: boolean }) {
+  await sql`set local work_mem = '32MB'`.execute(tx.db);
+  await judgeRows(tx);
+  await gatherProducts(tx);
+  await recordRows(tx, id);
+  const source = feedId ? `feed ${feedId}` : await sourceOfUpload(tx, id);
+  if (isFull) await recordMissing(tx, id, source);
+  const isCounted = sql`outcome <> 'zeroed' and reason is distinct from 'not_shippable'`;
+  const outcomes = ['added', 'changed', 'unchanged', 'zeroed', 'skipped'].map(
+    (outcome) => sql`count(*) filter (where outcome = ${outcome})::int as ${sql.id(outcome)}`,
+  );
+  const counts = await rowOf(
+    tx,
+    sql<Counts>`
+    select count(distinct product_key collate "C") filter (where ${isCounted})::int as products,
+      count(*) filter (where ${isCounted})::int as variants, coalesce(sum((variant ->> 'stock')::int), 0)::float8 as units,
+      (select coalesce(sum(cardinality(images)), 0)::int from heads) as images, ${sql.join(outcomes)}
+    from import_rows where import_id = ${id}`,
+  );
+  return { source, counts };
+}
+
+/** After `compare`. A count that the file itself sets to 0 weighs the same as an item that it leaves out. */
+export async function unusualShare(tx: Tx, id: string, source: string): Promise<Preview['heldFor']> {
+  const moves = await rowOf(
+    tx,
+    sql<Record<'supplied' | 'stocked' | 'zeroed' | 'repriced' | 'leaps', number>>`
+    with moves as (
+      select change ->> 'field' as field, (change ->> 'old')::numeric as was, (change ->> 'new')::numeric as becomes
+      from import_rows, jsonb_array_elements(changes) as change
+      where import_id = ${id} and outcome in ('changed', 'zeroed') and change ->> 'field' in ('stock', 'price'))
+    select * from (
+      select count(*)::int as supplied, count(*) filter (where on_hand > 0)::int as stocked
+      from supplied_variants join variants on id = variant_id where source = ${source}) catalog, (
+      select count(*) filter (where field = 'stock' and becomes = 0)::int as zeroed,
+        count(*) filter (where field = 'price' and abs(becomes - was) > was * ${USUAL.priceStep})::int as repriced,
+        count(*) filter (where field = 'price' and greatest(was, becomes) >= least(was, becomes) * ${USUAL.priceLeap})::int as leaps
+      from moves) moved`,
+  );
+  const isUnusual = (count: number, of: number, share: number) =>
+    count > of * share && (count > USUAL.fewItems || count >= of);
+  if (isUnusual(moves.zeroed, moves.stocked, USUAL.zeroedShare)) return 'zeroes';
+  return moves.leaps > 0 || isUnusual(moves.repriced, moves.supplied, USUAL.repricedShare) ? 'prices' : null;
+}
