@@ -29,6 +29,9 @@ const GROUP_MARKS = { '.': ',', ',': '.', none: '' };
 
 /** Longer fractions, as in `143.220` or `45,0000`, are rounded. */
 export function hundredths(cell: Cell, reason: Reason = 'invalid_number', text = cell.text): bigint {
+  if (/^\d([.,]\d{1,15})?E[+-]0?\d$/i.test(text)) {
+    return hundredths(cell, reason, Number(text.replace(',', '.')).toFixed(6));
+  }
   const [, figure, mark, more = ''] = /^([\d., ]{1,20}([.,])\d\d)(\d{1,20})$/.exec(text) ?? [];
   const isFraction = more.length > 1 || mark === cell.decimalMark || /^0[.,]/.test(text);
   const groupMark = GROUP_MARKS[cell.decimalMark ?? 'none'];

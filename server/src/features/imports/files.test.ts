@@ -6,7 +6,7 @@ import { importing, workbook } from '../../../test/support/imports.ts';
 import { startWorld } from '../../../test/support/world.ts';
 
 const world = await startWorld({ worker: false });
-const { preview, rows, serve, fetchesOf } = importing(world);
+const { preview, apply, rows, serve, fetchesOf } = importing(world);
 
 const HEADER = ['Stok Kodu', 'Ürün Adı', 'Fiyat', 'Stok', 'KDV'];
 const CSV = `${HEADER.join(';')}\n007;Işıklı Şamdan;1.250,50;4;20\n`;
@@ -39,6 +39,11 @@ test("a workbook's dollar format, and codes that it took for a date or cut short
   expect(problems.map(({ reason }) => reason)).toEqual(['other_currency', 'mangled_code', 'mangled_code']);
 });
 
+test('UTF-8 that begins with a long stretch of plain letters is still UTF-8', async () => {
+  const run = await preview(`sku;name;price;description\nA;Kupa;5;${'bir de bu var '.repeat(5000)}\nB;Şişe;1.25E+03;`);
+  expect((await rows(run, 'added'))[1]).toMatchObject({ name: 'Şişe', price: '1250.00' });
+});
+
 test.each([
   ['cut short', XML.slice(0, -10), /XML is broken/],
   ['nested too deep', `<product>${'<a>'.repeat(40)}`, /deeper than 32/],
@@ -64,8 +69,8 @@ test('no external entity is read', async () => {
 
 async function expectResultOrRefusal(file) {
   const run = await preview(file);
-  if (run.error) return expect(run.error.code).toBe('unreadable_file');
-  expect((await importing(world).apply(run)).status).toBe('done');
+  if (run.error) expect(run.error.code).toBe('unreadable_file');
+  else expect((await apply(run)).status).toBe('done');
 }
 
 test('a damaged file is imported or clearly refused', async () => {

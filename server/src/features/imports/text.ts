@@ -16,12 +16,15 @@ export type OnRead = (share: number) => void;
 
 export const MOST_RECORD_CHARACTERS = 1_000_000;
 export const MOST_COLUMNS = 1000;
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1254', 'ISO-8859-9'];
+/** By preference, because plain ASCII is a likelier match for Turkish than for UTF-8, yet may go on as UTF-8. */
+const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1254', 'ISO-8859-9'];
 
 export const unreadable = (why: string) => new ApiError('unreadable_file', why);
 
-export const encodingOf = (head: Buffer): string =>
-  analyse(head).find(({ name }) => ENCODINGS.includes(name))?.name ?? 'UTF-8';
+export function encodingOf(head: Buffer): string {
+  const possible = new Set<string>(analyse(head).map(({ name }) => name));
+  return ENCODINGS.find((name) => possible.has(name)) ?? 'UTF-8';
+}
 
 export async function* decoded(bytes: AsyncIterable<Buffer>, encoding: string): AsyncGenerator<string> {
   const decoder = new TextDecoder(encoding, { fatal: true });
