@@ -3,7 +3,7 @@ import { allItems, refusal } from '../../../test/support/client.ts';
 import { lineOf, openSellingShop } from '../../../test/support/marketplace-orders.ts';
 import { readyProduct } from '../../../test/support/ready-products.ts';
 import { newSeller } from '../../../test/support/sandbox-control.ts';
-import { editVariant } from '../../../test/support/selling.ts';
+import { editVariant, openShop } from '../../../test/support/selling.ts';
 import { eventually, startWorld } from '../../../test/support/world.ts';
 
 const world = await startWorld();
@@ -42,6 +42,13 @@ describe.concurrent('a connection', () => {
     const { fields } = await refusal(save(reseller, { keys: { sellerId: 'abc', apiKey: 'key', token: 'x' } }));
     expect(fields).toEqual({ 'keys.sellerId': 'invalid', 'keys.apiSecret': 'required', 'keys.token': 'unexpected' });
     expect(await refusal(testKeys(reseller))).toMatchObject({ code: 'not_connected' });
+  });
+
+  test("does not send a saved secret to another store's address", async () => {
+    const { reseller } = await openShop(world, 'woocommerce');
+    const moved = { params: { platform: 'woocommerce' }, body: { keys: { storeUrl: 'https://other.woo.example' } } };
+    const { fields } = await refusal(reseller.api('PUT /integrations/{platform}', moved));
+    expect(fields).toMatchObject({ 'keys.consumerSecret': 'required' });
   });
 
   test('belongs to the first member whose keys work, until they remove it', async () => {

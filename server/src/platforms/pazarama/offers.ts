@@ -11,7 +11,7 @@ const PROCESSING = 3;
 const WITH_STAFF = 5;
 const STAFF_REVIEW_MS = 3_600_000;
 
-/** Stock and price are separate writes, and stock goes first. */
+/** Stock and price are separate writes, ten seconds apart. */
 const WRITES = [
   {
     field: 'stock',
@@ -53,7 +53,9 @@ function afterFailure(sku: string, { kind, message, retryAfterMs }: PlatformErro
 export async function updateOffers(shop: Shop<Keys>, offers: OfferUpdate[]): Promise<WriteOutcome> {
   const ticket: Handle = {};
   const results = new Map<string, ItemResult>();
-  for (const { field, path, itemOf } of WRITES) {
+  // Stock goes first, unless that would put goods on sale at their old price.
+  const isPriceFirst = offers.some(({ stock, changed }) => stock > 0 && changed.stock && changed.price);
+  for (const { field, path, itemOf } of isPriceFirst ? WRITES.toReversed() : WRITES) {
     const changed = offers.filter((offer) => offer.changed[field]);
     if (changed.length === 0) continue;
     try {
@@ -66,7 +68,8 @@ export async function updateOffers(shop: Shop<Keys>, offers: OfferUpdate[]): Pro
       ticket[`${field}Batch`] = read(receipt, reply).data;
       ticket[`${field}Count`] = String(changed.length);
     } catch (error) {
-      if (!(error instanceof PlatformError) || !(ticket.stockBatch || isNoChange(error.message))) throw error;
+      if (!(error instanceof PlatformError) || !(ticket.stockBatch || ticket.priceBatch || isNoChange(error.message)))
+        throw error;
       for (const { sku } of changed) results.set(sku, afterFailure(sku, error));
     }
   }
