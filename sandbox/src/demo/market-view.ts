@@ -54,11 +54,11 @@ const STYLE = new Html(`
 function listingRow(
   { platform, rivals }: MarketView,
   shop: ShopView,
-  { barcode, title, price, stock }: SimulatedListing,
+  { barcode, sku, title, price, stock }: SimulatedListing,
 ) {
   const path = `/market/${platform}/${shop.id}`;
   return html`<div class="row">
-    <div>${title}<small>${barcode} · ${stock} in stock</small></div><b>₺${price}</b>
+    <div>${title}<small>${sku} · ${stock} in stock</small></div><b>₺${price}</b>
     ${
       rivals &&
       html`<form method="post" action="${path}/rival"><input type="hidden" name="barcode" value="${barcode}">
@@ -103,5 +103,6 @@ export function marketPage(view: MarketView): string {
         <form method="post" action="/market/${view.platform}/shops"><button>Open a shop and show its keys</button></form>
       </div>
       ${view.shops.map((shop) => shopSection(view, shop))}
+      ${view.shops.length === 0 && html`<section>Nothing is on sale here yet. Open a shop, enter its keys in the app and publish to it, or buy on Hepsiburada, where the demo's reseller is selling already.</section>`}
     </main></html>`.text;
 }
