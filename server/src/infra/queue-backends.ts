@@ -1,6 +1,14 @@
-import { PostgresConnection, PostgresQueueBackend, Queue, type Job as QueuedJob, Worker, withBackend } from 'bullmq';
+import {
+  PostgresConnection,
+  PostgresQueueBackend,
+  Queue,
+  type Job as QueuedJob,
+  runMigrations,
+  Worker,
+  withBackend,
+} from 'bullmq';
 import { Redis, type RedisOptions } from 'ioredis';
-import type pg from 'pg';
+import pg from 'pg';
 import type { Lane } from './context.ts';
 
 type Process = (job: QueuedJob) => Promise<unknown>;
@@ -32,7 +40,8 @@ export function onRedis(url: string, warn: (error: unknown) => void): Backend {
 
   const forQueues = connect({ enableOfflineQueue: false });
   return {
-    queue: ({ name }) => new Queue(name, { connection: forQueues }),
+    // Workers check the version. A queue whose check met an outage would stay broken.
+    queue: ({ name }) => new Queue(name, { connection: forQueues, skipVersionCheck: true }),
     worker: ({ name, concurrency }, process) =>
       new Worker(name, process, { connection: connect({ maxRetriesPerRequest: null }), concurrency, ...RECOVERY }),
     closeWouldHang: () => clients.some(({ status }) => status !== 'ready' && status !== 'end'),
@@ -71,9 +80,19 @@ class SharedConnection extends PostgresConnection {
 }
 
 export async function onPostgres(connectionString: string): Promise<Backend> {
-  // Jobs are hints that a sweep repeats, so they need not wait for the disk.
-  const connection = { connectionString, max: 4, connectionTimeoutMillis: 5000, options: '-c synchronous_commit=off' };
-  const shared = new SharedConnection({ ...connection, migrate: true }).setMaxListeners(0);
+  const connection = new pg.Pool({
+    connectionString,
+    max: 5,
+    keepAlive: true,
+    connectionTimeoutMillis: 5000,
+    // Jobs are hints that a sweep repeats, so they need not wait for the disk.
+    options: '-c search_path=bullmq -c synchronous_commit=off',
+  });
+  // BullMQ hears a client's errors only a moment after it connects. One that came sooner would end the process.
+  connection.on('connect', (client) => client.on('error', () => {}));
+  const shared = new SharedConnection(connection).setMaxListeners(0);
+  const client = await connection.connect();
+  await runMigrations(client).finally(() => client.release());
   // BullMQ keeps the first answer for good, so it must not first be asked while Postgres is down.
   await shared.waitUntilReady();
   const postgres = withBackend((name, options) => new PostgresQueueBackend(shared, name, { ...options, connection }));
@@ -82,6 +101,6 @@ export async function onPostgres(connectionString: string): Promise<Backend> {
     worker: ({ name, concurrency }, process) =>
       new postgres.Worker(name, process, { connection, concurrency, ...RECOVERY }),
     closeWouldHang: () => false,
-    close: shared.closeForAll,
+    close: () => shared.closeForAll().then(() => connection.end()),
   };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Job as QueuedJob } from 'bullmq';
 import type { Logger } from 'pino';
 import type { Context, Enqueue, Job, Lane } from './context.ts';
@@ -8,6 +9,8 @@ import { type AnyQueue, type AnyWorker, onPostgres, onRedis } from './queue-back
 const RESCHEDULE_EVERY_MS = 5000;
 /** Each run of a schedule adds the next, so one that is lost would end it. It is begun again when this late. */
 const OVERDUE_MS = 15_000;
+/** The store may go down while workers close. Cutting their connections then ends their wait. */
+const CLOSE_WITHIN_MS = 3000;
 const WARN_EVERY_MS = 5000;
 const JOB_OPTIONS = { removeOnComplete: true, removeOnFail: true };
 
@@ -85,7 +88,9 @@ export async function openQueues(
     async close() {
       stopping.abort();
       clearInterval(rescheduler);
-      await Promise.all([...workers.map((worker) => worker.close(backend.closeWouldHang())), ...underWay]);
+      const closed = Promise.all(workers.map((worker) => worker.close(backend.closeWouldHang())));
+      await Promise.all(underWay);
+      await Promise.race([closed, sleep(CLOSE_WITHIN_MS, undefined, { ref: false })]);
       await Promise.all([...queues.values()].map((queue) => queue.close()));
       await backend.close();
     },
