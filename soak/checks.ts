@@ -2,6 +2,7 @@ import { type Minor, toDecimal } from '@reseller/core';
 import type { SimulatedOrder } from '@reseller/sandbox';
 import { sql } from 'kysely';
 import { auditBooks } from '../server/src/features/audit/index.ts';
+import { countProcesses } from '../server/src/infra/bus.ts';
 import { type Context, rowsOf } from '../server/src/infra/context.ts';
 import { listingsIn, salesIn } from './buyers-work.ts';
 import { type Reseller, type Shop, TERMS } from './market.ts';
@@ -92,24 +93,35 @@ const checkListings = inEveryShop(async (ctx, _scene, reseller, shop) => {
 });
 
 /** Shares no code with the server's pricing. */
-function safePrice(salePrice: Minor, cost: Minor): Minor {
-  const keptPct = 100n - TERMS.commissionPct;
-  const floor = ((cost + TERMS.cargoCost + TERMS.parcelFee) * 100n + keptPct - 1n) / keptPct;
+function safePrice(salePrice: Minor, cost: Minor, reportedBps: number | null | undefined): Minor {
+  const keptBps = 10_000n - BigInt(reportedBps ?? TERMS.commissionPct * 100n);
+  const floor = ((cost + TERMS.cargoCost + TERMS.parcelFee) * 10_000n + keptBps - 1n) / keptBps;
   return salePrice > floor ? salePrice : floor;
 }
 
-const checkOffers = inEveryShop(async ({ db }, { market }, reseller, shop) => {
-  const stocks = await db.selectFrom('variants').select(['id', 'stock']).execute();
+const checkOffers = inEveryShop(async (ctx, { market }, reseller, shop) => {
+  // A platform may report a commission above the shop's own, with its service fees, and the floor then follows that.
+  const rows = await rowsOf(
+    ctx,
+    sql<{ id: string; stock: number; commissionBps: number | null }>`
+      select v.id, v.stock, l.commission_bps from variants v
+      left join listings l on l.variant_id = v.id and l.user_id = ${reseller.id} and l.platform = ${shop.platform}`,
+  );
+  const stored = new Map(rows.map((row) => [row.id, row]));
   const wanted = new Map(
     market.variants.map(({ id, productId, barcode, cost }) => {
-      const stock = Math.min(stocks.find((variant) => variant.id === id)?.stock ?? 0, shop.stockCap);
-      return [barcode, `${stock} at ${toDecimal(safePrice(reseller.salePrices.get(productId) ?? 0n, cost))}`];
+      const stock = Math.min(stored.get(id)?.stock ?? 0, shop.stockCap);
+      const price = safePrice(reseller.salePrices.get(productId) ?? 0n, cost, stored.get(id)?.commissionBps);
+      return [barcode, `${stock} at ${toDecimal(price)}`];
     }),
   );
   return (await listingsIn(shop)).flatMap(({ barcode, stock, price }) =>
     differ(`The offer of ${barcode}`, `${stock} at ${price}`, wanted.get(barcode)),
   );
 });
+
+/** A process that did not hear the others would serve stale sockets and ended sessions. The soak's own is the fifth. */
+const checkBus: Check = async ({ pool }) => differ('The count of listening processes', await countProcesses(pool), 5);
 
 /** Each answers what is wrong. */
 export const CHECKS = {
@@ -119,4 +131,5 @@ export const CHECKS = {
   jobs: checkJobs,
   listings: checkListings,
   offers: checkOffers,
+  bus: checkBus,
 } satisfies Record<string, Check>;

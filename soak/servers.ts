@@ -20,7 +20,7 @@ export type Server = Awaited<ReturnType<typeof serverOf>>;
 export async function serverOf(role: Orders['role'], number: number, shared: Config, journal: Journal) {
   const name = `${role}-${number}`;
   const port = await freePort();
-  const config = { ...shared, port, databaseUrl: `${shared.databaseUrl}?application_name=${name}` };
+  const config = { ...shared, port };
   let running: ChildProcess | undefined;
 
   function readLog(line: string) {
@@ -36,7 +36,11 @@ export async function serverOf(role: Orders['role'], number: number, shared: Con
 
   async function start() {
     const child = fork(join(import.meta.dirname, 'server-process.ts'), {
-      env: { SOAK_ORDERS: JSON.stringify({ role, config } satisfies Orders), NODE_COMPILE_CACHE: COMPILE_CACHE },
+      env: {
+        PGAPPNAME: name,
+        SOAK_ORDERS: JSON.stringify({ role, config } satisfies Orders),
+        NODE_COMPILE_CACHE: COMPILE_CACHE,
+      },
       execArgv: [],
       silent: true,
     });

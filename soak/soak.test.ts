@@ -14,6 +14,8 @@ function damages(ctx, { market, receipts }) {
   const editListing = (edit) => onAListing(({ barcode }) => shop.control('PATCH', `/listings/${barcode}`, edit));
   const sellUnseen = ({ barcode }) => shop.control('POST', '/orders', { lines: [{ barcode, qty: 1 }], oversell: true });
   return [
+    // The servers have stopped, which is damage enough.
+    ['bus', /listening processes/, () => {}],
     ['books', /sum of its entries/, () => run('update wallets set balance = balance + 1')],
     [
       'writes',

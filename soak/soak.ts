@@ -19,6 +19,8 @@ import { runLane } from './traffic.ts';
 import { until } from './until.ts';
 
 const POLL_MS = 50;
+/** The bus's connection carries a name of its own, not its process's. */
+const BUS_CONNECTIONS = 1;
 
 const shopsOf = ({ market }: Scene) => market.resellers.flatMap(({ shops }) => shops);
 
@@ -37,7 +39,7 @@ async function countConnections({ ctx, servers }: Rig, journal: Journal): Promis
   const rows = await rowsOf(ctx, query).catch(() => []);
   journal.peak('mostConnections', 'all', sumOf(rows.map(({ held }) => held)));
   for (const { name, role } of servers)
-    journal.peak('mostConnections', role, rows.find((row) => row.name === name)?.held ?? 0);
+    journal.peak('mostConnections', role, (rows.find((row) => row.name === name)?.held ?? 0) + BUS_CONNECTIONS);
 }
 
 /** Traffic and faults keep in step: each waits when it is ahead of the other. */
