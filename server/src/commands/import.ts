@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { ApiError, LIMITS } from '@reseller/core';
 import { applyImport, decide, previewOf, readImport, receiveFile } from '../features/imports/index.ts';
 import type { Context } from '../infra/context.ts';
 import { openQuietly, prepareConfig } from './data-folder.ts';
@@ -19,7 +20,12 @@ function showProgress(ctx: Context, id: string): Disposable {
 }
 
 export async function importCatalog(file: string, options: { preview?: true; full?: true; json?: true }) {
-  await using handle = await open(file);
+  await using handle = await open(file).catch(({ code }) => {
+    throw new ApiError('unreadable_file', `Cannot open ${file} (${code}). Check its name and permissions.`);
+  });
+  if ((await handle.stat()).size > LIMITS.importBytes) {
+    throw new ApiError('too_large', `${file} is larger than ${LIMITS.importBytes / 1e6} MB. Split it.`);
+  }
   await using installation = await openQuietly(prepareConfig());
   const { ctx } = installation;
   const id = await receiveFile(ctx, handle.createReadStream(), basename(file), options.full ?? false);
