@@ -1,9 +1,9 @@
 import { Checkbox, Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import type { ItemOf } from '@reseller/core/api';
 import { useNavigate } from 'react-router';
-import { api, LIVE, usePages } from '../../api/index.ts';
+import { api, isRefusal, LIVE, usePages } from '../../api/index.ts';
 import { Confirm, Form, useWriteForm } from '../../forms/index.ts';
-import { common, formatMinutes, formatMoment } from '../../i18n/index.ts';
+import { common, formatMinutes, formatMoment, WordedError } from '../../i18n/index.ts';
 import {
   ActionButton,
   type Column,
@@ -23,6 +23,12 @@ type Feed = ItemOf<'GET /admin/feeds'>;
 
 const USUAL_MINUTES = [15, 30, 60, 180, 360, 720, 1440, 10_080];
 
+function explainAddress(error: unknown): never {
+  throw isRefusal(error, 'invalid_input') && error.fields?.url === 'invalid'
+    ? new WordedError(t('badUrl'), 'url')
+    : error;
+}
+
 function FeedForm({ id, name = '', host = '', everyMinutes = 60, full = false, active = true }: Partial<Feed>) {
   const form = useWriteForm({
     initialValues: { name, url: '', everyMinutes: String(everyMinutes), mode: full ? 'full' : 'partial', active },
@@ -34,9 +40,10 @@ function FeedForm({ id, name = '', host = '', everyMinutes = 60, full = false, a
       active: values.active,
     }),
     send: (body) =>
-      id
+      (id
         ? api('PATCH /admin/feeds/{id}', { params: { id }, body: { ...body, url: body.url || undefined } })
-        : api('POST /admin/feeds', { body }),
+        : api('POST /admin/feeds', { body })
+      ).catch(explainAddress),
     done: common('saved'),
   });
   const intervals = [...new Set([...USUAL_MINUTES, everyMinutes])].sort((a, b) => a - b);

@@ -81,7 +81,7 @@ export function FieldsForm({ id, mapping, columns }: Preview) {
       >
         {(row, labelled) => (
           <>
-            <TextInput placeholder="USD" {...labelled(t('currencyCode'))} {...form.getInputProps(`${row}.code`)} />
+            <TextInput {...labelled(t('currencyCode'))} {...form.getInputProps(`${row}.code`)} />
             <FigureInput unit="₺" {...labelled(t('rate'))} {...form.getInputProps(`${row}.rate`)} />
           </>
         )}

@@ -54,18 +54,20 @@ function Notice(run: Preview) {
       </Alert>
     );
   }
-  if (run.status === 'held' && run.heldFor) {
+  const guessed = awaitsStaff(run) && run.mappingFrom === 'suggested' && t('suggested');
+  if (run.status === 'held') {
     return (
-      <Alert color="warning" title={t(run.heldFor)}>
-        {t('heldHint')}
+      <Alert color="warning" title={t(run.heldFor ?? 'unchecked')}>
+        {t('heldHint')} {guessed}
       </Alert>
     );
   }
-  return awaitsStaff(run) && run.mappingFrom === 'suggested' && <Alert color="info">{t('suggested')}</Alert>;
+  return guessed && <Alert color="info">{guessed}</Alert>;
 }
 
 function Contents(run: Preview) {
   const mode = run.full ? 'full' : 'partial';
+  const columns = run.mapping.fields.price?.join(', ');
   return (
     <Sheet>
       <Stack gap="xs">
@@ -80,7 +82,8 @@ function Contents(run: Preview) {
           ]}
         />
         <Text c="dimmed">
-          {run.mappingFrom !== 'suggested' && t(run.mappingFrom, { shape: SHAPE_NAMES[run.shape] })} {t(`${mode}.hint`)}
+          {run.mappingFrom !== 'suggested' && t(run.mappingFrom, { shape: SHAPE_NAMES[run.shape] })}{' '}
+          {columns && t('priceFrom', { columns })} {t(`${mode}.hint`)}
         </Text>
       </Stack>
     </Sheet>

@@ -69,7 +69,7 @@ export function Rows({ run }: { run: Run }) {
     <>
       <FilterChips value={outcome} onChange={choose} choices={choices} />
       <Sheet flush>
-        <PagedTable query={rows} columns={COLUMNS[outcome]} empty={t('noRows')} />
+        <PagedTable query={rows} columns={COLUMNS[outcome]} empty={t(run[outcome] > 0 ? 'rowsGone' : 'noRows')} />
       </Sheet>
     </>
   );

@@ -20,16 +20,16 @@ const COLUMNS: Column<Run>[] = [
       </TwoLines>
     ),
   },
+  momentColumn(({ createdAt }) => createdAt),
   {
     header: common('status'),
     cell: ({ status, heldFor }) => (
-      <TwoLines below={status === 'held' && heldFor && t(heldFor)}>
+      <TwoLines below={status === 'held' && t(heldFor ?? 'unchecked')}>
         <RunStatus status={status} />
       </TwoLines>
     ),
   },
   ...OUTCOMES.map(countColumn),
-  momentColumn(({ createdAt }) => createdAt),
 ];
 
 export function RunTable({ show, limit }: { show: 'all' | 'held'; limit?: number }) {

@@ -22,7 +22,7 @@ export const t = defineWords({
   preview: ['Preview', 'Önizle'],
   mode: ['What it holds', 'İçeriği'],
   partial: ['Part of the catalog', 'Kataloğun bir kısmı'],
-  'partial.hint': ['Items that it lacks are left alone.', 'İçinde olmayan ürünlere dokunulmaz.'],
+  'partial.hint': ['Items that the file does not list are left alone.', 'Dosyada olmayan ürünlere dokunulmaz.'],
   full: ['The source’s whole catalog', 'Kaynağın tüm kataloğu'],
   'full.hint': [
     'Items that this source supplied before, and now lacks, go to 0 stock.',
@@ -40,6 +40,7 @@ export const t = defineWords({
   failedTitle: ['This import did not go through', 'Bu aktarım tamamlanamadı'],
   zeroes: ['It would zero unusually many items', 'Alışılmadık sayıda ürünün stoğunu sıfırlıyor'],
   prices: ['It would reprice unusually many items', 'Alışılmadık sayıda ürünün fiyatını değiştiriyor'],
+  unchecked: ['It waits for you to check it', 'Kontrol etmenizi bekliyor'],
   heldHint: [
     'Nothing has changed. Check the rows below, then apply or discard this run.',
     'Hiçbir şey değişmedi. Aşağıdaki satırları inceleyin, sonra uygulayın veya iptal edin.',
@@ -60,6 +61,7 @@ export const t = defineWords({
   zeroed: ['Zeroed', 'Sıfırlanan'],
   skipped: ['Skipped', 'Atlanan'],
   noRows: ['No rows of this kind.', 'Bu türde satır yok.'],
+  rowsGone: ['The rows of this import are no longer kept.', 'Bu aktarımın satırları artık saklanmıyor.'],
   line: ['Line', 'Satır'],
   changes: ['Changes', 'Değişiklikler'],
 
@@ -69,6 +71,7 @@ export const t = defineWords({
     'The fields were guessed from the headings. Check them under “Choose fields” before you apply.',
     'Alanlar başlıklardan tahmin edildi. Uygulamadan önce “Alanları seç” ile kontrol edin.',
   ],
+  priceFrom: ['Prices are read from “{{columns}}”.', 'Fiyatlar “{{columns}}” sütunundan okunuyor.'],
   chooseFields: ['Choose fields', 'Alanları seç'],
   fieldsHint: [
     'Pictures, options and category use all their columns. The others use the first that is filled.',
@@ -96,7 +99,7 @@ export const t = defineWords({
   fallbackShippingHint: ['Where the row gives none.', 'Satırda belirtilmemişse.'],
   rates: ['Exchange rates', 'Döviz kurları'],
   addRate: ['Add a currency', 'Para birimi ekle'],
-  currencyCode: ['Currency code', 'Para birimi kodu'],
+  currencyCode: ['Code, such as USD', 'Kod (ör. USD)'],
   rate: ['One unit costs', 'Bir birimin karşılığı'],
   badCurrency: ['Type three letters, such as USD', 'USD gibi üç harf yazın'],
   badRate: ['Type a rate such as 41.25, with two decimals at most', '41,25 gibi, en çok iki ondalıklı bir kur yazın'],
@@ -111,6 +114,7 @@ export const t = defineWords({
   firstRunHint: ['Its first run waits for you to check the preview.', 'İlk çalışma, önizlemeyi onaylamanızı bekler.'],
   feedName: ['Name', 'Ad'],
   url: ['Address', 'Adres'],
+  badUrl: ['Type a public address that begins with https://', 'https:// ile başlayan, internete açık bir adres yazın'],
   keepUrl: ['Leave it empty to keep the address at {{host}}.', '{{host}} adresi kalsın istiyorsanız boş bırakın.'],
   every: ['Runs every', 'Çalışma aralığı'],
   onSchedule: ['Run on schedule', 'Zamanı gelince çalıştır'],
