@@ -178,4 +178,14 @@ test('mapping a category, its required attributes and a brand lets a reseller pu
   await page.push('Save');
   await page.row('Mutfak Aletleri').getByText('1 of 1').waitFor();
   await shop.list([mug]);
+
+  const params = { platform: 'trendyol', categoryId };
+  const { items } = await world.staff.api('GET /admin/mappings/{platform}/categories', { params });
+  const { remote, attributes } = items.find((item) => item.categoryId === categoryId);
+  const body = { remote, attributes: attributes.map((choice) => ({ ...choice, source: 'Desen' })) };
+  await world.staff.api('PUT /admin/mappings/{platform}/categories/{categoryId}', { params, body });
+  await page.reload();
+  await page.row('Mutfak Aletleri').getByRole('button', { name: 'Change' }).click();
+  const source = page.locator('input[aria-label$="taken from"]').first();
+  expect(await source.inputValue(), 'a saved source that no product has').toBe('Desen');
 });

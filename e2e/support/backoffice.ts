@@ -48,12 +48,52 @@ export async function untilLoaded(page) {
   await page.waitForFunction(() => !document.querySelector('[aria-busy=true]'));
 }
 
+/** Goes to another page as Back and Forward do, which spares loading the program again. */
+export async function moveTo(page, path) {
+  const left = await page.getByRole('heading', { level: 1 }).textContent();
+  await page.evaluate((address) => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/admin${path}`);
+  await page.waitForFunction((title) => (document.querySelector('h1')?.textContent ?? title) !== title, left);
+  await untilLoaded(page);
+}
+
+/** Checks every rule in light colours, and in dark ones the two that depend on colour. */
 export async function seriousAccessFaults(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"] })');
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  if (!(await page.evaluate('Boolean(window.axe)'))) await page.evaluate(axe.source);
+  const faults = [];
+  for (const [colorScheme, runOnly] of [['light'], ['dark', ['color-contrast', 'link-in-text-block']]]) {
+    await page.emulateMedia({ colorScheme });
+    await page.locator(`html[data-mantine-color-scheme=${colorScheme}]`).waitFor({ state: 'attached' });
+    // Only the findings are sent back: the whole result takes longer to copy than to work out.
+    const found = await page.evaluate(
+      async (options) => {
+        const { violations } = await globalThis.axe.run(options);
+        return violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+      },
+      { resultTypes: ['violations'], preload: false, selectors: false, ...(runOnly && { runOnly }) },
+    );
+    faults.push(...found.map((fault) => `${colorScheme} ${fault}`));
+  }
+  return faults;
+}
+
+/** On the Import page: uploads CSV lines as a file, which opens its preview. */
+export async function uploadCatalog(page, name, lines, { full = false } = {}) {
+  await page.push('Import a file');
+  const buffer = Buffer.from(lines.join('\n'));
+  await page.locator('input[type=file]').setInputFiles({ name, mimeType: 'text/csv', buffer });
+  if (full) await page.getByRole('radio', { name: 'whole catalog' }).check();
+  await page.push('Preview');
+  await page.getByRole('heading', { name }).waitFor();
+}
+
+export async function applyImport(page) {
+  await page.push('Apply');
+  await page.getByRole('link', { name: 'Open the catalog' }).waitFor();
 }
 
 /** On a platform's mapping page: takes the first suggestion, and gives each required attribute a value. */
