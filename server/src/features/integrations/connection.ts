@@ -42,6 +42,10 @@ export async function loadConnection(ctx: Context, id: string): Promise<Connecti
   return (await connectionsOf(ctx, selectConnections(ctx).where('id', '=', id)))[0];
 }
 
+/** Those that have been removed are left out. */
+export const loadConnections = (ctx: Context, ids: string[]): Promise<Connection[]> =>
+  connectionsOf(ctx, selectConnections(ctx).where('id', '=', sql<string>`any(${ids}::uuid[])`));
+
 export async function findConnection(ctx: Context, userId: string, platform: PlatformId) {
   const query = selectConnections(ctx).where('userId', '=', userId).where('platform', '=', platform);
   return (await connectionsOf(ctx, query)).at(0);

@@ -1,4 +1,4 @@
-export { type Connection, findConnection, loadConnection, requireConnection } from './connection.ts';
+export { type Connection, findConnection, loadConnection, loadConnections, requireConnection } from './connection.ts';
 export { reportFailure, reportSuccess, tryKeys, verifyKeys } from './health.ts';
 export { mergeKeys } from './keys.ts';
 export { scaled } from './quotas.ts';

@@ -50,7 +50,7 @@ export const offerUpdateOf = (listing: Listing, changed: OfferUpdate['changed'])
   previousPrice: listing.heldPrice,
 });
 
-export const isWaitingIn = (listing: Listing, { id }: Batch) => listing.batchId === id || listing.zeroBatchId === id;
+const isWaitingIn = (listing: Listing, { id }: Batch) => listing.batchId === id || listing.zeroBatchId === id;
 
 /** Undefined for a listing that is still waited for. */
 function endingsOf({ outcome }: Report): (sku: string) => Ending | undefined {
@@ -65,8 +65,8 @@ export function settle(ctx: Context, reports: Report[]): Promise<void> {
     const pace = paceOf(ctx.config);
     const reportOf = new Map(
       reports.flatMap((report) => {
-        const endingOf = endingsOf(report);
-        return report.batch.listingIds.map((id) => [id, { ...report, endingOf }] as const);
+        const judged = { ...report, endingOf: endingsOf(report) };
+        return report.batch.listingIds.map((id) => [id, judged] as const);
       }),
     );
     const stillOpen = new Map<string, { id: string; integrationId: string; ticket: unknown; checkAt: Date }>();

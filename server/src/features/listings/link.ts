@@ -10,10 +10,16 @@ export interface Link {
   shop: Shop;
 }
 
+export const linkOf = (ctx: Context, connection: Connection, { urgent = false } = {}): Link => ({
+  connection,
+  connector: connection.connector,
+  shop: shopOf(ctx, connection, { urgent }),
+});
+
 /** Undefined once the connection has been removed. */
-export async function linkTo(ctx: Context, integrationId: string, { urgent = false } = {}): Promise<Link | undefined> {
+export async function linkTo(ctx: Context, integrationId: string): Promise<Link | undefined> {
   const connection = await loadConnection(ctx, integrationId);
-  return connection && { connection, connector: connection.connector, shop: shopOf(ctx, connection, { urgent }) };
+  return connection && linkOf(ctx, connection);
 }
 
 /** A call's answer, or its failure as a value whose words are fit to store. */

@@ -4,6 +4,8 @@ import type { ListingRef } from '../../platforms/connector.ts';
 import type { Change, Listing } from './tables.ts';
 import { type DueWork, wake } from './wake.ts';
 
+const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
 /** The columns that change, with their types. */
 const COLUMN_TYPES = {
   ids: 'jsonb',
@@ -45,9 +47,8 @@ const COLUMN_TYPES = {
 const COLUMNS = Object.keys(COLUMN_TYPES) as (keyof typeof COLUMN_TYPES)[];
 const FIXED_COLUMNS = ['id', 'integrationId', 'variantId', 'userId', 'platform', 'productId'];
 
-export const LISTING_COLUMNS = sql.join([...FIXED_COLUMNS, ...COLUMNS].map((name) => sql.ref(name)));
-const CHANGING_COLUMNS = sql.join(COLUMNS.map((name) => sql.ref(name)));
-const NEW_VALUES = sql.join(COLUMNS.map((name) => sql.ref(`changed.${name}`)));
+const columnList = (names: readonly string[]) => sql.raw(names.map(snakeCase).join(', '));
+const LISTING_COLUMNS = columnList([...FIXED_COLUMNS, ...COLUMNS]);
 
 export const refOf = ({ sku, barcode, ids }: ListingRef): ListingRef => ({ sku, barcode, ids });
 
@@ -69,23 +70,28 @@ export async function changeListings(
 ): Promise<Listing[]> {
   const changed: Listing[] = [];
   const answered = new Set<string>();
+  const named = new Set<string>(['revision']);
   for (const listing of locked) {
     const change = changeOf(listing);
-    if (change) changed.push({ ...listing, ...change });
-    if (listing.awaited && change?.awaited === null) answered.add(listing.integrationId);
+    if (!change) continue;
+    changed.push({ ...listing, ...change });
+    for (const name in change) named.add(name);
+    if (listing.awaited && change.awaited === null) answered.add(listing.integrationId);
   }
   if (changed.length === 0) {
     await wake(tx, otherWork);
     return changed;
   }
 
-  const values = COLUMNS.map((name) => sql`${changed.map((row) => row[name])}::${sql.raw(COLUMN_TYPES[name])}[]`);
+  // Only the columns that some change names are sent. `revision` keeps the list from being empty.
+  const columns = COLUMNS.filter((name) => named.has(name));
+  const values = columns.map((name) => sql`${changed.map((row) => row[name])}::${sql.raw(COLUMN_TYPES[name])}[]`);
   const due = await rowsOf(
     tx,
     sql<DueWork & Pick<Listing, 'userId' | 'platform'>>`
       with written as (
-        update listings l set (${CHANGING_COLUMNS}) = (${NEW_VALUES})
-        from unnest(${changed.map(({ id }) => id)}::uuid[], ${sql.join(values)}) as changed (id, ${CHANGING_COLUMNS})
+        update listings l set (${columnList(columns)}) = row(${columnList(columns.map((name) => `changed.${name}`))})
+        from unnest(${changed.map(({ id }) => id)}::uuid[], ${sql.join(values)}) as changed (id, ${columnList(columns)})
         where l.id = changed.id
         returning integration_id, user_id, platform, zero_due_at, write_due_at, read_due_at)
       select integration_id, user_id, platform,

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { type Context, rowOf, rowsOf, transaction } from '../../infra/context.ts';
-import type { Handle } from '../../platforms/connector.ts';
+import type { Handle, ListingRef } from '../../platforms/connector.ts';
 import { PlatformError } from '../../platforms/errors.ts';
-import { isWaitingIn, LOST, newBatch, offerUpdateOf, openBatches, send, settle } from './batches.ts';
+import { LOST, newBatch, offerUpdateOf, openBatches, send, settle } from './batches.ts';
 import { createSome } from './creating.ts';
 import { ask, type Link } from './link.ts';
 import { HOUR, paceOf } from './pace.ts';
-import { changeListings, LISTING_COLUMNS, lockListings, refOf, withIds } from './rows.ts';
-import type { Batch, Listing } from './tables.ts';
+import { changeListings, lockListings, withIds } from './rows.ts';
+import type { Batch } from './tables.ts';
 import type { DutyPlan } from './turns.ts';
 
 /** A batch that is still open after this long is taken for lost, and its listings are read back. */
@@ -38,9 +38,13 @@ async function checkOneBatch(ctx: Context, link: Link): Promise<void> {
       returning id, integration_id, kind, listing_ids, ticket, sent_at`,
   );
   if (!batch) return;
-  const members = sql<Listing>`select ${LISTING_COLUMNS} from listings where ${withIds(batch.listingIds)}`;
-  const waiting = (await rowsOf(ctx, members)).filter((listing) => isWaitingIn(listing, batch));
-  const answer = await ask(link, link.connector.checkBatch?.(link.shop, batch.ticket, waiting.map(refOf)));
+  const waiting = await rowsOf(
+    ctx,
+    sql<ListingRef>`
+      select sku, barcode, ids from listings
+      where ${withIds(batch.listingIds)} and ${batch.id} in (batch_id, zero_batch_id)`,
+  );
+  const answer = await ask(link, link.connector.checkBatch?.(link.shop, batch.ticket, waiting));
   const isExpired = pace.isOlderThan(batch.sentAt, BATCH_EXPIRES_MS);
   if (answer instanceof PlatformError && answer.kind !== 'refused' && !isExpired) throw answer;
   const outcome = !answer || answer instanceof PlatformError ? LOST : answer;

@@ -3,10 +3,10 @@ import { type Context, transaction } from '../../infra/context.ts';
 import type { WriteOutcome } from '../../platforms/connector.ts';
 import { PlatformError } from '../../platforms/errors.ts';
 import { connectors } from '../../platforms/index.ts';
-import { reportFailure } from '../integrations/index.ts';
+import { type Connection, loadConnections, reportFailure } from '../integrations/index.ts';
 import { LOST, newBatch, offerUpdateOf, openBatches, type Report, settle, whileSending } from './batches.ts';
 import { coalesced } from './coalesced.ts';
-import { ask, linkTo } from './link.ts';
+import { ask, linkOf } from './link.ts';
 import { changeListings, lockListings } from './rows.ts';
 import type { Batch, Listing } from './tables.ts';
 import { enqueueZeros } from './wake.ts';
@@ -42,12 +42,11 @@ function claimZeros(ctx: Context, integrationIds: string[]): Promise<{ batch: Ba
   });
 }
 
-async function call(ctx: Context, batch: Batch, listings: Listing[]): Promise<WriteOutcome | PlatformError> {
-  const link = await linkTo(ctx, batch.integrationId, { urgent: true });
-  if (!link) return LOST;
+async function call(ctx: Context, connection: Connection, listings: Listing[]): Promise<WriteOutcome | PlatformError> {
+  const link = linkOf(ctx, connection, { urgent: true });
   const offers = listings.map((listing) => offerUpdateOf(listing, { price: false, stock: true }));
   const outcome = await ask(link, link.connector.updateOffers(link.shop, offers));
-  if (outcome instanceof PlatformError) await reportFailure(ctx, link.connection, outcome);
+  if (outcome instanceof PlatformError) await reportFailure(ctx, connection, outcome);
   return outcome;
 }
 
@@ -56,14 +55,16 @@ async function call(ctx: Context, batch: Batch, listings: Listing[]): Promise<Wr
  * arrive in any order. The calls run side by side, and answers that come together are settled together.
  */
 export async function sendZeros(ctx: Context, integrationIds: string[]): Promise<void> {
-  const claims = await claimZeros(ctx, integrationIds);
+  const [claims, loaded] = await Promise.all([claimZeros(ctx, integrationIds), loadConnections(ctx, integrationIds)]);
+  const connections = new Map(loaded.map((connection) => [connection.id, connection]));
   const unsettled: Report[] = [];
   const settleAnswered = coalesced(async () => {
     if (unsettled.length > 0) await settle(ctx, unsettled.splice(0));
   });
 
   async function sendOne({ batch, listings }: (typeof claims)[number]) {
-    const outcome = await call(ctx, batch, listings);
+    const connection = connections.get(batch.integrationId);
+    const outcome = connection ? await call(ctx, connection, listings) : LOST;
     unsettled.push({ batch, outcome });
     await settleAnswered();
     const wasFull = listings.some(({ platform }) => listings.length === connectors[platform].batchSizes.update);

@@ -15,7 +15,7 @@ import {
 import { HANDLE_PREFIX, idsOf } from './listings.ts';
 import { placesOf } from './store.ts';
 
-const PRODUCTS_PER_REQUEST = 10;
+export const PRODUCTS_PER_REQUEST = 10;
 const MAX_VARIANTS = 250;
 const MAX_OPTIONS = 3;
 const MAX_IMAGES = 20;

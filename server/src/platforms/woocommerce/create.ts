@@ -14,9 +14,8 @@ import {
   stockFields,
   writeBatch,
 } from './listings.ts';
+import { inPacedRequests, MAX_IMAGES } from './pacing.ts';
 
-/** The store downloads and resizes each one before it answers. */
-const MAX_IMAGES = 6;
 const UNITS_PER_KG: Record<string, number> = { kg: 1, g: 1000, lbs: 2.20462, oz: 35.274 };
 
 const WithId = type({ id: 'number' });
@@ -24,7 +23,6 @@ const Attributes = type({ 'id?': 'number', name: 'string', options: 'string[]', 
 
 const parentSkuOf = ({ modelCode }: ListingDraft) => `DS-${modelCode}`;
 
-/** One product at a time, so that each has the whole timeout for its pictures. */
 export async function createListings(shop: WooShop, drafts: ListingDraft[]): Promise<WriteOutcome> {
   const parentSkus = new Set(drafts.filter(({ hasSiblings }) => hasSiblings).map(parentSkuOf));
   const held = await findBySku(shop, [...drafts.map(({ sku }) => sku), ...parentSkus]);
@@ -37,24 +35,38 @@ export async function createListings(shop: WooShop, drafts: ListingDraft[]): Pro
       : [{ sku, outcome: 'refused', reason: `Another product in the store has the SKU ${sku}` }];
   });
 
-  const fresh = drafts.filter(({ sku }) => !held(sku));
-  for (const siblings of Map.groupBy(fresh, (draft) => (draft.hasSiblings ? draft.modelCode : draft)).values()) {
+  const { simple = [], variable = [] } = Object.groupBy(
+    drafts.filter(({ sku }) => !held(sku)),
+    ({ hasSiblings }) => (hasSiblings ? 'variable' : 'simple'),
+  );
+  await inPacedRequests(shop, simple, async (some) => {
+    results.push(...(await unlessRefused(some, createSimple(shop, some))));
+  });
+  for (const siblings of Map.groupBy(variable, ({ modelCode }) => modelCode).values()) {
     const [first] = siblings;
     if (!first) continue;
-    try {
-      if (first.hasSiblings) results.push(...(await createVariable(shop, first, siblings, held(parentSkuOf(first)))));
-      else results.push(await createSimple(shop, first));
-    } catch (error) {
-      if (!(error instanceof PlatformError) || error.kind !== 'refused') throw error;
-      results.push(...siblings.map(({ sku }): ItemResult => ({ sku, outcome: 'refused', reason: error.message })));
-    }
+    results.push(...(await unlessRefused(siblings, createVariable(shop, first, siblings, held(parentSkuOf(first))))));
   }
   return { results };
 }
 
-async function createSimple(shop: WooShop, draft: ListingDraft): Promise<ItemResult> {
-  const json = { ...(await pageFields(shop, draft, [draft])), ...(await goodsFields(shop, draft)), type: 'simple' };
-  return resultOfCreated(draft, await call(shop, '/products', { method: 'POST', json }), 0);
+async function unlessRefused(drafts: ListingDraft[], creating: Promise<ItemResult[]>): Promise<ItemResult[]> {
+  try {
+    return await creating;
+  } catch (error) {
+    if (!(error instanceof PlatformError) || error.kind !== 'refused') throw error;
+    return drafts.map(({ sku }) => ({ sku, outcome: 'refused', reason: error.message }));
+  }
+}
+
+async function createSimple(shop: WooShop, drafts: ListingDraft[]): Promise<ItemResult[]> {
+  const entries = await Array.fromAsync(drafts, async (draft) => ({
+    ...(await pageFields(shop, draft, [draft])),
+    ...(await goodsFields(shop, draft)),
+    type: 'simple',
+  }));
+  const answers = await writeBatch(shop, '', 'create', entries);
+  return drafts.map((draft, at) => resultOfCreated(draft, answers[at], 0));
 }
 
 async function createVariable(shop: WooShop, first: ListingDraft, drafts: ListingDraft[], parent: Product | undefined) {

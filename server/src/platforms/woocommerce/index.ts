@@ -14,7 +14,7 @@ export const woocommerce: Connector<Keys> = {
   // WooCommerce has no rate limit of its own.
   quotas: {},
   // It would take 100 updates at once, but shared hosting may not finish them before the timeout.
-  batchSizes: { create: 20, update: 25, read: PAGE_SIZE },
+  batchSizes: { create: 50, update: 25, read: PAGE_SIZE },
   pollMs: { batch: 5000, orders: 30_000 },
   needs: [],
   fees: { validFrom: '2026-01-01', commissionPct: '0', parcelFee: '0', withholdingPct: '0', cargo: null },
