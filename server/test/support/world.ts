@@ -43,6 +43,7 @@ export async function startWorld({
   speed = 100,
   quotas = 'lifted',
   platformTimeoutMs = 20_000,
+  staffName = undefined,
 } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'reseller-world-'));
   const sandbox = await startSandbox({ speed, quotas });
@@ -86,7 +87,7 @@ export async function startWorld({
     password: PASSWORD,
     role,
   });
-  const staff = await signIn((await createMember(ctx, account('staff'))).username);
+  const staff = await signIn((await createMember(ctx, account('staff', staffName))).username);
 
   async function member(role, { balance = '0', username = undefined } = {}) {
     const { id, username: login } = await staff.api('POST /admin/users', { body: account(role, username) });
