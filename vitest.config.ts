@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const withPostgres = { globalSetup: ['server/test/support/postgres.ts'], hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    // Most files spend part of their time waiting for a simulated platform.
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     projects: [
       { test: { name: 'core', include: ['core/**/*.test.ts'] } },
       { test: { name: 'sandbox', include: ['sandbox/**/*.test.ts'], testTimeout: 30_000 } },

@@ -7,7 +7,7 @@ export const listingsIn = async (shop: Shop) =>
 
 export const salesIn = async (shop: Shop) => (await shop.control<{ items: SimulatedOrder[] }>('GET', '/orders')).items;
 
-export const anyShop = ({ market, random }: Pick<Scene, 'market' | 'random'>): Shop =>
+const anyShop = ({ market, random }: Pick<Scene, 'market' | 'random'>): Shop =>
   random.pick(random.pick(market.resellers).shops);
 
 /** A platform refuses what has just sold out or shipped, and not every one can split a parcel. */

@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { BUSINESS_TIME_ZONE, dayOf, isDay, monthBefore, monthOf } from './days.ts';
 
-test('days agree with the time zone database', () => {
+test('days agree with the time zone database', async () => {
   const istanbul = new Intl.DateTimeFormat('sv', { timeZone: BUSINESS_TIME_ZONE });
   const moments = fc.date({ min: new Date('2017-01-01'), max: new Date('2040-01-01'), noInvalidDate: true });
-  fc.assert(
+  await fc.assert(
     fc.property(moments, (moment) => dayOf(moment) === istanbul.format(moment)),
     { seed: 1, numRuns: 1000 },
   );

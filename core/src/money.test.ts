@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { shareOf, toBps, toDecimal, toMinor, toPercent } from './money.ts';
 
-test('an amount survives being written and read', () => {
+test('an amount survives being written and read', async () => {
   const amounts = fc.bigInt({ min: -(10n ** 14n) + 1n, max: 10n ** 14n - 1n });
-  fc.assert(
+  await fc.assert(
     fc.property(amounts, (amount) => toMinor(toDecimal(amount)) === amount),
     { seed: 1 },
   );

@@ -79,16 +79,16 @@ const anyInputs = fc
   .map((varied) => ({ ...inputs, ...varied }));
 const SEEDED = { seed: 4, numRuns: 3000 };
 
-test('for any inputs, a protected price earns at least its margin', () => {
+test('for any inputs, a protected price earns at least its margin', async () => {
   const earnsMargin = (given) => {
     const { price } = wantedOffer({ ...given, rule: { ...given.rule, lossProtection: true } });
     const margin = (given.terms.cost * BigInt(given.rule.minMarginBps)) / 10_000n;
     expect(profitAt(price, given.terms).profit).toBeGreaterThanOrEqual(margin);
   };
-  fc.assert(fc.property(anyInputs, earnsMargin), SEEDED);
+  await fc.assert(fc.property(anyInputs, earnsMargin), SEEDED);
 });
 
-test('for any inputs, no undercut price loses money or passes the own price, and a check lists what it decided', () => {
+test('for any inputs, no undercut price loses money or passes the own price, and a check lists what it decided', async () => {
   const anyStanding = fc.record({
     holdsBox: fc.boolean(),
     bestPrice: anyPrice,
@@ -105,5 +105,5 @@ test('for any inputs, no undercut price loses money or passes the own price, and
       if (listed < ownPrice) expect(profitAt(listed, given.terms).profit).toBeGreaterThanOrEqual(0n);
     }
   };
-  fc.assert(fc.property(anyInputs, anyStanding, isSafe), SEEDED);
+  await fc.assert(fc.property(anyInputs, anyStanding, isSafe), SEEDED);
 });

@@ -13,9 +13,9 @@ test.each([
   '٠٥٣٢١٢٣٤٥٦٧',
 ])('%s is one and the same number', (typed) => expect(normalizePhone(typed)).toBe('+905321234567'));
 
-test('any text gives a full number or nothing', () => {
+test('any text gives a full number or nothing', async () => {
   const typed = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[+0-9 ()x-]{0,20}$/));
-  fc.assert(
+  await fc.assert(
     fc.property(typed, (text) => /^(\+\d{5,17}|undefined)$/.test(String(normalizePhone(text)))),
     { seed: 1, numRuns: 2000 },
   );

@@ -1,5 +1,5 @@
-import axe from 'axe-core';
 import { expect, onTestFinished } from 'vitest';
+import { seriousFaults } from './axe.ts';
 import { openPage } from './browser.ts';
 
 /** The back office's sign-in page at a desk. Anything that the content policy refuses fails the test. */
@@ -61,21 +61,11 @@ export async function moveTo(page, path) {
 
 /** Checks every rule in light colours, and in dark ones the two that depend on colour. */
 export async function seriousAccessFaults(page) {
-  if (!(await page.evaluate('Boolean(window.axe)'))) await page.evaluate(axe.source);
   const faults = [];
   for (const [colorScheme, runOnly] of [['light'], ['dark', ['color-contrast', 'link-in-text-block']]]) {
     await page.emulateMedia({ colorScheme });
     await page.locator(`html[data-mantine-color-scheme=${colorScheme}]`).waitFor({ state: 'attached' });
-    // Only the findings are sent back: the whole result takes longer to copy than to work out.
-    const found = await page.evaluate(
-      async (options) => {
-        const { violations } = await globalThis.axe.run(options);
-        return violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-      },
-      { resultTypes: ['violations'], preload: false, selectors: false, ...(runOnly && { runOnly }) },
-    );
+    const found = await seriousFaults(page, runOnly);
     faults.push(...found.map((fault) => `${colorScheme} ${fault}`));
   }
   return faults;

@@ -3,5 +3,5 @@ export { errorText, hasCode } from './errors.ts';
 export { type PagedQuery, useApiMutation, useApiQuery, usePagedQuery } from './hooks.ts';
 export { useLiveUpdates } from './live.ts';
 export { useInForeground, useOnline, watchConnection } from './online.ts';
-export { queryClient, refreshTopics, repliesOf } from './query-client.ts';
+export { queryClient, repliesOf } from './query-client.ts';
 export * from './session.ts';

@@ -40,27 +40,12 @@ export function SwitchRow({ value, onChange, disabled, ...row }: ToggleRowProps)
 }
 
 /** The box alone, for a row that is itself the checkbox. */
-export function CheckMark({ checked }: { checked: boolean }) {
+function CheckMark({ checked }: { checked: boolean }) {
   const styles = useStyles();
   return (
     <View style={[styles.box, checked && styles.checked]}>
       {checked && <Icon icon={Check} color="onAccent" size={18} />}
     </View>
-  );
-}
-
-export function Checkbox({ label, value, onChange, disabled }: Toggle & { label: string }) {
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={useStyles().target}
-    >
-      <CheckMark checked={value} />
-    </Touchable>
   );
 }
 

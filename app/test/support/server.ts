@@ -1,4 +1,4 @@
-export const ACCOUNT = {
+const ACCOUNT = {
   id: 'account-1',
   username: 'ayse',
   email: 'ayse@example.com',

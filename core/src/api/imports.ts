@@ -2,7 +2,7 @@ import { LIMITS } from '../limits.ts';
 import * as s from './shapes.ts';
 
 /** What a file's columns can be read as. Rows with the same `productCode` are variants of one product. */
-export const IMPORT_FIELDS = [
+const IMPORT_FIELDS = [
   'productCode',
   'name',
   'description',
@@ -21,10 +21,9 @@ export const IMPORT_FIELDS = [
   'currency',
   'stock',
 ] as const;
-export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 /** Why a row is skipped. */
-export const IMPORT_REASONS = [
+const IMPORT_REASONS = [
   'missing_sku',
   'missing_name',
   'missing_price',
@@ -42,7 +41,6 @@ export const IMPORT_REASONS = [
   'not_shippable',
   'uneven_row',
 ] as const;
-export type ImportReason = (typeof IMPORT_REASONS)[number];
 
 const mapping = s.object({
   /** Columns by `IMPORT_FIELDS` name. `images`, `options` and `category` take several; the others use the first that is filled. */

@@ -5,7 +5,7 @@ const eventually = (check) => vi.waitFor(check, { timeout: 15_000, interval: 20 
 let drafted = 0;
 
 /** A barcode with a valid check digit, different for each `serial`. */
-export function ean13(serial) {
+function ean13(serial) {
   const digits = `869${String(serial).padStart(9, '0')}`;
   const sum = [...digits].reduce((total, digit, at) => total + Number(digit) * (at % 2 ? 3 : 1), 0);
   return digits + ((10 - (sum % 10)) % 10);

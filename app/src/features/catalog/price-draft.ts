@@ -34,7 +34,7 @@ export function createPriceDraft() {
 
 export type PriceDraft = ReturnType<typeof createPriceDraft>;
 
-export function savedPrices({ variants }: Product): TypedPrices {
+function savedPrices({ variants }: Product): TypedPrices {
   const entries = variants.map(({ id, salePrice }) => [id, salePrice ? amountToType(salePrice) : ''] as const);
   const shared = entries[0]?.[1] ?? '';
   return { shared, singles: entries.every(([, text]) => text === shared) ? null : Object.fromEntries(entries) };

@@ -1,1 +1,1 @@
-export { latestAnnouncements, postAnnouncement } from './announcements.ts';
+export { latestAnnouncements } from './announcements.ts';

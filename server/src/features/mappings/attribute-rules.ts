@@ -23,7 +23,7 @@ export const factsOf = (...sources: Record<string, string>[]): Facts =>
   new Map(sources.flatMap(Object.entries).map(([name, value]) => [keyOf(name), value]));
 
 /** Undefined for a text that the attribute does not take. */
-export function answerer({ id, name, values, allowsCustom }: RemoteAttribute) {
+function answerer({ id, name, values, allowsCustom }: RemoteAttribute) {
   const byName = new Map(values.map((value) => [value.name, value]));
   const byKey = new Map<string, Named>(values.toReversed().map((value) => [keyOf(value.name), value]));
   return (text: string | null | undefined): Answer | undefined => {

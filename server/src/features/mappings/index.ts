@@ -1,2 +1,2 @@
 export { mapByName } from './by-name.ts';
-export { type PreparedProduct, prepareDrafts } from './drafts.ts';
+export { prepareDrafts } from './drafts.ts';

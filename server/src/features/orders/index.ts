@@ -1,4 +1,4 @@
-export { cancelOrder, cancelUnits } from './cancel.ts';
+export { cancelUnits } from './cancel.ts';
 export { type MarketplaceSale, openMarketplaceOrder } from './marketplace.ts';
 export { addTrackingEvents, flagOrder, moveForward, setTracking } from './moves.ts';
 export { changeOrder, loadOrder, type Order, withOrder } from './order.ts';
