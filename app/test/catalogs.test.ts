@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import languages from '../src/i18n/languages.json';
 import { loadCatalog } from './support/catalogs.ts';
 
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
@@ -16,20 +16,17 @@ const wordsOf = async (language) => new Map(flatten(await loadCatalog(language))
 const placeholdersOf = (key, text) =>
   [...new Set(text.match(/{{.*?}}/g))].filter((name) => !(PLURAL_FORM.test(key) && name === '{{count}}')).sort();
 
-test.each(readdirSync(`${__dirname}/../src/i18n/locales`))(
-  '%s has every key, plural form and placeholder',
-  async (language) => {
-    const [english, own] = await Promise.all([wordsOf('en'), wordsOf(language)]);
-    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
-    const expected = [...english].flatMap(([key, text]) => {
-      if (!PLURAL_FORM.test(key)) return [[key, placeholdersOf(key, text)]];
-      const forms = key.endsWith('_other') ? pluralCategories : [];
-      return forms.map((form) => [key.replace(PLURAL_FORM, `_${form}`), placeholdersOf(key, text)]);
-    });
-    const found = [...own].filter(([, text]) => text.trim()).map(([key, text]) => [key, placeholdersOf(key, text)]);
-    expect(Object.fromEntries(found)).toEqual(Object.fromEntries(expected));
+test.each(languages)('%s has every key, plural form and placeholder', async (language) => {
+  const [english, own] = await Promise.all([wordsOf('en'), wordsOf(language)]);
+  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+  const expected = [...english].flatMap(([key, text]) => {
+    if (!PLURAL_FORM.test(key)) return [[key, placeholdersOf(key, text)]];
+    const forms = key.endsWith('_other') ? pluralCategories : [];
+    return forms.map((form) => [key.replace(PLURAL_FORM, `_${form}`), placeholdersOf(key, text)]);
+  });
+  const found = [...own].filter(([, text]) => text.trim()).map(([key, text]) => [key, placeholdersOf(key, text)]);
+  expect(Object.fromEntries(found)).toEqual(Object.fromEntries(expected));
 
-    const unchanged = [...own].filter(([key, text]) => language !== 'en' && text === english.get(key));
-    expect(unchanged.length / own.size).toBeLessThan(MAX_SHARE_IN_ENGLISH);
-  },
-);
+  const unchanged = [...own].filter(([key, text]) => language !== 'en' && text === english.get(key));
+  expect(unchanged.length / own.size).toBeLessThan(MAX_SHARE_IN_ENGLISH);
+});
