@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { openShop } from './marketplaces/shared/testing.ts';
+import { openShop } from './marketplaces/common/testing.ts';
 
 const BRANDS = 'apigw.trendyol.com/integration/product/brands/by-name?name=Lodos';
 

@@ -1,7 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { QUEUE_DELAY_MS, REVIEW_DELAY_MS } from '../../clock.ts';
-import { openShop } from '../shared/testing.ts';
+import { openShop } from '../common/testing.ts';
 
 const TURKEY = 'A33AVAJ2PDY3EV';
 const BARCODE = '8690000000012';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import express, { type ErrorRequestHandler, type Request, Router } from 'express';
 import type { SimulatorContext } from '../../simulator.ts';
-import { answerRefusal, Refusal } from '../shared/http.ts';
+import { answerRefusal, Refusal } from '../common/http.ts';
 import { catalogOperations } from './catalog.ts';
 import { DOCUMENT_HOST, documentHost } from './documents.ts';
 import { feedOperations } from './feed-operations.ts';

@@ -1,5 +1,5 @@
-import { isEan13 } from '../shared/barcodes.ts';
-import { queryText } from '../shared/http.ts';
+import { isEan13 } from '../common/barcodes.ts';
+import { queryText } from '../common/http.ts';
 import { included, invalidInput, type Operation, queryChoices, requireMarketplace, requireSeller } from './protocol.ts';
 import { searchedIdentifiers, searchResults } from './search.ts';
 import { MARKETPLACE_ID, type Seller } from './seller.ts';

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import express, { type Request, Router } from 'express';
 import type { Clock } from '../../clock.ts';
-import { Refusal } from '../shared/http.ts';
+import { Refusal } from '../common/http.ts';
 import { type AmazonState, type FeedDocument, newSecret, type Visit } from './seller.ts';
 
 export const DOCUMENT_HOST = 'tortuga-prod-eu.s3-eu-west-1.amazonaws.com';

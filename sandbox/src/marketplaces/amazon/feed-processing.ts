@@ -1,7 +1,7 @@
 import { ArkErrors, type } from 'arktype';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { QUEUE_DELAY_MS } from '../../clock.ts';
-import { takeDue } from '../shared/queue.ts';
+import { takeDue } from '../common/queue.ts';
 import { addDocument } from './documents.ts';
 import { applyChange, checkPatches, checkPut, deleteListing, patchList } from './listings.ts';
 import { cancel, fulfillmentStatusOf } from './orders.ts';

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import type { Request } from 'express';
-import { queryText } from '../shared/http.ts';
+import { queryText } from '../common/http.ts';
 import {
   applyChange,
   type Checked,

@@ -1,6 +1,6 @@
 import { ArkErrors, type } from 'arktype';
 import { QUEUE_DELAY_MS, REVIEW_DELAY_MS } from '../../clock.ts';
-import { toKurus, toLira } from '../shared/money.ts';
+import { toKurus, toLira } from '../common/money.ts';
 import { asinsOf, restrictionOf, titleOf } from './catalog.ts';
 import { money, timeText } from './protocol.ts';
 import { type Issue, type Listing, MARKETPLACE_ID, type OfferChange, type Seller, type Visit } from './seller.ts';

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import type { Request } from 'express';
-import { queryNumber, queryText } from '../shared/http.ts';
+import { queryNumber, queryText } from '../common/http.ts';
 import { updatedSince } from '../shopify/timeline.ts';
 import { orderView } from './order-view.ts';
 import { fulfillmentStatusOf, shippedQty, touch } from './orders.ts';

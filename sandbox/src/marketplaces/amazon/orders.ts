@@ -5,7 +5,7 @@ import {
   type OrderAction,
   type SimulatedOrder,
 } from '../../simulator.ts';
-import { divideLines, takeStock } from '../shared/stock.ts';
+import { divideLines, takeStock } from '../common/stock.ts';
 import { addToTimeline, markUpdated } from '../shopify/timeline.ts';
 import { asinsOf } from './catalog.ts';
 import { isOnSale } from './listings.ts';

@@ -1,8 +1,8 @@
 import type { ArkErrors } from 'arktype';
 import type { Request, Response } from 'express';
-import { queryText, Refusal } from '../shared/http.ts';
-import { toLiraText } from '../shared/money.ts';
-import { readOr } from '../shared/reading.ts';
+import { queryText, Refusal } from '../common/http.ts';
+import { toLiraText } from '../common/money.ts';
+import { readOr } from '../common/reading.ts';
 import { MARKETPLACE_ID, type Visit } from './seller.ts';
 
 /** One call of the API, under the name by which Amazon rations it. */

@@ -1,6 +1,6 @@
 import type { Request } from 'express';
-import { queryNumber, queryText } from '../shared/http.ts';
-import { sliceOf } from '../shared/paging.ts';
+import { queryNumber, queryText } from '../common/http.ts';
+import { sliceOf } from '../common/paging.ts';
 import { invalidInput, queryChoices } from './protocol.ts';
 
 const MAX_PER_SEARCH = 20;

@@ -5,7 +5,7 @@ import {
   type OrderAction,
   type SimulatedOrder,
 } from '../../simulator.ts';
-import { divideLines, returnStock, takeStock } from '../shared/stock.ts';
+import { divideLines, returnStock, takeStock } from '../common/stock.ts';
 import type { Context } from './protocol.ts';
 import { isListed, type Line, type Order, type Seller, STATUS } from './state.ts';
 

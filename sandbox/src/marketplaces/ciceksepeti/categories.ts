@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { type Named, type NumberedLeaf, numberTaxonomy } from '../shared/numbered-taxonomy.ts';
+import { type Named, type NumberedLeaf, numberTaxonomy } from '../common/numbered-taxonomy.ts';
 import { answer, refusal } from './protocol.ts';
 
 const { roots, leaves, brands } = numberTaxonomy(14_000);

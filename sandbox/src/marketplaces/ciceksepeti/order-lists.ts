@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import { buyerNumber } from '../../taxonomy.ts';
-import { istanbulTime } from '../shared/istanbul-time.ts';
-import { toLira } from '../shared/money.ts';
-import { pageOf } from '../shared/paging.ts';
+import { istanbulTime } from '../common/istanbul-time.ts';
+import { toLira } from '../common/money.ts';
+import { pageOf } from '../common/paging.ts';
 import { PLATFORM_CARRIER } from './buyer.ts';
 import { DAY_MS, instant, read, refusal } from './protocol.ts';
 import type { Line, Order, Seller } from './state.ts';

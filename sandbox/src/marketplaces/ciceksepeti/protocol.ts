@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 import { type ArkErrors, type } from 'arktype';
 import type { Request, RequestHandler, Response } from 'express';
 import type { SimulatorContext } from '../../simulator.ts';
-import { Refusal } from '../shared/http.ts';
-import { readOr } from '../shared/reading.ts';
+import { Refusal } from '../common/http.ts';
+import { readOr } from '../common/reading.ts';
 import type { Seller, State } from './state.ts';
 
 export type Context = SimulatorContext<State>;

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import { REVIEW_DELAY_MS } from '../../clock.ts';
 import { isBanned } from '../../taxonomy.ts';
-import { toKurus } from '../shared/money.ts';
-import { takeDue } from '../shared/queue.ts';
+import { toKurus } from '../common/money.ts';
+import { takeDue } from '../common/queue.ts';
 import { attributesOfLeaf, leaves } from './categories.ts';
 import { type Context, DAY_MS } from './protocol.ts';
 import type { Batch, ItemResult, Product } from './state.ts';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { type } from 'arktype';
 import express, { type Request, Router } from 'express';
-import { queryText, Refusal } from '../shared/http.ts';
-import { istanbulTime } from '../shared/istanbul-time.ts';
-import { readOr } from '../shared/reading.ts';
+import { queryText, Refusal } from '../common/http.ts';
+import { istanbulTime } from '../common/istanbul-time.ts';
+import { readOr } from '../common/reading.ts';
 import { catalogFailure, catalogPage, categoryRoutes, succeeded } from './categories.ts';
 import { route } from './gate.ts';
 import { accept, reject } from './review.ts';

@@ -1,7 +1,7 @@
 import { type Request, Router } from 'express';
-import { queryNumber, Refusal } from '../shared/http.ts';
-import { type NumberedLeaf, numberTaxonomy } from '../shared/numbered-taxonomy.ts';
-import { pageOf } from '../shared/paging.ts';
+import { queryNumber, Refusal } from '../common/http.ts';
+import { type NumberedLeaf, numberTaxonomy } from '../common/numbered-taxonomy.ts';
+import { pageOf } from '../common/paging.ts';
 import { route } from './gate.ts';
 
 export const taxonomy = numberTaxonomy(60_000_001);

@@ -1,11 +1,11 @@
 import { type } from 'arktype';
 import { type Request, Router } from 'express';
 import { type Clock, QUEUE_DELAY_MS } from '../../clock.ts';
-import { queryNumber } from '../shared/http.ts';
-import { istanbulTime } from '../shared/istanbul-time.ts';
-import { toLira } from '../shared/money.ts';
-import { sliceOf } from '../shared/paging.ts';
-import { readOr } from '../shared/reading.ts';
+import { queryNumber } from '../common/http.ts';
+import { istanbulTime } from '../common/istanbul-time.ts';
+import { toLira } from '../common/money.ts';
+import { sliceOf } from '../common/paging.ts';
+import { readOr } from '../common/reading.ts';
 import { omsRefusal, route } from './gate.ts';
 import { limitOf, queryDate } from './order-feeds.ts';
 import { invalid } from './packing.ts';

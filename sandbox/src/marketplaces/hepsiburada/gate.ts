@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NextFunction, Request, Response } from 'express';
-import { basicAuthOf, Refusal } from '../shared/http.ts';
+import { basicAuthOf, Refusal } from '../common/http.ts';
 import type { Context, Seller } from './state.ts';
 
 export const INTEGRATOR_NAME = 'sandbox_dev';

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { type } from 'arktype';
 import { type Request, Router } from 'express';
 import { QUEUE_DELAY_MS } from '../../clock.ts';
-import { spendAllowance } from '../shared/allowance.ts';
-import { queryNumber, queryText, Refusal } from '../shared/http.ts';
-import { toKurus, toLira } from '../shared/money.ts';
-import { sliceOf } from '../shared/paging.ts';
-import { takeDue } from '../shared/queue.ts';
-import { faultOf, ItemFault, readOr } from '../shared/reading.ts';
+import { spendAllowance } from '../common/allowance.ts';
+import { queryNumber, queryText, Refusal } from '../common/http.ts';
+import { toKurus, toLira } from '../common/money.ts';
+import { sliceOf } from '../common/paging.ts';
+import { takeDue } from '../common/queue.ts';
+import { faultOf, ItemFault, readOr } from '../common/reading.ts';
 import { route } from './gate.ts';
 import {
   type Context,

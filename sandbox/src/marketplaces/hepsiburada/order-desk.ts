@@ -6,8 +6,8 @@ import {
   type OrderAction,
   type SimulatedOrder,
 } from '../../simulator.ts';
-import { found } from '../shared/sellers.ts';
-import { divideLines, returnStock, takeStock } from '../shared/stock.ts';
+import { found } from '../common/sellers.ts';
+import { divideLines, returnStock, takeStock } from '../common/stock.ts';
 import { type Context, isOpen, type Line, listingOfBarcode, type Order, type Parcel, type Seller } from './state.ts';
 
 export const cargoBarcodeOf = (parcel: Parcel): string => `6200${parcel.number}`;

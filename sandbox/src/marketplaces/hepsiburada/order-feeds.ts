@@ -1,9 +1,9 @@
 import { type Request, Router } from 'express';
 import { buyerNumber } from '../../taxonomy.ts';
-import { queryNumber, queryText } from '../shared/http.ts';
-import { istanbulTime } from '../shared/istanbul-time.ts';
-import { toLira } from '../shared/money.ts';
-import { sliceOf } from '../shared/paging.ts';
+import { queryNumber, queryText } from '../common/http.ts';
+import { istanbulTime } from '../common/istanbul-time.ts';
+import { toLira } from '../common/money.ts';
+import { sliceOf } from '../common/paging.ts';
 import { omsRefusal, route } from './gate.ts';
 import { cargoBarcodeOf, progressOf } from './order-desk.ts';
 import type { Line, Order, Parcel, Seller } from './state.ts';

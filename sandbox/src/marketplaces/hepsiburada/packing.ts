@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { type Request, Router } from 'express';
-import { queryText } from '../shared/http.ts';
-import { readOr } from '../shared/reading.ts';
+import { queryText } from '../common/http.ts';
+import { readOr } from '../common/reading.ts';
 import { omsRefusal, route } from './gate.ts';
 import { cargoBarcodeOf, orderDesk } from './order-desk.ts';
 import { CARRIER } from './order-feeds.ts';

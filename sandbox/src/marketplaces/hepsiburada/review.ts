@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { type } from 'arktype';
 import { QUEUE_DELAY_MS, REVIEW_DELAY_MS } from '../../clock.ts';
 import { isBanned } from '../../taxonomy.ts';
-import { isEan13 } from '../shared/barcodes.ts';
-import { toKurus } from '../shared/money.ts';
-import type { NumberedLeaf } from '../shared/numbered-taxonomy.ts';
-import { takeDue } from '../shared/queue.ts';
-import { faultOf, ItemFault, readItem } from '../shared/reading.ts';
+import { isEan13 } from '../common/barcodes.ts';
+import { toKurus } from '../common/money.ts';
+import type { NumberedLeaf } from '../common/numbered-taxonomy.ts';
+import { takeDue } from '../common/queue.ts';
+import { faultOf, ItemFault, readItem } from '../common/reading.ts';
 import { BASE_FIELDS, fieldsOf, taxonomy } from './categories.ts';
 import { type Context, isInBand, type Product, type Seller, type State } from './state.ts';
 

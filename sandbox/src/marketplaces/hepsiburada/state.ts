@@ -1,6 +1,6 @@
 import type { BuyerLine, SimulatorContext } from '../../simulator.ts';
-import type { Spending } from '../shared/allowance.ts';
-import type { SellerAccount } from '../shared/sellers.ts';
+import type { Spending } from '../common/allowance.ts';
+import type { SellerAccount } from '../common/sellers.ts';
 
 export interface Product {
   merchantSku: string;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { openShop } from '../shared/testing.ts';
+import { openShop } from '../common/testing.ts';
 
 async function open() {
   const shop = await openShop('idefix');

@@ -1,7 +1,7 @@
 import { Router } from 'express';
-import { queryNumber, queryText } from '../shared/http.ts';
-import { numberTaxonomy } from '../shared/numbered-taxonomy.ts';
-import { pageOf } from '../shared/paging.ts';
+import { queryNumber, queryText } from '../common/http.ts';
+import { numberTaxonomy } from '../common/numbered-taxonomy.ts';
+import { pageOf } from '../common/paging.ts';
 import { answer, type Handler, refusal } from './protocol.ts';
 
 export const CARRIER = { id: 74, title: 'Yurtiçi Kargo', code: 'yurtici', domain: 'yurticikargo.com' };

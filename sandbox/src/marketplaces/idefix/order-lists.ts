@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import { buyerNumber } from '../../taxonomy.ts';
-import { queryText } from '../shared/http.ts';
-import { toLira } from '../shared/money.ts';
+import { queryText } from '../common/http.ts';
+import { toLira } from '../common/money.ts';
 import { CARRIER } from './lookups.ts';
 import { DAY_MS, type Handler, paged, refusal, zonedTime } from './protocol.ts';
 import type { Claim, Seller, Shipment, Unit } from './state.ts';

@@ -1,10 +1,10 @@
 import type { ArkErrors } from 'arktype';
 import type { Request, RequestHandler, Response } from 'express';
 import type { SimulatorContext } from '../../simulator.ts';
-import { queryNumber, Refusal } from '../shared/http.ts';
-import { istanbulTime } from '../shared/istanbul-time.ts';
-import { sliceOf } from '../shared/paging.ts';
-import { readOr } from '../shared/reading.ts';
+import { queryNumber, Refusal } from '../common/http.ts';
+import { istanbulTime } from '../common/istanbul-time.ts';
+import { sliceOf } from '../common/paging.ts';
+import { readOr } from '../common/reading.ts';
 import type { Seller, State } from './state.ts';
 
 export type Context = SimulatorContext<State>;

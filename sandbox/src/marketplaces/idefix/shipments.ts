@@ -5,7 +5,7 @@ import {
   type OrderAction,
   type SimulatedOrder,
 } from '../../simulator.ts';
-import { divideLines, returnStock, takeStock } from '../shared/stock.ts';
+import { divideLines, returnStock, takeStock } from '../common/stock.ts';
 import type { Context } from './protocol.ts';
 import type { Order, Seller, Shipment, ShipmentStatus, Unit } from './state.ts';
 

@@ -1,5 +1,5 @@
 import type { BuyerLine } from '../../simulator.ts';
-import type { SellerAccount } from '../shared/sellers.ts';
+import type { SellerAccount } from '../common/sellers.ts';
 
 /** The fields of a create that later stages read. The rest are kept beside them, and echoed. */
 export interface Submission {

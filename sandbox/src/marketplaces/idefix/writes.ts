@@ -1,9 +1,9 @@
 import { ArkErrors, type } from 'arktype';
 import { REVIEW_DELAY_MS } from '../../clock.ts';
 import { isBanned } from '../../taxonomy.ts';
-import { isSecureImageUrl } from '../shared/addresses.ts';
-import { toKurus } from '../shared/money.ts';
-import { takeDue } from '../shared/queue.ts';
+import { isSecureImageUrl } from '../common/addresses.ts';
+import { toKurus } from '../common/money.ts';
+import { takeDue } from '../common/queue.ts';
 import { taxonomy } from './lookups.ts';
 import type { Context } from './protocol.ts';
 import type { Batch, InventoryItem, PoolItem, Seller } from './state.ts';

@@ -1,6 +1,6 @@
 import { Router } from 'express';
-import { Refusal } from '../shared/http.ts';
-import { type NumberedAttribute, numberTaxonomy } from '../shared/numbered-taxonomy.ts';
+import { Refusal } from '../common/http.ts';
+import { type NumberedAttribute, numberTaxonomy } from '../common/numbered-taxonomy.ts';
 
 const taxonomy = numberTaxonomy(1_000_001);
 

@@ -1,5 +1,5 @@
 import type { Request, RequestHandler, Response } from 'express';
-import { Refusal } from '../shared/http.ts';
+import { Refusal } from '../common/http.ts';
 import type { Seller, State } from './state.ts';
 
 export const AUTHENTICATION_FAILED = {

@@ -1,10 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import type { Definition } from '../../simulator.ts';
-import { answerRefusal } from '../shared/http.ts';
-import { toKurus, toLiraText } from '../shared/money.ts';
-import { emptyPackageStore } from '../shared/packages.ts';
-import { found, sellerBook } from '../shared/sellers.ts';
+import { answerRefusal } from '../common/http.ts';
+import { toKurus, toLiraText } from '../common/money.ts';
+import { emptyPackageStore } from '../common/packages.ts';
+import { found, sellerBook } from '../common/sellers.ts';
 import { categoryRoutes } from './categories.ts';
 import { createGate } from './gate.ts';
 import { deskOf, orderRoutes, TOO_MANY_CALLS } from './orders.ts';

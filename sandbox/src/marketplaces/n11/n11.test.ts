@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { QUEUE_DELAY_MS, REVIEW_DELAY_MS } from '../../clock.ts';
-import { openShop } from '../shared/testing.ts';
+import { openShop } from '../common/testing.ts';
 
 const PACKAGES = 'rest/delivery/v1/shipmentPackages';
 

@@ -1,11 +1,11 @@
 import { type } from 'arktype';
 import express, { type Request, Router } from 'express';
 import { buyerNumber } from '../../taxonomy.ts';
-import { queryNumber, queryText, Refusal } from '../shared/http.ts';
-import { toLira } from '../shared/money.ts';
-import { hasLeft, modifiedBetween, type Package, type PackageLine, packageDesk } from '../shared/packages.ts';
-import { pageOf } from '../shared/paging.ts';
-import { readOr } from '../shared/reading.ts';
+import { queryNumber, queryText, Refusal } from '../common/http.ts';
+import { toLira } from '../common/money.ts';
+import { hasLeft, modifiedBetween, type Package, type PackageLine, packageDesk } from '../common/packages.ts';
+import { pageOf } from '../common/paging.ts';
+import { readOr } from '../common/reading.ts';
 import { restFailure, route } from './gate.ts';
 import { activeProduct, type Context, type Seller } from './state.ts';
 import { SUCCEEDED } from './tasks.ts';

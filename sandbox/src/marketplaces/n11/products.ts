@@ -1,7 +1,7 @@
 import { type } from 'arktype';
-import { isSecureImageUrl } from '../shared/addresses.ts';
-import { toKurus, toLira } from '../shared/money.ts';
-import { ItemFault, readItem } from '../shared/reading.ts';
+import { isSecureImageUrl } from '../common/addresses.ts';
+import { toKurus, toLira } from '../common/money.ts';
+import { ItemFault, readItem } from '../common/reading.ts';
 import { leafOf } from './categories.ts';
 import { type Product, removeProduct, type Seller, SHIPMENT_TEMPLATE, type State, type TaskType } from './state.ts';
 

@@ -1,12 +1,12 @@
 import { type } from 'arktype';
 import express, { Router } from 'express';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { Refusal } from '../shared/http.ts';
-import { istanbulTime } from '../shared/istanbul-time.ts';
-import { toLiraText } from '../shared/money.ts';
-import type { Claim } from '../shared/packages.ts';
-import { pageOf } from '../shared/paging.ts';
-import { readOr } from '../shared/reading.ts';
+import { Refusal } from '../common/http.ts';
+import { istanbulTime } from '../common/istanbul-time.ts';
+import { toLiraText } from '../common/money.ts';
+import type { Claim } from '../common/packages.ts';
+import { pageOf } from '../common/paging.ts';
+import { readOr } from '../common/reading.ts';
 import { AUTHENTICATION_FAILED, type Gate, restFailure } from './gate.ts';
 import { deskOf, divideApproved } from './orders.ts';
 import { type Context, type Seller, SHIPMENT_TEMPLATE } from './state.ts';

@@ -1,7 +1,7 @@
 import type { SimulatorContext } from '../../simulator.ts';
-import type { Spending } from '../shared/allowance.ts';
-import type { PackageStore } from '../shared/packages.ts';
-import type { SellerAccount } from '../shared/sellers.ts';
+import type { Spending } from '../common/allowance.ts';
+import type { PackageStore } from '../common/packages.ts';
+import type { SellerAccount } from '../common/sellers.ts';
 
 export const SHIPMENT_TEMPLATE = 'Standart Teslimat';
 

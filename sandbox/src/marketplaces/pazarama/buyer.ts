@@ -6,7 +6,7 @@ import {
   type OrderAction,
   type SimulatedOrder,
 } from '../../simulator.ts';
-import { divideLines, returnStock, takeStock } from '../shared/stock.ts';
+import { divideLines, returnStock, takeStock } from '../common/stock.ts';
 import type { Context } from './protocol.ts';
 import { type Line, type Order, REFUND, type Seller, STATUS } from './state.ts';
 

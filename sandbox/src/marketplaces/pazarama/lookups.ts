@@ -1,8 +1,8 @@
 import { type Request, Router } from 'express';
 import { v5 } from 'uuid';
 import { attributesOf, BRANDS, CATEGORY_TREE } from '../../taxonomy.ts';
-import { queryNumber, queryText } from '../shared/http.ts';
-import { pageOf } from '../shared/paging.ts';
+import { queryNumber, queryText } from '../common/http.ts';
+import { pageOf } from '../common/paging.ts';
 import { answer, Declined } from './protocol.ts';
 import type { Seller } from './state.ts';
 

@@ -1,9 +1,9 @@
 import { type } from 'arktype';
 import { type Request, Router } from 'express';
 import { buyerNumber } from '../../taxonomy.ts';
-import { istanbulTime } from '../shared/istanbul-time.ts';
-import { toLira } from '../shared/money.ts';
-import { pageOf } from '../shared/paging.ts';
+import { istanbulTime } from '../common/istanbul-time.ts';
+import { toLira } from '../common/money.ts';
+import { pageOf } from '../common/paging.ts';
 import { isCancelled } from './buyer.ts';
 import { carriers } from './lookups.ts';
 import { answer, type Context, DAY_MS, Declined, localInstant, money, read } from './protocol.ts';

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import { type Request, type RequestHandler, Router } from 'express';
-import { queryNumber, queryText } from '../shared/http.ts';
-import { toLira } from '../shared/money.ts';
-import { sliceOf } from '../shared/paging.ts';
+import { queryNumber, queryText } from '../common/http.ts';
+import { toLira } from '../common/money.ts';
+import { sliceOf } from '../common/paging.ts';
 import { brands, leaves } from './lookups.ts';
 import { answer, type Context, callerOf, Declined, envelope, read } from './protocol.ts';
 import { type Product, REVIEW, type Seller } from './state.ts';

@@ -1,8 +1,8 @@
 import { type ArkErrors, type } from 'arktype';
 import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'express';
 import type { SimulatorContext } from '../../simulator.ts';
-import { toLira, toLiraText } from '../shared/money.ts';
-import { readOr } from '../shared/reading.ts';
+import { toLira, toLiraText } from '../common/money.ts';
+import { readOr } from '../common/reading.ts';
 import type { Seller, State } from './state.ts';
 
 export type Context = SimulatorContext<State>;

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { Router } from 'express';
-import { pageOf } from '../shared/paging.ts';
+import { pageOf } from '../common/paging.ts';
 import { cancelLine } from './buyer.ts';
 import { answer, Declined, type Handler, localInstant, money, proseTime, read } from './protocol.ts';
 import { REFUND, type Refund, type Seller, STATUS } from './state.ts';

@@ -1,5 +1,5 @@
 import type { BuyerLine } from '../../simulator.ts';
-import type { SellerAccount } from '../shared/sellers.ts';
+import type { SellerAccount } from '../common/sellers.ts';
 
 /** What every seller of one barcode shares. */
 export interface Content {

@@ -1,6 +1,6 @@
 import { ArkErrors, type } from 'arktype';
 import express, { type Request, Router } from 'express';
-import { answerRefusal, Refusal } from '../shared/http.ts';
+import { answerRefusal, Refusal } from '../common/http.ts';
 import { answerGraphql } from './execute.ts';
 import { newSecret, type Shop, type Visit } from './shop.ts';
 

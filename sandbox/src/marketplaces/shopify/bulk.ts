@@ -1,6 +1,6 @@
 import express, { Router } from 'express';
 import { QUEUE_DELAY_MS } from '../../clock.ts';
-import { answerRefusal, Refusal } from '../shared/http.ts';
+import { answerRefusal, Refusal } from '../common/http.ts';
 import { newId, newSecret, type Shop, type Visit } from './shop.ts';
 
 export const STORAGE_HOST = 'shopify-staged-uploads.storage.googleapis.com';

@@ -6,8 +6,8 @@ import {
   type OrderAction,
   type SimulatedOrder,
 } from '../../simulator.ts';
-import { takeDue } from '../shared/queue.ts';
-import { divideLines, takeStock } from '../shared/stock.ts';
+import { takeDue } from '../common/queue.ts';
+import { divideLines, takeStock } from '../common/stock.ts';
 import {
   type Fulfillment,
   isOnSale,

@@ -1,6 +1,6 @@
 import { GraphQLError } from 'graphql';
 import { isBanned } from '../../taxonomy.ts';
-import { toKurus } from '../shared/money.ts';
+import { toKurus } from '../common/money.ts';
 import { findProduct, type ProductIdentifier } from './queries.ts';
 import {
   forgetVariant,

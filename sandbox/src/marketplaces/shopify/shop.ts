@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { type } from 'arktype';
 import type { Clock } from '../../clock.ts';
 import type { BuyerLine } from '../../simulator.ts';
-import type { SellerAccount } from '../shared/sellers.ts';
+import type { SellerAccount } from '../common/sellers.ts';
 
 export const switchChanges = type({
   '+': 'reject',

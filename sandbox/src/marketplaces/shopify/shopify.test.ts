@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { QUEUE_DELAY_MS, REVIEW_DELAY_MS } from '../../clock.ts';
-import { openShop } from '../shared/testing.ts';
+import { openShop } from '../common/testing.ts';
 
 const BARCODE = '8690000000012';
 const UPSERT = `mutation ($input: ProductSetInput!) { productSet(identifier: { handle: "kupa" }, input: $input) {

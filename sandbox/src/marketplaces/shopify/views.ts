@@ -1,7 +1,7 @@
 import { QUEUE_DELAY_MS, REVIEW_DELAY_MS } from '../../clock.ts';
 import { buyerNumber } from '../../taxonomy.ts';
-import { toLiraText } from '../shared/money.ts';
-import { sliceOf } from '../shared/paging.ts';
+import { toLiraText } from '../common/money.ts';
+import { sliceOf } from '../common/paging.ts';
 import { hasUnshipped, unshippedQty } from './orders.ts';
 import {
   DOMAIN_SUFFIX,

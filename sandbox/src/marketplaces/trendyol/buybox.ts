@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { type Request, Router } from 'express';
 import { priceText, readControlBody } from '../../control.ts';
-import { toKurus, toLira, toLiraText } from '../shared/money.ts';
+import { toKurus, toLira, toLiraText } from '../common/money.ts';
 import { type Gate, readBody } from './gate.ts';
 import { listedProduct, type Seller, type State } from './state.ts';
 

@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 import { type Request, Router } from 'express';
 import { type Clock, QUEUE_DELAY_MS } from '../../clock.ts';
-import { queryNumber, queryText } from '../shared/http.ts';
-import { toLira } from '../shared/money.ts';
-import type { Claim, PackageLine } from '../shared/packages.ts';
-import { pageOf } from '../shared/paging.ts';
+import { queryNumber, queryText } from '../common/http.ts';
+import { toLira } from '../common/money.ts';
+import type { Claim, PackageLine } from '../common/packages.ts';
+import { pageOf } from '../common/paging.ts';
 import { badRequest, type Gate, pagingOf, readBody, refusal } from './gate.ts';
 import { wireNumber } from './package-view.ts';
 import type { Seller } from './state.ts';

@@ -1,7 +1,7 @@
 import type { ArkErrors } from 'arktype';
 import type { Request, Response } from 'express';
-import { basicAuthOf, queryNumber, Refusal } from '../shared/http.ts';
-import { readOr } from '../shared/reading.ts';
+import { basicAuthOf, queryNumber, Refusal } from '../common/http.ts';
+import { readOr } from '../common/reading.ts';
 import type { Context, Seller } from './state.ts';
 
 export const refusal = (status: number, key: string, message: string): Refusal =>

@@ -1,7 +1,7 @@
 import { type Request, Router } from 'express';
-import { queryText } from '../shared/http.ts';
-import { toLira } from '../shared/money.ts';
-import { sliceOf } from '../shared/paging.ts';
+import { queryText } from '../common/http.ts';
+import { toLira } from '../common/money.ts';
+import { sliceOf } from '../common/paging.ts';
 import { badRequest, type Gate, pagingOf, refusal } from './gate.ts';
 import { taxonomy } from './reference.ts';
 import { isOnSale, type Product, type Seller } from './state.ts';

@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 import { type Request, Router } from 'express';
-import { queryNumber, queryText, Refusal } from '../shared/http.ts';
-import { ISTANBUL_OFFSET_MS } from '../shared/istanbul-time.ts';
-import { isWithSeller, modifiedBetween, type Package, packageDesk } from '../shared/packages.ts';
-import { pageOf } from '../shared/paging.ts';
-import { divideLines } from '../shared/stock.ts';
+import { queryNumber, queryText, Refusal } from '../common/http.ts';
+import { ISTANBUL_OFFSET_MS } from '../common/istanbul-time.ts';
+import { isWithSeller, modifiedBetween, type Package, packageDesk } from '../common/packages.ts';
+import { pageOf } from '../common/paging.ts';
+import { divideLines } from '../common/stock.ts';
 import { isAccepted } from './claims.ts';
 import { badRequest, type Gate, pagingOf, readBody, unauthorized } from './gate.ts';
 import { packageView, trackingNoOf } from './package-view.ts';

@@ -1,7 +1,7 @@
 import { buyerNumber } from '../../taxonomy.ts';
-import { ISTANBUL_OFFSET_MS } from '../shared/istanbul-time.ts';
-import { toLira } from '../shared/money.ts';
-import type { Package, PackageLine } from '../shared/packages.ts';
+import { ISTANBUL_OFFSET_MS } from '../common/istanbul-time.ts';
+import { toLira } from '../common/money.ts';
+import type { Package, PackageLine } from '../common/packages.ts';
 import type { Seller } from './state.ts';
 
 declare global {

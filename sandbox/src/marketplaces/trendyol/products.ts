@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import { isBanned } from '../../taxonomy.ts';
-import { isSecureImageUrl } from '../shared/addresses.ts';
-import { toKurus } from '../shared/money.ts';
-import { ItemFault, readItem } from '../shared/reading.ts';
+import { isSecureImageUrl } from '../common/addresses.ts';
+import { toKurus } from '../common/money.ts';
+import { ItemFault, readItem } from '../common/reading.ts';
 import { ADDRESS_IDS, taxonomy, VARIANTER } from './reference.ts';
 import { approvedProduct, type Context, type Product, type Seller, type WriteKind } from './state.ts';
 

@@ -1,7 +1,7 @@
 import { type Request, Router } from 'express';
-import { queryNumber, queryText } from '../shared/http.ts';
-import { numberTaxonomy } from '../shared/numbered-taxonomy.ts';
-import { pageOf } from '../shared/paging.ts';
+import { queryNumber, queryText } from '../common/http.ts';
+import { numberTaxonomy } from '../common/numbered-taxonomy.ts';
+import { pageOf } from '../common/paging.ts';
 import { type Gate, pagingOf, refusal } from './gate.ts';
 
 export const taxonomy = numberTaxonomy(1001);

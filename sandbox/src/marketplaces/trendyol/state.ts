@@ -1,6 +1,6 @@
 import type { SimulatorContext } from '../../simulator.ts';
-import type { PackageStore } from '../shared/packages.ts';
-import type { SellerAccount } from '../shared/sellers.ts';
+import type { PackageStore } from '../common/packages.ts';
+import type { SellerAccount } from '../common/sellers.ts';
 
 export interface Product {
   barcode: string;

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { QUEUE_DELAY_MS, REVIEW_DELAY_MS } from '../../clock.ts';
-import { openShop } from '../shared/testing.ts';
+import { openShop } from '../common/testing.ts';
 
 const OFFERS = 'inventory/sellers/~/products/price-and-inventory';
 

@@ -1,6 +1,6 @@
 import express, { type ErrorRequestHandler, type Request, Router } from 'express';
 import type { Clock } from '../../clock.ts';
-import { answerRefusal, basicAuthOf, queryText } from '../shared/http.ts';
+import { answerRefusal, basicAuthOf, queryText } from '../common/http.ts';
 import { orderRoutes, STATES } from './order-routes.ts';
 import { productRoutes } from './product-routes.ts';
 import { restError, visitOf } from './rest.ts';

@@ -1,8 +1,8 @@
 import { Router } from 'express';
 import { readControlBody } from '../../control.ts';
 import type { Definition } from '../../simulator.ts';
-import { toKurus, toLiraText } from '../shared/money.ts';
-import { found, sellerBook } from '../shared/sellers.ts';
+import { toKurus, toLiraText } from '../common/money.ts';
+import { found, sellerBook } from '../common/sellers.ts';
 import { wooCommerceApi } from './api.ts';
 import { actOnOrder, placeOrder, summaryOf } from './orders.ts';
 import { deleteProduct, isOnSale, nameOf, saveProduct, sellingPrice } from './products.ts';

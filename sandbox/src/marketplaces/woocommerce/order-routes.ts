@@ -1,9 +1,9 @@
 import { type } from 'arktype';
 import { type Request, type Response, Router } from 'express';
 import { buyerNumber } from '../../taxonomy.ts';
-import { queryText } from '../shared/http.ts';
-import { ISTANBUL_OFFSET_MS } from '../shared/istanbul-time.ts';
-import { toLira, toLiraText } from '../shared/money.ts';
+import { queryText } from '../common/http.ts';
+import { ISTANBUL_OFFSET_MS } from '../common/istanbul-time.ts';
+import { toLira, toLiraText } from '../common/money.ts';
 import { updatedSince } from '../shopify/timeline.ts';
 import { setStatus } from './orders.ts';
 import {

@@ -5,8 +5,8 @@ import {
   type OrderAction,
   type SimulatedOrder,
 } from '../../simulator.ts';
-import { toKurus } from '../shared/money.ts';
-import { divideLines, returnStock, takeStock } from '../shared/stock.ts';
+import { toKurus } from '../common/money.ts';
+import { divideLines, returnStock, takeStock } from '../common/stock.ts';
 import { addToTimeline, markUpdated } from '../shopify/timeline.ts';
 import { isOnSale, nameOf, sellingPrice } from './products.ts';
 import type { Order, Store, Visit } from './store.ts';

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { type Request, type Response, Router } from 'express';
-import { queryText, Refusal } from '../shared/http.ts';
+import { queryText, Refusal } from '../common/http.ts';
 import { checkedProductInput, deleteProduct, newProduct, productInput, productView, saveProduct } from './products.ts';
 import { queryList, readParams, restError, sendPage, trimmed, visitOf } from './rest.ts';
 import type { Product, Store } from './store.ts';

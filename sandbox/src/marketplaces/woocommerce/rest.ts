@@ -1,6 +1,6 @@
 import { ArkErrors, type } from 'arktype';
 import type { Request, Response } from 'express';
-import { queryNumber, queryText, Refusal } from '../shared/http.ts';
+import { queryNumber, queryText, Refusal } from '../common/http.ts';
 import type { Visit } from './store.ts';
 
 const MAX_PER_PAGE = 100;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { openShop } from '../shared/testing.ts';
+import { openShop } from '../common/testing.ts';
 
 const BARCODE = '8690000000012';
 const OFFER = { sku: 'KUP', global_unique_id: BARCODE, regular_price: '199.90', manage_stock: true, stock_quantity: 5 };
