@@ -33,6 +33,7 @@ program
   .description('import a catalog from XML, CSV or XLSX')
   .option('--preview', 'show what would change, and change nothing')
   .option('--full', 'the file is the whole catalog of its source, so what it leaves out goes to stock 0')
+  .option('--accept-guess', 'take the guessed price column of a new kind of file that has several')
   .option('--json', 'print the result as JSON')
   .action(async (file, options) => (await import('./commands/import.ts')).importCatalog(file, options));
 program

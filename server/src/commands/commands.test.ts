@@ -107,3 +107,16 @@ test('a backup of a busy server restores whole, its key can be rotated, and its 
   await query(copy.DATABASE_URL, 'update wallets set balance = balance + 1');
   expect(await runProgram(['audit'], copy)).toEqual({ code: 1, output: expect.stringContaining(reseller.username) });
 });
+
+test('import does not choose between two prices by itself', async () => {
+  const file = join(await newFolder(), 'liste.csv');
+  await writeFile(file, 'sku;name;price;list price;stock\nIKI-1;Çaydanlık;120,50;199,90;4\n');
+  const found = async () => (await world.staff.api('GET /products', { query: { q: 'IKI-1' } })).items;
+  expect(await runProgram(['import', file], ofWorld)).toEqual({
+    code: 1,
+    output: expect.stringContaining('several prices'),
+  });
+  expect(await found()).toEqual([]);
+  expect((await runProgram(['import', file, '--accept-guess'], ofWorld)).code).toBe(0);
+  expect(await found()).toMatchObject([{ resellerPrice: '120.50', stock: 4 }]);
+});

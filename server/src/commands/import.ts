@@ -1,11 +1,24 @@
 import { open } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { ApiError, LIMITS } from '@reseller/core';
+import { ApiError, fold, LIMITS } from '@reseller/core';
+import type { ReplyOf } from '@reseller/core/api';
 import { applyImport, decide, previewOf, readImport, receiveFile } from '../features/imports/index.ts';
 import type { Context } from '../infra/context.ts';
 import { openQuietly, prepareConfig } from './data-folder.ts';
 
 const PROGRESS_EVERY_MS = 1000;
+
+type Options = Partial<Record<'preview' | 'full' | 'json' | 'acceptGuess', true>>;
+
+/** Which of a file's several prices resellers pay is for the operator to say. */
+function priceDoubtOf({ mappingFrom, mapping, columns }: ReplyOf<'GET /admin/imports/{id}'>): string | undefined {
+  const mapped = Object.values(mapping.fields).flat();
+  const others = columns
+    .map(({ name }) => name)
+    .filter((name) => /price|fiyat/.test(fold(name)) && !mapped.includes(name));
+  if (mappingFrom !== 'suggested' || others.length === 0) return undefined;
+  return `The file has several prices. The guess is ${mapping.fields.resellerPrice?.join(', ') || 'none'}, not ${others.join(', ')}. Nothing was changed. Choose in the back office, or add --accept-guess.`;
+}
 
 function showProgress(ctx: Context, id: string): Disposable {
   let shown = '';
@@ -19,7 +32,7 @@ function showProgress(ctx: Context, id: string): Disposable {
   return setInterval(() => show().catch(() => {}), PROGRESS_EVERY_MS);
 }
 
-export async function importCatalog(file: string, options: { preview?: true; full?: true; json?: true }) {
+export async function importCatalog(file: string, options: Options) {
   await using handle = await open(file).catch(({ code }) => {
     throw new ApiError('unreadable_file', `Cannot open ${file} (${code}). Check its name and permissions.`);
   });
@@ -31,7 +44,9 @@ export async function importCatalog(file: string, options: { preview?: true; ful
   const id = await receiveFile(ctx, handle.createReadStream(), basename(file), options.full ?? false);
   using _progress = showProgress(ctx, id);
   await previewOf(ctx, id, Number.POSITIVE_INFINITY);
-  await decide(ctx, id, options.preview ? 'discarded' : 'applying');
+  const doubt = !options.preview && !options.acceptGuess && priceDoubtOf(await readImport(ctx, id));
+  await decide(ctx, id, options.preview || doubt ? 'discarded' : 'applying');
+  if (doubt) throw new ApiError('unreadable_file', doubt);
   await applyImport(ctx, id);
   const result = await readImport(ctx, id);
   const { products, added, changed, unchanged, zeroed, skipped, problems, mapping } = result;
