@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { allItems } from '../../../test/support/client.ts';
+import { sendTransferNotice } from '../../../test/support/top-ups.ts';
 import { RECIPIENT, startWorld } from '../../../test/support/world.ts';
 import { auditBooks } from '../audit/index.ts';
 
@@ -77,6 +78,11 @@ const STEPS = {
     Object.assign(order, { status: 'returned', restocked: restock });
     model.credit(order.goods);
   },
+  async topUp(member, model, { qty }, idempotencyKey) {
+    const { id } = await sendTransferNotice(member, { amount: `${qty * 100}`, idempotencyKey });
+    await thrice(() => world.staff.api('POST /admin/top-ups/{id}/approve', { params: { id }, body: {} }));
+    model.credit(qty * 100);
+  },
   async adjust(member, model, { amount }, idempotencyKey) {
     const input = { params: { id: member.id }, body: { amount: `${amount}`, reason: 'Düzeltme' }, idempotencyKey };
     await thrice(() => world.staff.api('POST /admin/users/{id}/adjustments', input));
@@ -86,7 +92,7 @@ const STEPS = {
 };
 
 const step = fc.record({
-  kind: fc.constantFrom('order', ...Object.keys(STEPS)),
+  kind: fc.constantFrom('order', 'order', ...Object.keys(STEPS)),
   items: fc.shuffledSubarray([0, 1, 2], { minLength: 1 }),
   qty: fc.integer({ min: 1, max: 3 }),
   pick: fc.nat(),
