@@ -1,4 +1,4 @@
-import { ApiError, PLATFORM_NAMES, type PlatformId } from '@reseller/core';
+import { ApiError, DEFAULT_PRICE_RULE, PLATFORM_NAMES, type PlatformId } from '@reseller/core';
 import { sql } from 'kysely';
 import type { Context } from '../../infra/context.ts';
 import type { Connector } from '../../platforms/connector.ts';
@@ -15,6 +15,15 @@ export interface Connection extends Integration {
   /** A function, so that a connection that is logged or sent takes no key with it. */
   openKeys(): Keys;
 }
+
+/** Null leaves a fee to the platform's schedule. */
+export const NEW_CONNECTION_TERMS = {
+  commissionBps: null,
+  parcelFee: null,
+  cargoCost: null,
+  stockCap: 100,
+  priceRule: DEFAULT_PRICE_RULE,
+};
 
 const isShopTaken = sql<boolean>`not integrations.claimed and exists (
   select from integrations other

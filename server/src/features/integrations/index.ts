@@ -1,4 +1,11 @@
-export { type Connection, findConnection, loadConnection, loadConnections, requireConnection } from './connection.ts';
+export {
+  type Connection,
+  findConnection,
+  loadConnection,
+  loadConnections,
+  NEW_CONNECTION_TERMS,
+  requireConnection,
+} from './connection.ts';
 export { reportFailure, reportSuccess, tryKeys, verifyKeys } from './health.ts';
 export { mergeKeys } from './keys.ts';
 export { scaled } from './quotas.ts';

@@ -4,7 +4,7 @@ import type { BodyOf } from '@reseller/core/api';
 import { type Context, type Tx, tell, transaction } from '../../infra/context.ts';
 import { connectors } from '../../platforms/index.ts';
 import { noteOfferChange } from '../offer-changes/index.ts';
-import { type Connection, findConnection, type Keys } from './connection.ts';
+import { type Connection, findConnection, type Keys, NEW_CONNECTION_TERMS } from './connection.ts';
 import { SHOP_TAKEN } from './shops.ts';
 
 type Terms = Omit<BodyOf<'PUT /integrations/{platform}'>, 'keys'>;
@@ -81,19 +81,11 @@ export function saveConnection(
 }
 
 async function insertConnection(tx: Tx, shop: Pick<Connection, 'userId' | 'platform' | 'shopId'>, old?: Connection) {
-  const { commissionBps, parcelFee, cargoCost, stockCap, priceRule } = old ?? {};
-  const inherited = {
-    commissionBps,
-    parcelFee,
-    cargoCost,
-    stockCap,
-    priceRule: priceRule && JSON.stringify(priceRule),
-  };
-  return (
-    await tx.db
-      .insertInto('integrations')
-      .values({ ...shop, ...inherited })
-      .returning('id')
-      .executeTakeFirstOrThrow()
-  ).id;
+  const { commissionBps, parcelFee, cargoCost, stockCap, priceRule } = old ?? NEW_CONNECTION_TERMS;
+  const { id } = await tx.db
+    .insertInto('integrations')
+    .values({ ...shop, commissionBps, parcelFee, cargoCost, stockCap, priceRule: JSON.stringify(priceRule) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
 }

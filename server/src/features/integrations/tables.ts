@@ -1,6 +1,6 @@
 import type { Bps, Minor, PlatformId, PriceRuleText } from '@reseller/core';
 import type { Generated, Selectable } from 'kysely';
-import type { JsonWithDefault, Tables } from '../../infra/db.ts';
+import type { Json, JsonWithDefault, Tables } from '../../infra/db.ts';
 import type { Booking } from './quota-plan.ts';
 
 declare module '../../infra/db.ts' {
@@ -16,8 +16,8 @@ declare module '../../infra/db.ts' {
       commissionBps: Bps | null;
       parcelFee: Minor | null;
       cargoCost: Minor | null;
-      stockCap: Generated<number>;
-      priceRule: JsonWithDefault<PriceRuleText>;
+      stockCap: number;
+      priceRule: Json<PriceRuleText>;
       lastError: string | null;
       lastTestAt: Date | null;
       lastSyncAt: Date | null;

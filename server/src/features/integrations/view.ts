@@ -5,12 +5,11 @@ import { type Context, rowOf } from '../../infra/context.ts';
 import { idCursor, LOWEST_ID, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
 import { connectors } from '../../platforms/index.ts';
 import { feesInForce } from '../pricing/index.ts';
-import { findConnection } from './connection.ts';
+import { findConnection, NEW_CONNECTION_TERMS } from './connection.ts';
 import type { Integration } from './tables.ts';
 
 type View = ReplyOf<'GET /integrations/{platform}'>;
 
-const DEFAULT_STOCK_CAP = 100;
 const SHOWN_CHARACTERS = 4;
 
 /** A value must hide at least as much as it shows. */
@@ -52,7 +51,7 @@ export async function describeConnection(ctx: Context, userId: string, platform:
     commissionPct: orNull(connection?.commissionBps, toPercent),
     parcelFee: orNull(connection?.parcelFee, toDecimal),
     cargoCost: orNull(connection?.cargoCost, toDecimal),
-    stockCap: connection?.stockCap ?? DEFAULT_STOCK_CAP,
+    stockCap: (connection ?? NEW_CONNECTION_TERMS).stockCap,
     defaults: { commissionPct: fees.commissionPct, parcelFee: fees.parcelFee, billsCargo: fees.cargo !== null },
     hasBuybox: buybox !== undefined,
     byHand: [...(cancel ? [] : ['cancel' as const]), ...(readReturns ? [] : ['returns' as const])],
