@@ -31,6 +31,9 @@ export interface SandboxLink {
   platformTimeoutMs?: number;
 }
 
+/** An interval of the outside world in our time, which differs only in the sandbox. */
+export const scaled = (config: Config, ms: number): number => Math.ceil(ms / (config.sandbox?.speed ?? 1));
+
 /** A wrong setting. The command prints its message without a stack. */
 export class SettingError extends Error {
   override name = 'SettingError';

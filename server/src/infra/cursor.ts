@@ -1,4 +1,5 @@
 import { invalidField, PAGE_SIZE } from '@reseller/core';
+import { type SelectQueryBuilder, type StringReference, sql } from 'kysely';
 
 /** Ask for this many rows: the extra one shows that there is a next page. */
 export const PAGE_ROWS = PAGE_SIZE + 1;
@@ -26,6 +27,18 @@ export function readCursor(cursor: string, pattern: RegExp): string {
 
 export const idCursor = (cursor: string | undefined, first: string): string =>
   cursor ? readCursor(cursor, UUID_PATTERN) : first;
+
+/** A page of this query's rows, by an id that rises with time. `idColumn` is selected as `id`. */
+export async function newestFirstPage<Db, Table extends keyof Db, Row extends { id: string }, Item>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  idColumn: StringReference<Db, Table>,
+  cursor: string | undefined,
+  toItem: (row: Row) => Item,
+) {
+  const id = sql.ref(idColumn);
+  const rows = await query.where(id, '<', idCursor(cursor, HIGHEST_ID)).orderBy(id, 'desc').limit(PAGE_ROWS).execute();
+  return pageOf(rows, (row) => row.id, toItem);
+}
 
 export const integerCursor = (cursor: string | undefined, first: number): number =>
   cursor ? Number(readCursor(cursor, /^\d{1,9}$/)) : first;

@@ -2,7 +2,7 @@ import { type Minor, notFound, toDecimal } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
-import { HIGHEST_ID, idCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
+import { HIGHEST_ID, idCursor, newestFirstPage, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
 import { thumbnailUrlOf } from '../catalog/index.ts';
 import { BUYBOX_PLATFORMS } from './rounds.ts';
 import type { BuyboxCheck } from './tables.ts';
@@ -54,17 +54,6 @@ export async function checksOfListing(
     .select('id')
     .where((is) => is.and({ id: listingId, userId }));
   if (!(await owned.executeTakeFirst())) throw notFound('listing');
-  const rows = await ctx.db
-    .selectFrom('buyboxChecks')
-    .selectAll()
-    .where('listingId', '=', listingId)
-    .where('id', '<', idCursor(cursor, HIGHEST_ID))
-    .orderBy('id', 'desc')
-    .limit(PAGE_ROWS)
-    .execute();
-  return pageOf(
-    rows,
-    ({ id }) => id,
-    (row) => ({ id: row.id, ...checkReply(row) }),
-  );
+  const rows = ctx.db.selectFrom('buyboxChecks').selectAll().where('listingId', '=', listingId);
+  return newestFirstPage(rows, 'id', cursor, (row) => ({ id: row.id, ...checkReply(row) }));
 }

@@ -1,12 +1,12 @@
 import { PLATFORM_IDS } from '@reseller/core';
 import { sql } from 'kysely';
-import type { Config } from '../../infra/config.ts';
+import { type Config, scaled } from '../../infra/config.ts';
 import { CHORES, type Context, type Job, type Lane, rowsOf } from '../../infra/context.ts';
 import { LOWEST_ID } from '../../infra/cursor.ts';
 import { PlatformError } from '../../platforms/errors.ts';
 import { connectors } from '../../platforms/index.ts';
 import { chunked } from '../../platforms/replies.ts';
-import { loadConnection, reportFailure, scaled } from '../integrations/index.ts';
+import { loadConnection, reportFailure } from '../integrations/index.ts';
 import { checkListings } from './checks.ts';
 
 const BUYBOX: Lane = { name: 'buybox', concurrency: 16 };

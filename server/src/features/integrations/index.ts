@@ -8,7 +8,6 @@ export {
 } from './connection.ts';
 export { reportFailure, reportSuccess, tryKeys, verifyKeys } from './health.ts';
 export { mergeKeys } from './keys.ts';
-export { scaled } from './quotas.ts';
 export { assertShopIsFree, forgetConnection, saveConnection } from './save.ts';
 export { anyWorkingShop, shopOf, withoutKeys } from './shops.ts';
 export { describeConnection } from './view.ts';

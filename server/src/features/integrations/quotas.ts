@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import type { Config } from '../../infra/config.ts';
+import { scaled } from '../../infra/config.ts';
 import { type Context, transaction } from '../../infra/context.ts';
 import { PlatformError } from '../../platforms/errors.ts';
 import { LONGEST_WAIT_MS } from '../../platforms/http.ts';
@@ -9,9 +9,6 @@ import { book } from './quota-plan.ts';
 
 /** Calls do not arrive as evenly as they leave, so our windows are a little longer than the platform's. */
 const WINDOW_STRETCH = 1.05;
-
-/** A platform's interval in our time, which differs only in the sandbox. */
-export const scaled = (config: Config, ms: number): number => Math.ceil(ms / (config.sandbox?.speed ?? 1));
 
 /** Resolves when a call may go. Every process books in the same row, by the database's clock. */
 export async function awaitQuota(ctx: Context, connection: Connection, quotaName: string, urgent: boolean) {

@@ -1,5 +1,4 @@
-import type { Config } from '../../infra/config.ts';
-import { scaled } from '../integrations/index.ts';
+import { type Config, scaled } from '../../infra/config.ts';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;

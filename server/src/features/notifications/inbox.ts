@@ -1,7 +1,7 @@
 import { addDays, dayOf, startOfDay } from '@reseller/core';
 import { sql } from 'kysely';
 import { type Context, rowOf, tell } from '../../infra/context.ts';
-import { HIGHEST_ID, idCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
+import { newestFirstPage } from '../../infra/cursor.ts';
 import { newId } from '../../infra/db.ts';
 import { isAddressee, type Notifier, noticeValues } from './notifier.ts';
 
@@ -20,20 +20,12 @@ export const localNotifier: Notifier = {
   },
 };
 
-export async function listNotifications(ctx: Context, userId: string, cursor: string | undefined) {
-  const rows = await ctx.db
+export function listNotifications(ctx: Context, userId: string, cursor: string | undefined) {
+  const rows = ctx.db
     .selectFrom('notifications')
     .select(['id', 'kind', 'params', 'targetId', 'at', 'read'])
-    .where('userId', '=', userId)
-    .where('id', '<', idCursor(cursor, HIGHEST_ID))
-    .orderBy('id', 'desc')
-    .limit(PAGE_ROWS)
-    .execute();
-  return pageOf(
-    rows,
-    ({ id }) => id,
-    (row) => ({ ...row, at: row.at.toISOString() }),
-  );
+    .where('userId', '=', userId);
+  return newestFirstPage(rows, 'id', cursor, (row) => ({ ...row, at: row.at.toISOString() }));
 }
 
 /** Stops at 100, which a badge shows as "99+". */

@@ -1,8 +1,9 @@
 import type { Selectable, Updateable } from 'kysely';
+import { scaled } from '../../infra/config.ts';
 import type { Context } from '../../infra/context.ts';
 import type { Tables } from '../../infra/db.ts';
 import { PlatformError } from '../../platforms/errors.ts';
-import { type Connection, reportFailure, reportSuccess, scaled, shopOf } from '../integrations/index.ts';
+import { type Connection, reportFailure, reportSuccess, shopOf } from '../integrations/index.ts';
 import { openParts, recordParts } from './record.ts';
 import { followReturns, recordReturns } from './returns.ts';
 import { settleOrders } from './settle.ts';

@@ -1,8 +1,8 @@
 import { PLATFORM_IDS, type PlatformId } from '@reseller/core';
 import { sql } from 'kysely';
+import { scaled } from '../../infra/config.ts';
 import { CHORES, type Context, type Job, rowsOf } from '../../infra/context.ts';
 import { connectors } from '../../platforms/index.ts';
-import { scaled } from '../integrations/index.ts';
 import { changeOrder, withOrder } from '../orders/index.ts';
 import { NO_RECIPIENT } from './parts.ts';
 import { DAY_MS, MINUTE_MS } from './waits.ts';

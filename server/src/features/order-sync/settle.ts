@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { scaled } from '../../infra/config.ts';
 import type { Context, Tx } from '../../infra/context.ts';
 import { isDatabaseAway } from '../../infra/db.ts';
-import { type Connection, scaled } from '../integrations/index.ts';
+import type { Connection } from '../integrations/index.ts';
 import { markOffersUnknown } from '../listings/index.ts';
 import { type Wallet, withWallet } from '../wallet/index.ts';
 import { differenceOf } from './difference.ts';

@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { scaled } from '../../infra/config.ts';
 import { CHORES, type Context, type Job, rowsOf } from '../../infra/context.ts';
 import { newId } from '../../infra/db.ts';
 import { LEASE, whileRenewing } from '../../infra/lease.ts';
-import { loadConnection, scaled, verifyKeys } from '../integrations/index.ts';
+import { loadConnection, verifyKeys } from '../integrations/index.ts';
 import { changePoll, type Poll, pollOnce } from './poll.ts';
 import { flagDisconnectedOrders, tellPlatform, untoldOrders } from './tell.ts';
 

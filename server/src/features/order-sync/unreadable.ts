@@ -1,7 +1,7 @@
 import { notFound } from '@reseller/core';
 import { sql } from 'kysely';
 import type { Context } from '../../infra/context.ts';
-import { HIGHEST_ID, idCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
+import { newestFirstPage } from '../../infra/cursor.ts';
 import type { UnreadableOrder } from '../../platforms/orders.ts';
 import { type Connection, withoutKeys } from '../integrations/index.ts';
 
@@ -31,22 +31,14 @@ export async function forgetUnreadable(ctx: Context, { id, platform, shopId }: C
     )`.execute(ctx.db);
 }
 
-export async function listUnreadable(ctx: Context, cursor: string | undefined) {
-  const rows = await ctx.db
+export function listUnreadable(ctx: Context, cursor: string | undefined) {
+  const rows = ctx.db
     .selectFrom('unreadableOrders as order')
     .innerJoin('integrations', 'integrations.id', 'integrationId')
     .innerJoin('users', 'users.id', 'userId')
     .select(['order.id', 'username', 'platform', 'platformNumber', 'problem', 'at'])
-    .where(sql<boolean>`not dealt_with`)
-    .where('order.id', '<', idCursor(cursor, HIGHEST_ID))
-    .orderBy('order.id', 'desc')
-    .limit(PAGE_ROWS)
-    .execute();
-  return pageOf(
-    rows,
-    ({ id }) => id,
-    (row) => ({ ...row, at: row.at.toISOString() }),
-  );
+    .where(sql<boolean>`not dealt_with`);
+  return newestFirstPage(rows, 'order.id', cursor, (row) => ({ ...row, at: row.at.toISOString() }));
 }
 
 export async function dismissUnreadable(ctx: Context, id: string): Promise<void> {

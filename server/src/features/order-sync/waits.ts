@@ -1,6 +1,5 @@
-import type { Config } from '../../infra/config.ts';
+import { type Config, scaled } from '../../infra/config.ts';
 import type { PlatformError } from '../../platforms/errors.ts';
-import { scaled } from '../integrations/index.ts';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

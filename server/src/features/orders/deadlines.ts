@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { scaled } from '../../infra/config.ts';
 import { CHORES, type Context, type Job } from '../../infra/context.ts';
 import { getSettings } from '../settings/index.ts';
 import { cancelOrder } from './cancel.ts';
@@ -33,6 +34,6 @@ async function settleOverdueOrders(ctx: Context): Promise<void> {
 export const deadlineSweep: Job = {
   name: 'order-deadlines',
   lane: CHORES,
-  everyMs: ({ sandbox }) => 60_000 / (sandbox?.speed ?? 1),
+  everyMs: (config) => scaled(config, 60_000),
   run: settleOverdueOrders,
 };
