@@ -26,7 +26,8 @@ export async function save(
   await assertShopIsFree(ctx, userId, platform, shopId);
   if (old && old.shopId !== shopId)
     await leaveShop(ctx, old, { ...old, id: newId(), shopId, isShopTaken: false, openKeys: () => keys });
-  await saveConnection(ctx, { userId, platform, keys, terms }, retire);
+  const callsOffRemoval = Object.values(typed).some(Boolean);
+  await saveConnection(ctx, { userId, platform, keys, terms, callsOffRemoval }, retire);
 }
 
 /** A mistyped seller id reads as another shop, so listings are given up only for keys that work. */

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { CHORES, type Context, type Job, tell } from '../../infra/context.ts';
+import { isDatabaseAway } from '../../infra/db.ts';
+import { PlatformError } from '../../platforms/errors.ts';
 import { checkBuybox } from '../buybox/index.ts';
 import { type Connection, loadConnection, reportFailure } from '../integrations/index.ts';
 import { syncListings } from '../listings/index.ts';
@@ -14,21 +16,31 @@ export async function startSync(ctx: Context, { id, userId, platform }: Connecti
 async function sync(ctx: Context, id: string, stopping: AbortSignal): Promise<void> {
   const connection = await loadConnection(ctx, id);
   if (!connection?.syncingSince) return;
-  let lastSyncAt: Date | undefined;
+  const outcome: { lastSyncAt?: Date; lastError?: string } = {};
   try {
     await importOrdersNow(ctx, id, stopping);
     if (stopping.aborted) return;
     if ((await loadConnection(ctx, id))?.status === 'ok') {
       await syncListings(ctx, id);
       await checkBuybox(ctx, id);
-      lastSyncAt = ctx.now();
+      outcome.lastSyncAt = ctx.now();
     }
-  } catch (error) {
-    await reportFailure(ctx, connection, error);
+  } catch (err) {
+    // While the mark stays the sweep starts the Sync again, which cures only a fault that passes.
+    if (stopping.aborted || isDatabaseAway(err)) throw err;
+    if (err instanceof PlatformError) await reportFailure(ctx, connection, err);
+    else {
+      ctx.log.error({ err, integrationId: id }, 'a Sync failed');
+      outcome.lastError = 'Sync stopped on a fault in the server';
+    }
   }
   // A Sync that was asked for meanwhile has a job of its own, and keeps the mark.
   const syncingSince = sql<Date | null>`nullif(syncing_since, ${connection.syncingSince})`;
-  await ctx.db.updateTable('integrations').set({ syncingSince, lastSyncAt }).where('id', '=', id).execute();
+  await ctx.db
+    .updateTable('integrations')
+    .set({ syncingSince, ...outcome })
+    .where('id', '=', id)
+    .execute();
   tell(ctx, connection.userId, { type: 'integration', id: connection.platform });
 }
 

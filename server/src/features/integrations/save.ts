@@ -9,6 +9,14 @@ import { SHOP_TAKEN } from './shops.ts';
 
 type Terms = Omit<BodyOf<'PUT /integrations/{platform}'>, 'keys'>;
 
+interface Saving {
+  userId: string;
+  platform: PlatformId;
+  keys: Keys;
+  terms: Terms;
+  callsOffRemoval: boolean;
+}
+
 /** Undefined keeps a column, and null clears it. */
 const given = <T>(text: string | null | undefined, read: (text: string) => T) => (text == null ? text : read(text));
 
@@ -49,7 +57,7 @@ export async function forgetConnection(tx: Tx, { id, userId, platform }: Connect
 /** Another shop's keys start a new connection, which keeps the old one's terms and rule. `retire` ends the old one. */
 export function saveConnection(
   ctx: Context,
-  { userId, platform, keys, terms }: { userId: string; platform: PlatformId; keys: Keys; terms: Terms },
+  { userId, platform, keys, terms, callsOffRemoval }: Saving,
   retire: (tx: Tx, old: Connection) => Promise<void>,
 ): Promise<void> {
   const shopId = connectors[platform].shopId(keys);
@@ -70,7 +78,7 @@ export function saveConnection(
         parcelFee: given(terms.parcelFee, toMinor),
         cargoCost: given(terms.cargoCost, toMinor),
         stockCap: terms.stockCap,
-        removingSince: null,
+        removingSince: callsOffRemoval ? null : ({ ref }) => ref('removingSince'),
         ...(kept && hasNewKeys && { keysVersion: kept.keysVersion + 1, status: 'untested', lastError: null }),
       })
       .where('id', '=', id)
