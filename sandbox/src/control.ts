@@ -13,7 +13,12 @@ export const priceText = type('number > 0 | string.numeric').pipe((price) => Num
 
 const line = type({ barcode: 'string', qty: 'number.integer > 0', 'foreign?': 'boolean' });
 const newSeller = type({ 'commissionPct?': 'number | string.numeric' });
-const listingEdit = type({ 'price?': priceText, 'stock?': 'number.integer >= 0', 'deleted?': 'boolean' });
+const listingEdit = type({
+  'price?': priceText,
+  'stock?': 'number.integer >= 0',
+  'sku?': 'string',
+  'deleted?': 'boolean',
+});
 const newOrder = type({
   lines: line.array().atLeastLength(1),
   'unpaid?': 'boolean',

@@ -34,7 +34,7 @@ export interface Marketplace extends Service {
   /** Those on sale or sold out. */
   listings(sellerId: string): SimulatedListing[];
   /** What a seller does in the platform's own panel, behind our back. */
-  editListing(sellerId: string, barcode: string, edit: { price?: string; stock?: number; deleted?: boolean }): void;
+  editListing(sellerId: string, barcode: string, edit: ListingEdit): void;
   /** A buyer's order. Stock falls, and a line that asks for more than is listed is refused unless `oversell`. */
   placeOrder(sellerId: string, order: BuyerOrder): { number: string };
   orders(sellerId: string): SimulatedOrder[];
@@ -54,6 +54,14 @@ export interface SimulatedListing {
   /** Lira with two decimals, as text. */
   price: string;
   stock: number;
+}
+
+interface ListingEdit {
+  price?: string;
+  stock?: number;
+  /** Only the two stores, Shopify and WooCommerce, heed this. */
+  sku?: string;
+  deleted?: boolean;
 }
 
 export interface BuyerLine {

@@ -46,6 +46,8 @@ export interface OrderPart {
 export interface GoodsRef {
   sku?: string;
   barcode?: string;
+  /** Some of the listing's own `ids`, where an order gives them. They hold when a merchant renames the sku. */
+  ids?: Handle;
 }
 
 export interface OrderPartLine extends GoodsRef {

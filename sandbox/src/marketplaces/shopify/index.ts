@@ -64,11 +64,12 @@ export const shopify: Definition<{ shops: Map<string, Shop> }> = {
           price: toLiraText(variant.priceKurus),
           stock: variant.stock,
         })),
-      editListing(id, barcode, { price, stock, deleted }) {
+      editListing(id, barcode, { price, stock, sku, deleted }) {
         const { shop } = visitTo(id);
         const variant = found(shop.variantsByBarcode.get(barcode), `listing ${barcode}`);
         if (price) variant.priceKurus = toKurus(price);
         variant.stock = stock ?? variant.stock;
+        variant.sku = sku ?? variant.sku;
         if (deleted) deleteVariant(shop, variant);
       },
       placeOrder: (id, order) => ({ number: String(placeOrder(visitTo(id), order).serial) }),

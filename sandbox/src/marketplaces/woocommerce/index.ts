@@ -37,13 +37,13 @@ export const woocommerce: Definition<{ stores: Map<string, Store> }> = {
           price: toLiraText(toKurus(sellingPrice(product))),
           stock: product.stock,
         })),
-      editListing(id, barcode, { price, stock, deleted }) {
+      editListing(id, barcode, { price, stock, sku, deleted }) {
         const store = book.get(id);
         const product = found(store.productsByBarcode.get(barcode), `listing ${barcode}`);
         // A merchant lowers a price by a sale, which outlives a change of the regular price.
         const isSale = Number(price) < Number(product.regularPrice);
         const prices = isSale ? { sale_price: price } : price && { regular_price: price, sale_price: '' };
-        saveProduct(store, product, { ...prices, stock_quantity: stock });
+        saveProduct(store, product, { ...prices, sku, stock_quantity: stock });
         if (deleted) deleteProduct(store, product, product.parent !== undefined);
       },
       placeOrder: (id, order) => ({ number: String(placeOrder({ store: book.get(id), clock }, order).id) }),

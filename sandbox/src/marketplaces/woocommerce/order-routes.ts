@@ -39,12 +39,14 @@ const totalOf = (lines: OrderLine[]) => lines.reduce((sum, line) => sum + line.p
 function lineView(store: Store, line: OrderLine) {
   const grossKurus = totalOf([line]);
   const netKurus = (grossKurus * 100n) / BigInt(100 + store.switches.vatPct);
+  // A line keeps only ids. Its SKU is the product's of today, and is lost with the product.
+  const product = store.products.get(line.variationId || line.productId);
   return {
     id: line.id,
     name: line.name,
-    product_id: line.productId,
-    variation_id: line.variationId,
-    sku: line.sku,
+    product_id: store.products.has(line.productId) ? line.productId : 0,
+    variation_id: product ? line.variationId : 0,
+    sku: product?.sku ?? null,
     quantity: line.qty,
     subtotal: toLiraText(netKurus),
     total: toLiraText(netKurus),

@@ -32,7 +32,6 @@ export function placeOrder({ store, clock }: Visit, wanted: BuyerOrder): Order {
       name: listing ? nameOf(listing) : 'Mağazanın kendi ürünü',
       productId: listing?.parent?.id ?? listing?.id ?? ++store.lastId,
       variationId: listing?.parent ? listing.id : 0,
-      sku: listing?.sku ?? '',
       priceKurus: toKurus(listing ? sellingPrice(listing) : 100),
       barcode,
       qty,

@@ -47,7 +47,6 @@ export interface OrderLine extends BuyerLine {
   name: string;
   productId: number;
   variationId: number;
-  sku: string;
   priceKurus: bigint;
 }
 

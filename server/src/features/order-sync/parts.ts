@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { GoodsRef, OrderPart, OrderPartLine } from '../../platforms/orders.ts';
+import type { GoodsRef, Handle, OrderPart, OrderPartLine } from '../../platforms/orders.ts';
 
 export interface KnownLine extends OrderPartLine {
   /** Null for goods that are not ours. It is decided at first sight, and stays so. */
@@ -62,9 +62,13 @@ export function unfinished(parts: KnownPart[]): KnownPart[] {
   );
 }
 
-/** A sku decides where both have one, since a platform may show its catalog's barcode in place of ours. */
-export function findGoods<Goods extends GoodsRef>(candidates: Goods[], { sku, barcode }: GoodsRef): Goods | undefined {
+const hasIds = (goods: GoodsRef, ids: Handle) => Object.entries(ids).every(([name, id]) => goods.ids?.[name] === id);
+
+/** Ids come first, then the sku: a platform may show its catalog's barcode in place of ours. */
+export function findGoods<Goods extends GoodsRef>(candidates: Goods[], wanted: GoodsRef): Goods | undefined {
+  const { ids, sku, barcode } = wanted;
   return (
+    candidates.find((goods) => ids && hasIds(goods, ids)) ??
     candidates.find((goods) => sku && goods.sku?.toUpperCase() === sku.toUpperCase()) ??
     candidates.find((goods) => barcode && goods.barcode === barcode)
   );
@@ -85,12 +89,18 @@ export type Identify = (line: OrderPartLine) => Pick<KnownLine, 'variantId' | 'c
 export function withCopy(parts: KnownPart[], copy: OrderPart, identify: Identify, now: Date): KnownPart[] {
   const known = parts.find(({ id }) => id === copy.id);
   if (known && isStale(copy, known)) return parts;
-  const knownLines = parts.flatMap(({ lines }) => lines);
+  function seenBefore(line: OrderPartLine): KnownLine | undefined {
+    // A store names a line by its product as that is now, which may have been renamed or deleted since.
+    if (known?.lines.length === 1 && copy.lines.length === 1) return known.lines[0];
+    // Two variants of a store may share a sku, so a line with ids is never taken for its neighbour.
+    const knownLines = line.ids ? [] : parts.flatMap(({ lines }) => lines);
+    return findGoods(knownLines, line);
+  }
   const part: KnownPart = {
     ...copy,
     replaces: [...new Set([...(known?.replaces ?? []), ...copy.replaces])],
     lines: copy.lines.map((line) => {
-      const { variantId, commissionBps } = findGoods(knownLines, line) ?? identify(line);
+      const { variantId, commissionBps } = seenBefore(line) ?? identify(line);
       return { ...line, variantId, commissionBps: line.commissionBps ?? commissionBps };
     }),
     recipient: NO_RECIPIENT,

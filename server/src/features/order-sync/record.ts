@@ -2,7 +2,7 @@ import { serialize } from 'node:v8';
 import type { Bps } from '@reseller/core';
 import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
-import type { OrderPart } from '../../platforms/orders.ts';
+import type { Handle, OrderPart } from '../../platforms/orders.ts';
 import { codeKey } from '../catalog/index.ts';
 import type { Connection } from '../integrations/index.ts';
 import {
@@ -42,17 +42,19 @@ export async function openParts(ctx: Context, connection: Connection): Promise<K
  */
 async function identifierFor(ctx: Context, { id, userId }: Connection, parts: OrderPart[]): Promise<Identify> {
   const lines = parts.flatMap((part) => part.lines);
-  const skus = [...new Set(lines.flatMap(({ sku }) => sku || []))];
+  const skus = [...new Set(lines.flatMap(({ sku }) => (sku ? codeKey(sku) : [])))];
   const barcodes = [...new Set(lines.flatMap(({ barcode }) => barcode || []))];
+  const ids = [...new Set(lines.flatMap((line) => (line.ids ? JSON.stringify(line.ids) : [])))];
   const goods = await rowsOf(
     ctx,
-    sql<{ variantId: string; sku: string; barcode: string; commissionBps: Bps | null }>`
-      select variant_id, sku, barcode, commission_bps from listings
-      where integration_id = ${id} and (code_key(sku) = any(${skus.map(codeKey)}) or barcode = any(${barcodes}))
+    sql<{ variantId: string; sku: string; barcode: string; ids: Handle; commissionBps: Bps | null }>`
+      select variant_id, sku, barcode, ids, commission_bps from listings
+      where integration_id = ${id}
+        and (ids @> any(${ids}::jsonb[]) or code_key(sku) = any(${skus}) or barcode = any(${barcodes}))
       union all
-      select v.id, v.sku, '', null from variants v
+      select v.id, v.sku, '', '{}', null from variants v
       join store_items i on i.user_id = ${userId} and i.product_id = v.product_id
-      where code_key(v.sku) = any(${skus.map(codeKey)})`,
+      where code_key(v.sku) = any(${skus})`,
   );
   return (line) => {
     const found = findGoods(goods, line);

@@ -1,10 +1,11 @@
 import { CURRENCY, fold } from '@reseller/core';
 import { type } from 'arktype';
-import type { OrderPart, OrderQuery } from '../orders.ts';
+import type { GoodsRef, OrderPart, OrderQuery } from '../orders.ts';
 import { amount, read, readOrder } from '../replies.ts';
 import { allPagesOf, graphql, PageInfo, pagesOf, type ShopifyShop } from './client.ts';
 
-const LINES = `pageInfo { hasNextPage endCursor } nodes { id sku quantity currentQuantity unfulfilledQuantity
+export const GOODS = 'sku variant { id }';
+const LINES = `pageInfo { hasNextPage endCursor } nodes { id ${GOODS} quantity currentQuantity unfulfilledQuantity
   discountedUnitPriceAfterAllDiscountsSet { shopMoney { amount currencyCode } } }`;
 
 /** Most orders have few lines, and a request is charged for the lines that it asks for. */
@@ -27,9 +28,10 @@ const HasMoreLines = type({ id: 'string', lineItems: { pageInfo: { hasNextPage: 
 const MoreLines = type({ order: { lineItems: LinePage } });
 
 const text = type('string | null');
-const Line = type({
+/** The variant is null once it has been deleted. */
+export const Goods = type({ sku: text, variant: type({ id: 'string' }).or('null') });
+const Line = Goods.merge({
   id: 'string',
-  sku: text,
   quantity: 'number.integer >= 0',
   currentQuantity: 'number.integer >= 0',
   unfulfilledQuantity: 'number',
@@ -61,6 +63,11 @@ type Line = typeof Line.infer;
 
 /** Shopify names an order `#1001` unless the store chose another prefix. */
 export const numberOf = (name: string): string => name.replace(/^#/, '');
+
+export const goodsOf = ({ sku, variant }: typeof Goods.infer): GoodsRef => ({
+  sku: sku ?? '',
+  ...(variant && { ids: { variantId: variant.id } }),
+});
 
 export const changedSince = (since: Date): string => `updated_at:>='${since.toISOString().slice(0, 19)}Z'`;
 
@@ -107,7 +114,7 @@ function toParts(order: Order): OrderPart[] {
       status,
       placedAt: order.createdAt,
       changedAt: order.updatedAt,
-      lines: [{ sku: line.sku ?? '', qty, revenue }],
+      lines: [{ ...goodsOf(line), qty, revenue }],
       recipient: recipientOf(order),
       platformBillsParcel: false,
       ...((status === 'shipped' || status === 'delivered') && {

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { RemoteReturn } from '../orders.ts';
 import { allPagesOf, graphql, PageInfo, type ShopifyShop } from './client.ts';
-import { changedSince, numberOf } from './orders.ts';
+import { changedSince, GOODS, Goods, goodsOf, numberOf } from './orders.ts';
 
 const RETURNED_ORDERS = `query ReturnedOrders($search: String!, $after: String) {
   orders(first: 100, after: $after, query: $search, sortKey: UPDATED_AT) {
@@ -14,7 +14,7 @@ const ReturnedOrders = type({
 const RETURNS = `query Returns($id: ID!, $after: String) {
   order(id: $id) { returns(first: 3, after: $after) { pageInfo { hasNextPage endCursor }
     nodes { id status returnLineItems(first: 50) { nodes { quantity returnReasonNote
-      ... on ReturnLineItem { fulfillmentLineItem { lineItem { sku } } } } } } } }
+      ... on ReturnLineItem { fulfillmentLineItem { lineItem { ${GOODS} } } } } } } } }
 }`;
 const Return = type({
   id: 'string',
@@ -23,7 +23,7 @@ const Return = type({
     nodes: type({
       quantity: 'number',
       returnReasonNote: 'string',
-      'fulfillmentLineItem?': { lineItem: { sku: 'string | null' } },
+      'fulfillmentLineItem?': { lineItem: Goods },
     }).array(),
   },
 });
@@ -60,7 +60,7 @@ function toReturn(orderNumber: string, { id, status, returnLineItems }: typeof R
     status: STATUSES[status] ?? 'open',
     reason: returnLineItems.nodes.find((line) => line.returnReasonNote)?.returnReasonNote ?? '',
     lines: returnLineItems.nodes.map((line) => ({
-      sku: line.fulfillmentLineItem?.lineItem.sku ?? '',
+      ...(line.fulfillmentLineItem && goodsOf(line.fulfillmentLineItem.lineItem)),
       qty: line.quantity,
     })),
     handle: {},

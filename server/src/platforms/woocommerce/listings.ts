@@ -1,6 +1,7 @@
 import { toDecimal } from '@reseller/core';
 import { type } from 'arktype';
 import type { Handle, ItemResult, ListingRef, Offer, OfferUpdate, RemoteListing, WriteOutcome } from '../connector.ts';
+import type { Reply } from '../http.ts';
 import { amount, chunked, read } from '../replies.ts';
 import { call, failureOf, MetaData, PAGE_SIZE, send, WooError, type WooShop } from './client.ts';
 
@@ -24,6 +25,11 @@ const FIELDS = 'id,sku,status,parent_id,global_unique_id,price,manage_stock,stoc
 
 const Failed = type({ error: WooError });
 const Batch = type({ 'create?': 'unknown[]', 'update?': 'unknown[]' });
+
+const shelfOf = (parentId: string) => (parentId ? `/products/${parentId}/variations` : '/products');
+
+const isParentGone = ({ status, json }: Reply) =>
+  status === 404 && WooError.allows(json) && json.code !== 'rest_no_route';
 
 export const idsOf = ({ id, parent_id }: Pick<Product, 'id' | 'parent_id'>): Handle => ({
   id: String(id),
@@ -51,13 +57,32 @@ export async function findBySku(shop: WooShop, skus: string[]): Promise<(sku: st
   return (sku) => found.get(sku.toLowerCase());
 }
 
+/** A variation is listed only under its parent. */
+async function findByIds(shop: WooShop, handles: Handle[]): Promise<Map<string | undefined, Product>> {
+  const found = new Map<string | undefined, Product>();
+  for (const [parentId, siblings] of Map.groupBy(handles, (ids) => ids.parentId ?? '')) {
+    const query = { include: siblings.map(({ id }) => id).join(','), per_page: PAGE_SIZE, _fields: FIELDS };
+    const reply = await send(shop, shelfOf(parentId), { query });
+    if (isParentGone(reply)) continue;
+    if (!reply.ok) throw failureOf(reply);
+    for (const product of read(Product.array(), reply.json)) found.set(String(product.id), product);
+  }
+  return found;
+}
+
+/** One search by sku serves most. The rest are looked for by id, since the merchant may have renamed them. */
 export async function readListings(shop: WooShop, listings: ListingRef[]): Promise<RemoteListing[]> {
-  const held = await findBySku(
+  const bySku = await findBySku(
     shop,
     listings.map(({ sku }) => sku),
   );
+  const moved = listings.filter(({ sku, ids }) => ids.id && ids.id !== String(bySku(sku)?.id));
+  const byId = await findByIds(
+    shop,
+    moved.map(({ ids }) => ids),
+  );
   return listings.flatMap((listing): RemoteListing[] => {
-    const product = held(listing.sku);
+    const product = byId.get(listing.ids.id) ?? bySku(listing.sku);
     if (!product || !isOurs(product, listing)) return [];
     const offer = { sku: listing.sku, price: priceOf(product), stock: stockOf(product), ids: idsOf(product) };
     return product.status === 'publish'
@@ -94,8 +119,7 @@ export async function writeBatch(
   action: 'create' | 'update',
   entries: object[],
 ): Promise<unknown[]> {
-  const path = parentId ? `/products/${parentId}/variations/batch` : '/products/batch';
-  const reply = await send(shop, path, {
+  const reply = await send(shop, `${shelfOf(parentId)}/batch`, {
     method: 'POST',
     json: { [action]: entries },
     repeatable: action === 'update',
@@ -107,9 +131,7 @@ export async function writeBatch(
     }
     return answers;
   }
-  if (reply.status === 404 && WooError.allows(reply.json) && reply.json.code !== 'rest_no_route') {
-    return entries.map(() => ({ error: reply.json }));
-  }
+  if (isParentGone(reply)) return entries.map(() => ({ error: reply.json }));
   if (!reply.ok) throw failureOf(reply);
   const answers = read(Batch, reply.json)[action];
   return entries.map((_, at) => answers?.[at]);

@@ -1,7 +1,7 @@
 import { CURRENCY, divideRounded } from '@reseller/core';
 import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
-import type { OrderPart, OrderQuery, RemoteReturn } from '../orders.ts';
+import type { GoodsRef, OrderPart, OrderQuery, RemoteReturn } from '../orders.ts';
 import { amount, id, read, readOrder } from '../replies.ts';
 import { call, LOOKUP_TTL_MS, MetaData, PAGE_SIZE, type WooShop } from './client.ts';
 
@@ -33,6 +33,8 @@ const Address = type({
   state: 'string',
   'phone?': 'string',
 });
+/** An id is 0 where there is no variation, or the product has been deleted. */
+const Goods = type({ sku: 'string | null', product_id: 'number', variation_id: 'number' });
 export const Order = type({
   id,
   number: id,
@@ -43,13 +45,7 @@ export const Order = type({
   'date_completed_gmt?': 'string | null',
   billing: Address,
   shipping: Address,
-  line_items: type({
-    id,
-    sku: 'string | null',
-    quantity: 'number.integer > 0',
-    total: amount,
-    total_tax: amount,
-  }).array(),
+  line_items: Goods.merge({ id, quantity: 'number.integer > 0', total: amount, total_tax: amount }).array(),
   meta_data: MetaData,
 });
 export type Order = typeof Order.infer;
@@ -60,9 +56,14 @@ const Refunds = type({
   id: 'number',
   date_created_gmt: 'string',
   reason: 'string',
-  line_items: type({ sku: 'string | null', quantity: 'number', 'meta_data?': MetaData }).array(),
+  line_items: Goods.merge({ quantity: 'number', 'meta_data?': MetaData }).array(),
 }).array();
 type Refund = (typeof Refunds.infer)[number];
+
+function goodsOf({ sku, product_id, variation_id }: typeof Goods.infer): GoodsRef {
+  const id = variation_id || product_id;
+  return { sku: sku ?? '', ...(id > 0 && { ids: { id: String(id) } }) };
+}
 
 const metaOf = (fields: typeof MetaData.infer | undefined, key: string) =>
   String(fields?.find((field) => field.key === key)?.value ?? '');
@@ -76,6 +77,8 @@ async function* pagesOf(shop: WooShop, since: Date, status?: string) {
       // By time of change, an order edited meanwhile would move back and pull another onto a page already read.
       orderby: 'id',
       order: 'asc',
+      // Amounts are otherwise rounded as the store shows prices, which may be to the lira.
+      dp: 2,
       status,
       per_page: PAGE_SIZE,
       page,
@@ -147,7 +150,7 @@ export async function readReturns(shop: WooShop, since: Date): Promise<RemoteRet
           orderNumber: String(order.number),
           status: 'accepted',
           reason: refund.reason,
-          lines: goods.map(({ sku, quantity }) => ({ sku: sku ?? '', qty: Math.abs(quantity) })),
+          lines: goods.map((line) => ({ ...goodsOf(line), qty: Math.abs(line.quantity) })),
           handle: {},
         });
       }
@@ -191,7 +194,7 @@ function toParts(order: Order, refunds: unknown, provinces: Map<string, string>)
       status: left.get(line.id) === 0 ? 'cancelled' : lineStatus,
       placedAt: order.date_created_gmt,
       changedAt: order.date_modified_gmt,
-      lines: [{ sku: line.sku ?? '', qty, revenue }],
+      lines: [{ ...goodsOf(line), qty, revenue }],
       recipient,
       platformBillsParcel: false,
       ...(isTracked && {

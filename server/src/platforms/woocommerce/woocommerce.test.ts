@@ -70,7 +70,7 @@ test("a price replaces the seller's sale price, also where the site takes smalle
 
 test('every page of orders is read in UTC, with VAT, a province and a phone', async () => {
   const { seller, draft, publish, orders } = await open({ vatPct: 20 });
-  const [{ barcode, sku }] = await publish([await draft({ stock: 500 })]);
+  const [{ barcode, sku, ids }] = await publish([await draft({ stock: 500 })]);
   const broken = await seller.buy([{ barcode, qty: 1 }], { malformed: true });
   await seller.buy([{ barcode, qty: 1 }], { unpaid: true });
   for (let count = 0; count < 101; count++) await seller.buy([{ barcode, qty: 3 }]);
@@ -78,7 +78,7 @@ test('every page of orders is read in UTC, with VAT, a province and a phone', as
   const [unreadable, unpaid, ...ready] = await orders();
   expect([unreadable.orderNumber, unpaid.status, ready.length]).toEqual([broken, 'unpaid', 101]);
   for (const { status, lines, recipient } of ready) {
-    expect([status, lines]).toEqual(['ready', [{ sku, qty: 3, revenue: 74_970n }]]);
+    expect([status, lines]).toEqual(['ready', [{ sku, ids: { id: ids.id }, qty: 3, revenue: 74_970n }]]);
     expect(recipient.city).toMatch(/Ankara|İstanbul|İzmir/);
     expect(Object.values(recipient)).not.toContain('');
   }
