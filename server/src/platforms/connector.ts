@@ -1,5 +1,5 @@
 import type { Bps, FeeSchedule, Minor, PlatformId } from '@reseller/core';
-import type { PlatformHttp, Quota, Reply } from './http.ts';
+import type { PlatformHttp, Quota, ReplyHooks } from './http.ts';
 import type { Handle, OrderPart, OrderQuery, RemoteReturn, Shipment, UnreadableOrder } from './orders.ts';
 
 export type { Handle };
@@ -9,7 +9,7 @@ export type { Handle };
  * A call that fails as a whole throws a `PlatformError`; what befalls one item is a result.
  * An optional call is absent where the platform has none, and the product then asks a person to do it.
  */
-export interface Connector<Keys = Record<string, string>> {
+export interface Connector<Keys = Record<string, string>> extends ReplyHooks {
   keyFields: KeyField[];
   /** Requests name these. */
   quotas: Record<string, Quota>;
@@ -25,8 +25,6 @@ export interface Connector<Keys = Record<string, string>> {
   fees: FeeSchedule;
   /** Days after delivery when the platform's rules have recipients' details erased. */
   recipientRetentionDays?: number;
-  /** Recognises a throttled reply that is not a plain 429, and says how long to wait. */
-  throttleWaitMs?(reply: Reply): number | undefined;
 
   /** The same text for every set of keys that opens the same shop. */
   shopId(keys: Keys): string;
@@ -54,7 +52,7 @@ export interface Connector<Keys = Record<string, string>> {
   /** A page at a time. Parts may repeat and come in any order. */
   readOrders(shop: Shop<Keys>, query: OrderQuery): AsyncIterable<(OrderPart | UnreadableOrder)[]>;
   readReturns?(shop: Shop<Keys>, since: Date): Promise<RemoteReturn[]>;
-  /** These three take the live parts of one order, and succeed again when repeated. */
+  /** These three take the live parts of one order, with blank recipients, and succeed again when repeated. */
   accept?(shop: Shop<Keys>, parts: OrderPart[]): Promise<void>;
   /** Absent where the platform follows the parcel under its own cargo code. */
   ship?(shop: Shop<Keys>, parts: OrderPart[], shipment: Shipment): Promise<void>;

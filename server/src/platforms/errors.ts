@@ -18,3 +18,11 @@ export class PlatformError extends Error {
     this.retryAfterMs = retryAfterMs;
   }
 }
+
+/** For `catch`: answers with a failure of one of these kinds, and throws any other again. */
+export const caught =
+  (...kinds: PlatformFailure[]) =>
+  (error: unknown): PlatformError => {
+    if (error instanceof PlatformError && kinds.includes(error.kind)) return error;
+    throw error;
+  };

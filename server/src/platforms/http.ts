@@ -3,6 +3,7 @@ import type { FormData } from 'undici';
 import { ForbiddenAddressError } from '../infra/address-guard.ts';
 import type { Outbound } from '../infra/outbound.ts';
 import { PlatformError } from './errors.ts';
+import { HOUR_MS } from './time.ts';
 
 export interface Quota {
   limit: number;
@@ -35,7 +36,15 @@ export interface Reply {
   json: unknown;
 }
 
-/** Answers with any reply that is not throttled or a 5xx; the connector words the rest. */
+/** For a platform whose HTTP statuses do not mean what they usually do. */
+export interface ReplyHooks {
+  /** Recognises a throttled reply that is not a plain 429, and says how long to wait. */
+  throttleWaitMs?(reply: Reply): number | undefined;
+  /** Recognises a 5xx that is a refusal. It is not retried, and the connector words it like a 4xx. */
+  isRefusal?(reply: Reply): boolean;
+}
+
+/** Answers with any reply that is not throttling or an outage; the connector words the rest. */
 export interface PlatformHttp {
   send(request: PlatformRequest): Promise<Reply>;
   /** For a platform's own waits within one call, such as a job that ends in a second or two. */
@@ -46,7 +55,7 @@ export interface PlatformHttpOptions {
   outbound: Outbound;
   /** Resolves when the named quota allows a call, or throws `throttled` when that is too far off. */
   awaitQuota(name: string): Promise<void>;
-  throttleWaitMs?: ((reply: Reply) => number | undefined) | undefined;
+  hooks: ReplyHooks;
   /** How many times faster than life the platform's time runs: 1 everywhere but in the sandbox. */
   speed: number;
   timeoutMs: number;
@@ -57,6 +66,8 @@ export interface PlatformHttpOptions {
 export const PLATFORM_TIMEOUT_MS = 20_000;
 /** A longer wait is handed back, so that it holds no worker. */
 export const LONGEST_WAIT_MS = 12_000;
+/** Whatever a host asks for, a shop's orders and zeros are not left for longer. */
+const LONGEST_RETRY_AFTER_MS = HOUR_MS;
 const ATTEMPTS = 3;
 const MAX_REPLY_BYTES = 64_000_000;
 /** Shorter text turns up by chance in ordinary words, and in the data of a good reply. */
@@ -72,7 +83,7 @@ export function createPlatformHttp(options: PlatformHttpOptions): PlatformHttp {
   const backoffMs = (attempt: number) => (1000 * 2 ** attempt) / options.speed;
 
   function throttledForMs(reply: Reply, attempt: number): number | undefined {
-    const platformMs = options.throttleWaitMs?.(reply);
+    const platformMs = options.hooks.throttleWaitMs?.(reply);
     if (platformMs !== undefined) return Math.ceil(platformMs / options.speed);
     return reply.status === 429 ? (retryAfterMs(reply) ?? backoffMs(attempt)) : undefined;
   }
@@ -82,7 +93,9 @@ export function createPlatformHttp(options: PlatformHttpOptions): PlatformHttp {
     const reply = await exchange(options, request);
     const waitMs = throttledForMs(reply, attempt);
     if (waitMs !== undefined) throw new PlatformError('throttled', 'The platform asked us to slow down', waitMs);
-    if (reply.status >= 500) throw new PlatformError('unavailable', `The platform answered HTTP ${reply.status}`);
+    if (reply.status >= 500 && !options.hooks.isRefusal?.(reply)) {
+      throw new PlatformError('unavailable', `The platform answered HTTP ${reply.status}`);
+    }
     return reply;
   }
 
@@ -146,7 +159,7 @@ function failureOf(error: unknown, url: URL, timeoutMs: number): PlatformError {
 
 function retryAfterMs({ headers }: Reply): number | undefined {
   const seconds = Number(headers['retry-after']);
-  return seconds > 0 ? seconds * 1000 : undefined;
+  return seconds > 0 ? Math.min(seconds * 1000, LONGEST_RETRY_AFTER_MS) : undefined;
 }
 
 function keepLongIntegers(_key: string, value: unknown, context?: { source?: string }): unknown {

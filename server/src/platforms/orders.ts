@@ -80,3 +80,25 @@ export interface Shipment {
   trackingNo: string;
   trackingUrl?: string;
 }
+
+export const isUnshipped = ({ status }: OrderPart): boolean => status === 'ready' || status === 'accepted';
+
+export const unitCount = (lines: { qty: number }[]): number => lines.reduce((units, { qty }) => units + qty, 0);
+
+/** Buyers often type the neighbourhood into the street line as well. */
+export function streetAddress(neighbourhood: string | null | undefined, street: string | null | undefined): string {
+  return [neighbourhood && !street?.includes(neighbourhood) && neighbourhood, street].filter(Boolean).join(', ');
+}
+
+/** For a claim that decides each unit by itself. Withdrawn units drop out, unless all are. */
+export function returnOfUnits(
+  all: (Pick<RemoteReturn, 'status' | 'reason'> & { barcode: string })[],
+): Pick<RemoteReturn, 'status' | 'reason' | 'lines'> {
+  const standing = all.filter(({ status }) => status !== 'withdrawn');
+  const units = standing.length > 0 ? standing : all;
+  return {
+    status: units.some(({ status }) => status === 'open') ? 'open' : (units[0]?.status ?? 'withdrawn'),
+    reason: units[0]?.reason ?? '',
+    lines: [...Map.groupBy(units, ({ barcode }) => barcode)].map(([barcode, same]) => ({ barcode, qty: same.length })),
+  };
+}

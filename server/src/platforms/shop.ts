@@ -8,12 +8,12 @@ export function openShop(
   connector: Connector,
   keys: Record<string, string>,
   memory: ShopMemory,
-  options: Omit<PlatformHttpOptions, 'throttleWaitMs' | 'secrets'>,
+  options: Omit<PlatformHttpOptions, 'hooks' | 'secrets'>,
 ): Shop {
   const secrets = connector.keyFields.flatMap(({ name, secret }) => (secret && keys[name]) || []);
   return {
     keys,
-    http: createPlatformHttp({ ...options, secrets, throttleWaitMs: connector.throttleWaitMs }),
+    http: createPlatformHttp({ ...options, secrets, hooks: connector }),
     forget: (name) => void memory.delete(name),
     remember<T>(name: string, load: () => Promise<{ value: T; ttlMs: number }>) {
       const known = memory.get(name);

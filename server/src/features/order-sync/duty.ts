@@ -1,6 +1,7 @@
 import type { Connector, Shop } from '../../platforms/connector.ts';
 import { connectors } from '../../platforms/index.ts';
-import { isUnshipped, type KnownPart, unitsIn } from './parts.ts';
+import { isUnshipped } from '../../platforms/orders.ts';
+import { type KnownPart, unitsIn } from './parts.ts';
 import { isInWarehouse, type LinkedOrder, partsOf, type Sale } from './sale.ts';
 
 /** What the platform must be told about one order. */

@@ -1,12 +1,13 @@
 import { cargoAt, divideRounded, highestOf, type Minor, shareOf, sumOf } from '@reseller/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../infra/context.ts';
+import { unitCount } from '../../platforms/orders.ts';
 import type { Connection } from '../integrations/index.ts';
 import type { Units } from '../inventory/index.ts';
 import { type MarketplaceSale, openMarketplaceOrder } from '../orders/index.ts';
 import { loadPricing, type Pricing } from '../pricing/index.ts';
 import type { Wallet } from '../wallet/index.ts';
-import { type KnownPart, NO_RECIPIENT, standing, unitCount } from './parts.ts';
+import { type KnownPart, NO_RECIPIENT, standing } from './parts.ts';
 import { isInWarehouse, type Sale } from './sale.ts';
 
 type Line = MarketplaceSale['lines'][number];

@@ -1,6 +1,13 @@
 import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { GoodsRef, Handle, OrderPart, OrderPartLine } from '../../platforms/orders.ts';
+import {
+  type GoodsRef,
+  type Handle,
+  isUnshipped,
+  type OrderPart,
+  type OrderPartLine,
+  unitCount,
+} from '../../platforms/orders.ts';
 
 export interface KnownLine extends OrderPartLine {
   /** Null for goods that are not ours. It is decided at first sight, and stays so. */
@@ -29,14 +36,11 @@ const STAGES: Record<OrderPart['status'], number> = {
   superseded: 4,
 };
 
-export const isUnshipped = ({ status }: OrderPart): boolean => status === 'ready' || status === 'accepted';
 export const hasLeft = ({ status }: OrderPart): boolean => ['shipped', 'delivered', 'returned'].includes(status);
 export const isPaidFor = (part: OrderPart): boolean => isUnshipped(part) || hasLeft(part);
 export const isOurs = (part: KnownPart): boolean => part.lines.some(({ variantId }) => variantId);
 export const carries = (part: KnownPart, variantId: string): boolean =>
   part.lines.some((line) => line.variantId === variantId);
-
-export const unitCount = (lines: { qty: number }[]): number => lines.reduce((units, { qty }) => units + qty, 0);
 
 export const unitsIn = (holders: { lines: { variantId: string | null; qty: number }[] }[], variantId: string): number =>
   unitCount(holders.flatMap(({ lines }) => lines).filter((line) => line.variantId === variantId));

@@ -3,12 +3,13 @@ import { scaled } from '../../infra/config.ts';
 import type { Context } from '../../infra/context.ts';
 import type { Tables } from '../../infra/db.ts';
 import { PlatformError } from '../../platforms/errors.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../platforms/time.ts';
 import { type Connection, reportFailure, reportSuccess, shopOf } from '../integrations/index.ts';
 import { openParts, recordParts } from './record.ts';
 import { followReturns, recordReturns } from './returns.ts';
 import { settleOrders } from './settle.ts';
 import { forgetUnreadable, noteUnreadable } from './unreadable.ts';
-import { after, DAY_MS, HOUR_MS, MINUTE_MS } from './waits.ts';
+import { after } from './waits.ts';
 
 export type Poll = Selectable<Tables['orderPolls']>;
 

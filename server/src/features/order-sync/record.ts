@@ -3,6 +3,7 @@ import type { Bps } from '@reseller/core';
 import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
 import type { Handle, OrderPart } from '../../platforms/orders.ts';
+import { DAY_MS, MINUTE_MS } from '../../platforms/time.ts';
 import { codeKey } from '../catalog/index.ts';
 import type { Connection } from '../integrations/index.ts';
 import {
@@ -16,7 +17,6 @@ import {
   withCopy,
 } from './parts.ts';
 import { readParts } from './sale.ts';
-import { DAY_MS, MINUTE_MS } from './waits.ts';
 
 /** An order that has not ended by then is followed only when the platform reports a change. */
 const FOLLOWED_FOR_MS = 60 * DAY_MS;

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { scaled } from '../../infra/config.ts';
 import { CHORES, type Context, type Job, rowsOf } from '../../infra/context.ts';
 import { connectors } from '../../platforms/index.ts';
+import { DAY_MS, MINUTE_MS } from '../../platforms/time.ts';
 import { changeOrder, withOrder } from '../orders/index.ts';
 import { NO_RECIPIENT } from './parts.ts';
-import { DAY_MS, MINUTE_MS } from './waits.ts';
 
 /** A parcel that nobody ever reports as delivered is taken to have arrived after this long. */
 const TRANSIT = sql`interval '7 days'`;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { scaled } from '../../infra/config.ts';
 import type { Context, Tx } from '../../infra/context.ts';
 import { isDatabaseAway } from '../../infra/db.ts';
+import { MINUTE_MS } from '../../platforms/time.ts';
 import type { Connection } from '../integrations/index.ts';
 import { markOffersUnknown } from '../listings/index.ts';
 import { type Wallet, withWallet } from '../wallet/index.ts';
@@ -11,7 +12,6 @@ import { openOrderFor } from './open-order.ts';
 import { ordersOfShop } from './record.ts';
 import { isInWarehouse, loadSale, type Sale } from './sale.ts';
 import { noteUnreadable } from './unreadable.ts';
-import { MINUTE_MS } from './waits.ts';
 
 /** How long the rest of a partly cancelled or split package is given to reappear. */
 const GRACE_MS = 10 * MINUTE_MS;

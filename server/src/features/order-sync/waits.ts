@@ -1,9 +1,6 @@
 import { type Config, scaled } from '../../infra/config.ts';
 import type { PlatformError } from '../../platforms/errors.ts';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { HOUR_MS } from '../../platforms/time.ts';
 
 /** This long from now, in the platform's time. */
 export const after = (config: Config, ms: number): Date => new Date(Date.now() + scaled(config, ms));

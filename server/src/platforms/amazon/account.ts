@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import { read } from '../replies.ts';
 import { type AmazonShop, call, listingsPath, MARKETPLACE_ID } from './client.ts';
 import { searchOrders } from './orders.ts';
@@ -17,18 +17,10 @@ export async function testAccount(shop: AmazonShop): Promise<void> {
   if (!here?.participation.isParticipating) {
     throw new PlatformError('auth', 'This account does not sell on amazon.com.tr');
   }
-  try {
-    await call(shop, 'searchListingsItems', listingsPath(shop), {
-      query: { marketplaceIds: MARKETPLACE_ID, pageSize: 1 },
-    });
-  } catch (error) {
-    // A wrong seller id is answered as bad input.
-    throw error instanceof PlatformError && error.kind === 'refused' ? new PlatformError('auth', error.message) : error;
-  }
-  try {
-    await searchOrders(shop, new Date(Date.now() - PROBE_SPAN_MS));
-  } catch (error) {
-    // Order searches are so scarce that polling may have used them up, which is no fault of the keys.
-    if (!(error instanceof PlatformError) || error.kind !== 'throttled') throw error;
-  }
+  const query = { marketplaceIds: MARKETPLACE_ID, pageSize: 1 };
+  const listed = await call(shop, 'searchListingsItems', listingsPath(shop), { query }).catch(caught('refused'));
+  // A wrong seller id is answered as bad input.
+  if (listed instanceof PlatformError) throw new PlatformError('auth', listed.message);
+  // Order searches are so scarce that polling may have used them up, which is no fault of the keys.
+  await searchOrders(shop, new Date(Date.now() - PROBE_SPAN_MS)).catch(caught('throttled'));
 }

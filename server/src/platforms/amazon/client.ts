@@ -2,7 +2,9 @@ import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
 import type { PlatformRequest, Quota, Reply } from '../http.ts';
+import { cursorPages } from '../paging.ts';
 import { read, refusal } from '../replies.ts';
+import { type TokenGrant, withToken } from '../tokens.ts';
 
 export type Keys = { sellerId: string; clientId: string; clientSecret: string; refreshToken: string };
 export type AmazonShop = Shop<Keys>;
@@ -11,7 +13,6 @@ type Request = Omit<PlatformRequest, 'url' | 'headers' | 'quotas'>;
 export const MARKETPLACE_ID = 'A33AVAJ2PDY3EV';
 const API = 'https://sellingpartnerapi-eu.amazon.com';
 const TOKEN_URL = 'https://api.amazon.com/auth/o2/token';
-const TOKEN_MARGIN_MS = 60_000;
 
 /** Amazon refills a bucket; we count in windows. Two windows can meet, so each gets half the bucket. */
 function bucket(perSecond: number, burst: number): Quota {
@@ -49,48 +50,23 @@ function messageOf({ json }: Reply): string | undefined {
 
 export const failureOf = (reply: Reply): PlatformError => refusal(reply, messageOf(reply));
 
-function tokenOf(shop: AmazonShop): Promise<string> {
-  return shop.remember('token', async () => {
-    const { refreshToken, clientId, clientSecret } = shop.keys;
-    const reply = await shop.http.send({
-      method: 'POST',
-      url: TOKEN_URL,
-      headers: { 'content-type': 'application/x-www-form-urlencoded' },
-      body: new URLSearchParams({
-        grant_type: 'refresh_token',
-        refresh_token: refreshToken,
-        client_id: clientId,
-        client_secret: clientSecret,
-      }).toString(),
-      repeatable: true,
-    });
+const grantFor = ({ refreshToken, clientId, clientSecret }: Keys): TokenGrant => ({
+  url: TOKEN_URL,
+  form: { grant_type: 'refresh_token', refresh_token: refreshToken, client_id: clientId, client_secret: clientSecret },
+  // A missing role is a 403 too, and only unconfirmed wording tells them apart.
+  lapsedStatus: 403,
+  read(reply) {
     if (!reply.ok) throw new PlatformError('auth', failureOf(reply).message);
     const { access_token, expires_in } = read(Token, reply.json);
-    return { value: access_token, ttlMs: expires_in * 1000 - TOKEN_MARGIN_MS };
-  });
-}
+    return { token: access_token, lifeS: expires_in };
+  },
+});
 
-export async function send(
-  shop: AmazonShop,
-  operation: Operation,
-  path: string,
-  request: Request = {},
-): Promise<Reply> {
-  const attempt = async () =>
-    shop.http.send({
-      ...request,
-      url: API + path,
-      headers: {
-        'x-amz-access-token': await tokenOf(shop),
-        'user-agent': 'DropshippingReseller/1.0 (Language=TypeScript)',
-      },
-      quotas: [operation],
-    });
-  const reply = await attempt();
-  // An expired token is a 403 like a missing role, and only unconfirmed wording tells them apart.
-  if (reply.status !== 403) return reply;
-  shop.forget('token');
-  return attempt();
+export function send(shop: AmazonShop, operation: Operation, path: string, request: Request = {}): Promise<Reply> {
+  return withToken(shop, grantFor(shop.keys), (token) => {
+    const headers = { 'x-amz-access-token': token, 'user-agent': 'DropshippingReseller/1.0 (Language=TypeScript)' };
+    return shop.http.send({ ...request, url: API + path, headers, quotas: [operation] });
+  });
 }
 
 export async function call(shop: AmazonShop, operation: Operation, path: string, request?: Request): Promise<unknown> {
@@ -103,15 +79,10 @@ export const listingsPath = ({ keys }: AmazonShop, sku?: string): string =>
   `/listings/2021-08-01/items/${encodeURIComponent(keys.sellerId)}${sku ? `/${encodeURIComponent(sku)}` : ''}`;
 
 const Paged = type({ 'pagination?': type({ 'nextToken?': 'string | null' }).or('null') });
-const MAX_PAGES = 200;
 
-export async function* pagesOf(load: (token: string | undefined) => Promise<unknown>): AsyncGenerator<unknown> {
-  let token: string | undefined;
-  for (let count = 0; count < MAX_PAGES; count++) {
+export function pagesOf<Row>(load: (token: string | undefined) => Promise<unknown>, rowsIn: (page: unknown) => Row[]) {
+  return cursorPages(async (token) => {
     const page = await load(token);
-    yield page;
-    token = read(Paged, page).pagination?.nextToken ?? undefined;
-    if (!token) return;
-  }
-  throw new PlatformError('unreadable', `Amazon's list did not end after ${MAX_PAGES} pages`);
+    return { rows: rowsIn(page), next: read(Paged, page).pagination?.nextToken };
+  });
 }

@@ -1,6 +1,8 @@
 import { type } from 'arktype';
 import type { ItemResult, ListingDraft, RemoteListing, WriteOutcome } from '../connector.ts';
+import { allRows } from '../paging.ts';
 import { chunked, read } from '../replies.ts';
+import { refused, vetted } from '../results.ts';
 import { type AmazonShop, call, MARKETPLACE_ID, pagesOf } from './client.ts';
 import { submitFeed, submittedNow } from './feeds.ts';
 import { findListings, IDENTIFIERS_PER_SEARCH } from './listings.ts';
@@ -22,7 +24,7 @@ type Match = { draft: ListingDraft; asin: string };
 
 /** Makes offers on pages that Amazon's catalog has. A page of our own would need its product type's attributes. */
 export async function createListings(shop: AmazonShop, drafts: ListingDraft[]): Promise<WriteOutcome> {
-  const sendable = drafts.filter((draft) => !problemOf(draft));
+  const { valid: sendable, results } = vetted(drafts, problemOf);
   const asinsByBarcode = await searchCatalog(
     shop,
     sendable.map(({ barcode }) => barcode),
@@ -30,9 +32,8 @@ export async function createListings(shop: AmazonShop, drafts: ListingDraft[]): 
   // A put overwrites whatever the seller has under that sku.
   const held = await findListings(shop, sendable);
 
-  const results: ItemResult[] = [];
   const matches: Match[] = [];
-  for (const draft of drafts) {
+  for (const draft of sendable) {
     const verdict = judge(draft, [...(asinsByBarcode.get(draft.barcode) ?? [])], held.get(draft.sku));
     if ('outcome' in verdict) results.push(verdict);
     else matches.push(verdict);
@@ -54,18 +55,17 @@ function problemOf({ sku, barcode }: ListingDraft): string | undefined {
 
 function judge(draft: ListingDraft, asins: string[], held: RemoteListing | undefined): Match | ItemResult {
   const { sku, barcode } = draft;
-  const refuse = (reason: string): ItemResult => ({ sku, outcome: 'refused', reason });
-  const problem = problemOf(draft);
-  if (problem) return refuse(problem);
-
   const heldAsin = held?.ids?.asin;
-  if (heldAsin && !asins.includes(heldAsin)) return refuse(`The SKU ${sku} is in use for another item (${heldAsin})`);
+  if (heldAsin && !asins.includes(heldAsin))
+    return refused(sku, `The SKU ${sku} is in use for another item (${heldAsin})`);
   // A rejected offer is mended by sending it again.
   if (held && held.state !== 'rejected') return { sku, outcome: 'exists', ids: held.ids };
 
   const [asin, ...others] = asins;
-  if (!asin) return refuse(`Amazon's catalog has no item with the barcode ${barcode}. Add it in Seller Central first`);
-  if (others.length > 0) return refuse(`The barcode ${barcode} matches several items on Amazon: ${asins.join(', ')}`);
+  if (!asin)
+    return refused(sku, `Amazon's catalog has no item with the barcode ${barcode}. Add it in Seller Central first`);
+  if (others.length > 0)
+    return refused(sku, `The barcode ${barcode} matches several items on Amazon: ${asins.join(', ')}`);
   return { draft, asin };
 }
 
@@ -79,16 +79,15 @@ async function searchCatalog(shop: AmazonShop, barcodes: string[]): Promise<Map<
       includedData: 'identifiers',
       pageSize: IDENTIFIERS_PER_SEARCH,
     };
-    const pages = pagesOf((pageToken) =>
-      call(shop, 'searchCatalogItems', '/catalog/2022-04-01/items', { query: { ...query, pageToken } }),
+    const pages = pagesOf(
+      (pageToken) => call(shop, 'searchCatalogItems', '/catalog/2022-04-01/items', { query: { ...query, pageToken } }),
+      (page) => read(CatalogPage, page).items,
     );
-    for await (const page of pages) {
-      for (const { asin, identifiers = [] } of read(CatalogPage, page).items) {
-        for (const { identifier } of identifiers.flatMap((market) => market.identifiers)) {
-          // The same code also comes as a 12-digit UPC or a 14-digit GTIN.
-          const barcode = identifier.replace(/^0+/, '').padStart(13, '0');
-          asins.set(barcode, (asins.get(barcode) ?? new Set<string>()).add(asin));
-        }
+    for (const { asin, identifiers = [] } of await allRows(pages)) {
+      for (const { identifier } of identifiers.flatMap((market) => market.identifiers)) {
+        // The same code also comes as a 12-digit UPC or a 14-digit GTIN.
+        const barcode = identifier.replace(/^0+/, '').padStart(13, '0');
+        asins.set(barcode, (asins.get(barcode) ?? new Set<string>()).add(asin));
       }
     }
   }
@@ -107,7 +106,7 @@ async function putOne(shop: AmazonShop, match: Match): Promise<ItemResult> {
     },
   });
   const [restriction] = read(Restrictions, reply).restrictions.flatMap(({ reasons = [] }) => reasons);
-  if (restriction) return { sku, outcome: 'refused', reason: restriction.message };
+  if (restriction) return refused(sku, restriction.message);
   const result = await submitOne(shop, 'PUT', sku, listingOf(match));
   return result.outcome === 'accepted' ? { ...result, ids: { asin: match.asin, ...submittedNow() } } : result;
 }

@@ -2,8 +2,9 @@ import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import { type } from 'arktype';
 import type { Handle, ItemResult, ListingRef, WriteOutcome } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import { read } from '../replies.ts';
+import { packSkus, unpackSkus } from '../results.ts';
 import { type AmazonShop, call, failureOf, MARKETPLACE_ID, send } from './client.ts';
 import { errorsIn, Issues, withMissing } from './listings.ts';
 
@@ -17,7 +18,6 @@ const Created = type({ feedId: 'string' });
 const Feed = type({ processingStatus: 'string', 'resultFeedDocumentId?': 'string' });
 const Download = type({ url: 'string', 'compressionAlgorithm?': 'string' });
 const Report = type('string.json.parse').to({ issues: Issues, summary: { messagesAccepted: 'number' } });
-const Skus = type('string.json.parse').to('string[]');
 
 /** Lets a read-back tell a new listing that has yet to appear from one that is gone. */
 export const submittedNow = (): Handle => ({ submittedAt: new Date().toISOString() });
@@ -31,19 +31,14 @@ export async function submitFeed(
   messages: { sku: string; operationType: string }[],
 ): Promise<WriteOutcome> {
   if (messages.length === 0) return { results: [] };
-  try {
-    const feedId = await createFeed(shop, {
-      header: { sellerId: shop.keys.sellerId, version: '2.0', issueLocale: 'tr_TR' },
-      messages: messages.map((message, at) => ({ messageId: at + 1, ...message })),
-    });
-    // The report names a message by its number, so the ticket keeps their order.
-    const skus = JSON.stringify(messages.map(({ sku }) => sku));
-    return { results: [], ticket: { feedId, skus, operationType: messages[0]?.operationType ?? '' } };
-  } catch (error) {
-    // Feeds run out long before single calls do, and zeros must not wait with them.
-    if (!(error instanceof PlatformError) || error.kind !== 'throttled') throw error;
-    return postpone(messages, error.message, error.retryAfterMs);
-  }
+  const feedId = await createFeed(shop, {
+    header: { sellerId: shop.keys.sellerId, version: '2.0', issueLocale: 'tr_TR' },
+    messages: messages.map((message, at) => ({ messageId: at + 1, ...message })),
+  }).catch(caught('throttled'));
+  // Feeds run out long before single calls do, and zeros must not wait with them.
+  if (feedId instanceof PlatformError) return postpone(messages, feedId.message, feedId.retryAfterMs);
+  // The report names a message by its number, so the ticket keeps their order.
+  return { results: [], ticket: { feedId, skus: packSkus(messages), operationType: messages[0]?.operationType ?? '' } };
 }
 
 async function createFeed(shop: AmazonShop, document: object): Promise<string> {
@@ -76,7 +71,7 @@ export async function checkFeed(shop: AmazonShop, ticket: Handle, waiting: Listi
   if (!resultFeedDocumentId) return { results: [] };
 
   const { issues, summary } = await readReport(shop, resultFeedDocumentId);
-  const skus = read(Skus, ticket.skus);
+  const skus = unpackSkus(ticket.skus);
   const errors = issues.filter(({ severity }) => severity === 'ERROR');
   const errorsBySku = Map.groupBy(errors, ({ messageId = 0 }) => skus[messageId - 1]);
   const feedErrors = summary.messagesAccepted === 0 ? errorsBySku.get(undefined) : undefined;

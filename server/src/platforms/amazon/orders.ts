@@ -71,11 +71,11 @@ export function searchOrders(shop: AmazonShop, since: Date, paginationToken?: st
   });
 }
 
-export async function* readOrders(shop: AmazonShop, { since }: OrderQuery) {
-  for await (const page of pagesOf((token) => searchOrders(shop, since, token))) {
-    yield read(Page, page).orders.flatMap((order) => readOrder(order.orderId, () => toParts(read(Order, order))));
-  }
-}
+export const readOrders = (shop: AmazonShop, { since }: OrderQuery) =>
+  pagesOf(
+    (token) => searchOrders(shop, since, token),
+    (page) => read(Page, page).orders.flatMap((order) => readOrder(order.orderId, () => toParts(read(Order, order)))),
+  );
 
 /** A part for each item, since the seller's own goods may share the order and ship on their own. */
 function toParts(order: Order): OrderPart[] {

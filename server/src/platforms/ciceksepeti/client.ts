@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import type { PlatformRequest, Quota, Reply } from '../http.ts';
 import { read, refusal } from '../replies.ts';
 
@@ -86,11 +86,8 @@ function complaintsIn(reply: unknown): string[] {
 
 /** Acts on an order. A refusal is handed back, since it may only mean that the act was done before. */
 export async function act(shop: Shop<Keys>, endpoint: Endpoint, json: object): Promise<PlatformError | undefined> {
-  try {
-    const [complaint] = complaintsIn(read(anyObject, await call(shop, endpoint, () => ({ json }))));
-    return complaint === undefined ? undefined : new PlatformError('refused', complaint);
-  } catch (error) {
-    if (error instanceof PlatformError && error.kind === 'refused') return error;
-    throw error;
-  }
+  const reply = await call(shop, endpoint, () => ({ json })).catch(caught('refused'));
+  if (reply instanceof PlatformError) return reply;
+  const [complaint] = complaintsIn(read(anyObject, reply));
+  return complaint === undefined ? undefined : new PlatformError('refused', complaint);
 }

@@ -1,16 +1,17 @@
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import type { OrderPart, OrderQuery, UnreadableOrder } from '../orders.ts';
+import { type OrderPart, type OrderQuery, streetAddress, type UnreadableOrder } from '../orders.ts';
+import { numberedPages } from '../paging.ts';
 import { amount, id, read, readOrder } from '../replies.ts';
+import { DAY_MS, TURKEY_OFFSET_MS, timeOf } from '../time.ts';
 import { call, type Keys } from './client.ts';
 
 export const PAGE_SIZE = 100;
-export const MOST_PAGES = 500;
-const WINDOW_MS = 13 * 86_400_000;
+const WINDOW_MS = 13 * DAY_MS;
 const MOST_WINDOWS = 14;
 /** The platform may read our UTC times as Turkey's. */
-export const ZONE_PADDING_MS = 3 * 3_600_000;
+export const ZONE_PADDING_MS = TURKEY_OFFSET_MS;
 const PLATFORM_CARGO = 1;
 
 /** From 20 on a return is under way, and the list of returns tells its outcome. */
@@ -69,8 +70,8 @@ function statusOf({ orderItemStatusId, isOrderStatusActive }: Line): OrderPart['
 
 function placedAtOf({ orderCreateDate, orderCreateTime }: Line): Date {
   const day = orderCreateDate.split(/[/.-]/).reverse().join('-');
-  const placedAt = new Date(`${day}T${orderCreateTime}+03:00`);
-  if (Number.isNaN(placedAt.getTime())) throw new PlatformError('unreadable', "The order's date could not be read");
+  const placedAt = timeOf(`${day}T${orderCreateTime}`);
+  if (!placedAt) throw new PlatformError('unreadable', "The order's date could not be read");
   return placedAt;
 }
 
@@ -89,7 +90,7 @@ function partOf(row: unknown): OrderPart {
     recipient: {
       name: line.receiverName ?? '',
       phone: line.receiverPhone ?? '',
-      address: [line.receiverRegion, line.receiverAddress].filter(Boolean).join(', '),
+      address: streetAddress(line.receiverRegion, line.receiverAddress),
       district: line.receiverDistrict ?? '',
       city: line.receiverCity ?? '',
     },
@@ -124,19 +125,17 @@ function partsOfRows(rows: { orderId?: unknown }[]): (OrderPart | UnreadableOrde
   return [...orders].flatMap(([orderId, lines]) => readOrder(orderId, () => lines.map(partOf)));
 }
 
-async function* readWindow(shop: Shop<Keys>, windowsBack: number, filter: object) {
+function readWindow(shop: Shop<Keys>, windowsBack: number, filter: object) {
   let heldBack: { orderId?: unknown }[] = [];
-  for (let page = 0; page < MOST_PAGES; page++) {
+  return numberedPages(async (page) => {
     const { rows, pageCount } = await orderRows(shop, { ...filter, page }, () => Date.now() - windowsBack * WINDOW_MS);
     const isLast = pageCount === undefined ? rows.length < PAGE_SIZE : page + 1 >= pageCount;
     // The last order of a page may go on in the next, and its lines are handed over together.
     const goesOn = (row: { orderId?: unknown }) => !isLast && row.orderId === rows.at(-1)?.orderId;
     const lines = [...heldBack, ...rows];
     heldBack = lines.filter(goesOn);
-    yield partsOfRows(lines.filter((row) => !goesOn(row)));
-    if (isLast) return;
-  }
-  throw new PlatformError('unreadable', 'There are too many orders to read');
+    return { rows: partsOfRows(lines.filter((row) => !goesOn(row))), isLast };
+  });
 }
 
 /** There is no filter by time of change, so every window that holds news or an open order is read whole. */

@@ -1,7 +1,7 @@
 import { fold } from '@reseller/core';
 import sanitizeHtml from 'sanitize-html';
 import type { ItemResult, ListingDraft, Shop } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import { toLira } from '../replies.ts';
 import type { Keys } from './client.ts';
 import { brandAttribute } from './taxonomy.ts';
@@ -60,14 +60,10 @@ function productOf(draft: ListingDraft, brands: Brands): object | string {
 /** Text where the category itself is at fault. */
 async function brandsOf(shop: Shop<Keys>, categoryId: string | null): Promise<Brands | string> {
   if (!categoryId || !/^\d+$/.test(categoryId)) return 'The category is not mapped to Çiçeksepeti';
-  try {
-    const brand = await brandAttribute(shop, categoryId);
-    const idsByName = new Map(brand?.values.map(({ id, name }) => [fold(name).trim(), id]));
-    return brand && { attributeId: brand.id, required: brand.required, idsByName };
-  } catch (error) {
-    if (error instanceof PlatformError && error.kind === 'refused') return error.message;
-    throw error;
-  }
+  const brand = await brandAttribute(shop, categoryId).catch(caught('refused'));
+  if (brand instanceof PlatformError) return brand.message;
+  const idsByName = new Map(brand?.values.map(({ id, name }) => [fold(name).trim(), id]));
+  return brand && { attributeId: brand.id, required: brand.required, idsByName };
 }
 
 /** Sets aside the drafts that could have a whole request refused. */

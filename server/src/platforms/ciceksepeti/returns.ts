@@ -2,12 +2,14 @@ import { fold } from '@reseller/core';
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import type { RemoteReturn } from '../orders.ts';
+import { allRows, numberedPages } from '../paging.ts';
 import { id, read } from '../replies.ts';
+import { DAY_MS, HOUR_MS } from '../time.ts';
 import { act, call, type Keys } from './client.ts';
-import { MOST_PAGES, PAGE_SIZE, partsOfOrder, ZONE_PADDING_MS } from './orders.ts';
+import { PAGE_SIZE, partsOfOrder, ZONE_PADDING_MS } from './orders.ts';
 
 /** Within the month that the platform allows, with its padding, even in February. */
-const WINDOW_MS = 27 * 86_400_000;
+const WINDOW_MS = 27 * DAY_MS;
 const MOST_WINDOWS = 6;
 const CANCELLATION = 1;
 const SENT_BACK_TO_BUYER = 3;
@@ -37,17 +39,17 @@ function statusOf(row: Row): RemoteReturn['status'] {
 
 async function returnRows(shop: Shop<Keys>, windowsBack: number): Promise<Row[]> {
   const endpoint = { method: 'POST', path: '/Order/getcanceledorders', quota: 'returns', repeatable: true } as const;
-  const found: Row[] = [];
-  for (let page = 0; page < MOST_PAGES && found.length === page * PAGE_SIZE; page++) {
+  const pages = numberedPages(async (page) => {
     const reply = await call(shop, endpoint, () => {
       const end = Date.now() + ZONE_PADDING_MS - windowsBack * WINDOW_MS;
       const dates = { cancellationStartDate: new Date(end - WINDOW_MS), cancellationEndDate: new Date(end) };
       return { json: { ...dates, page, pageSize: PAGE_SIZE } };
     });
     const lists = read(returnPage, reply);
-    found.push(...(lists.orderItemList ?? lists.orderItemsList ?? lists.supplierOrderListWithBranch ?? []));
-  }
-  return found.filter((row) => row.cancelType !== CANCELLATION);
+    const found = lists.orderItemList ?? lists.orderItemsList ?? lists.supplierOrderListWithBranch ?? [];
+    return { rows: found, isLast: found.length !== PAGE_SIZE };
+  });
+  return (await allRows(pages)).filter((row) => row.cancelType !== CANCELLATION);
 }
 
 /** A return is of a whole line and states no quantity, so the order is asked, once. */
@@ -57,7 +59,7 @@ function linesOf(shop: Shop<Keys>, { orderId, orderItemId }: Row): Promise<Remot
       (await partsOfOrder(shop, orderId, filter)).find(({ id }) => id === orderItemId);
     const part = (await lineIn({})) ?? (await lineIn({ isOrderStatusActive: false }));
     const value = part?.lines.map(({ sku, barcode, qty }) => ({ sku, barcode, qty })) ?? [];
-    return { value, ttlMs: part ? WINDOW_MS : 3_600_000 };
+    return { value, ttlMs: part ? WINDOW_MS : HOUR_MS };
   });
 }
 

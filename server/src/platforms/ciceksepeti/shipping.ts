@@ -1,7 +1,7 @@
 import { type Carrier, carrierNamed, trackingUrlOf } from '@reseller/core';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import type { OrderPart, Shipment } from '../orders.ts';
+import { isUnshipped, type OrderPart, type Shipment } from '../orders.ts';
 import { act, type Keys } from './client.ts';
 import { partsOfOrder } from './orders.ts';
 
@@ -18,7 +18,6 @@ const CARGO_BUSINESS_IDS: Partial<Record<Carrier, number>> = {
   'Kolay Gelsin': 117,
 };
 
-const isUnshipped = ({ status }: OrderPart) => status === 'ready' || status === 'accepted';
 const isNew = ({ status }: OrderPart) => status === 'ready';
 
 /** The platform refuses a move that was made already, so after a refusal the order itself is asked. */

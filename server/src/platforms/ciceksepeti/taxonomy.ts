@@ -1,13 +1,12 @@
 import { fold } from '@reseller/core';
 import { type } from 'arktype';
+import { leavesIn } from '../category-tree.ts';
 import type { RemoteAttribute, RemoteCategory, Shop } from '../connector.ts';
 import { id, read } from '../replies.ts';
 import { call, type Keys } from './client.ts';
 
 const ATTRIBUTES_TTL_MS = 3_600_000;
 
-const tree = type({ categories: 'unknown[]' });
-const branch = type({ id, name: 'string.trim', 'subCategories?': 'unknown[] | null' });
 const attributeList = type({
   categoryAttributes: type({
     attributeId: id,
@@ -21,16 +20,8 @@ const attributeList = type({
     .or('null'),
 });
 
-function leavesOf(branches: unknown[], above: string[]): RemoteCategory[] {
-  return branches.flatMap((raw) => {
-    const { id, name, subCategories } = read(branch, raw);
-    const path = [...above, name];
-    return subCategories?.length ? leavesOf(subCategories, path) : [{ id, name, path }];
-  });
-}
-
 export async function categories(shop: Shop<Keys>): Promise<RemoteCategory[]> {
-  return leavesOf(read(tree, await call(shop, { path: '/Categories', quota: 'taxonomy' })).categories, []);
+  return leavesIn(await call(shop, { path: '/Categories', quota: 'taxonomy' }));
 }
 
 function everyAttribute(shop: Shop<Keys>, categoryId: string): Promise<RemoteAttribute[]> {

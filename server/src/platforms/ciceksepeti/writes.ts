@@ -2,8 +2,9 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { divideRoundedUp, highestOf, type Minor } from '@reseller/core';
 import { type } from 'arktype';
 import type { Handle, ItemResult, ListingDraft, ListingRef, OfferUpdate, Shop, WriteOutcome } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import { id, read, toLira } from '../replies.ts';
+import { packSkus, unpackSkus } from '../results.ts';
 import { anyCase, call, callOnce, type Keys } from './client.ts';
 import { readListings } from './listings.ts';
 import { prepareProducts } from './products.ts';
@@ -17,7 +18,6 @@ const STEP_DOWN = {
 } as const;
 
 const receipt = anyCase.to({ batchid: 'string > 0' });
-const skuList = type('string.json.parse').to('string[]');
 const failureReason = type({ 'message?': 'string | null', 'code?': id.or('null') }).or('string');
 const batchItem = type({
   data: anyCase.to({ stockcode: id }),
@@ -60,7 +60,7 @@ export async function updateOffers(shop: Shop<Keys>, offers: OfferUpdate[]): Pro
   const reply = await call(shop, endpoint, (isRetry) => ({ json: { items: isRetry ? reworded(items) : items } }));
   const stepped = offers.filter((offer) => offer.changed.price && reachablePrice(offer) !== offer.price);
   const batchId = read(receipt, reply).batchid;
-  return { results: [], ticket: { kind: 'offers', batchId, stepped: JSON.stringify(stepped.map(({ sku }) => sku)) } };
+  return { results: [], ticket: { kind: 'offers', batchId, stepped: packSkus(stepped) } };
 }
 
 function resultOf(sku: string, item: typeof batchItem.infer, isStep: boolean): ItemResult[] {
@@ -83,17 +83,12 @@ async function adoptExisting(shop: Shop<Keys>, results: ItemResult[], waiting: L
 }
 
 export async function checkBatch(shop: Shop<Keys>, ticket: Handle, waiting: ListingRef[]): Promise<WriteOutcome> {
-  let reply: unknown;
-  try {
-    reply = await callOnce(shop, { path: `/Products/batch-status/${ticket.batchId}`, quota: 'batch' });
-  } catch (error) {
-    if (error instanceof PlatformError && error.kind === 'throttled') return { results: [], ticket };
-    if (error instanceof PlatformError && error.kind === 'refused') return { results: [] };
-    throw error;
-  }
+  const path = `/Products/batch-status/${ticket.batchId}`;
+  const reply = await callOnce(shop, { path, quota: 'batch' }).catch(caught('throttled', 'refused'));
+  if (reply instanceof PlatformError) return { results: [], ...(reply.kind === 'throttled' && { ticket }) };
   const { items, itemCount = 0 } = read(batch, reply);
   const byCode = new Map(items?.map((item) => [item.data.stockcode.toUpperCase(), item]));
-  const stepped = new Set(read(skuList, ticket.stepped ?? '[]'));
+  const stepped = new Set(unpackSkus(ticket.stepped));
   const results = waiting.flatMap(({ sku }) => {
     const item = byCode.get(sku.toUpperCase());
     return item ? resultOf(sku, item, stepped.has(sku)) : [];

@@ -2,8 +2,9 @@ import { fold, toDecimal } from '@reseller/core';
 import { type } from 'arktype';
 import { FormData } from 'undici';
 import type { ItemResult, ListingDraft, ListingRef, RemoteListing, WriteOutcome } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import { chunked, read } from '../replies.ts';
+import { vetted } from '../results.ts';
 import { callCatalog, catalogRows, type HepsiburadaShop, merchantSkuOf } from './client.ts';
 
 export const MAX_IMPORT_ITEMS = 99;
@@ -54,10 +55,10 @@ function reasonOf(row: typeof productRow.infer): string {
 }
 
 function problemOf(draft: ListingDraft): string | undefined {
-  if (!/^[\w-]+$/.test(draft.sku)) return 'a SKU made of A-Z, 0-9, - and _';
-  if (!Number(draft.category.id)) return 'a mapped category';
+  if (!/^[\w-]+$/.test(draft.sku)) return 'Hepsiburada needs a SKU made of A-Z, 0-9, - and _';
+  if (!Number(draft.category.id)) return 'Hepsiburada needs a mapped category';
   // The catalog would take any price, and open the listing at zero.
-  return draft.price > 0n ? undefined : 'a price above zero';
+  return draft.price > 0n ? undefined : 'Hepsiburada needs a price above zero';
 }
 
 function productOf(merchant: string, draft: ListingDraft) {
@@ -84,14 +85,9 @@ function productOf(merchant: string, draft: ListingDraft) {
 }
 
 export async function createListings(shop: HepsiburadaShop, drafts: ListingDraft[]): Promise<WriteOutcome> {
-  const results: ItemResult[] = [];
-  const products = drafts.flatMap((draft) => {
-    const problem = problemOf(draft);
-    if (!problem) return productOf(shop.keys.merchantId, draft);
-    results.push({ sku: draft.sku, outcome: 'refused', reason: `Hepsiburada needs ${problem}` });
-    return [];
-  });
-  if (products.length === 0) return { results };
+  const { valid, results } = vetted(drafts, problemOf);
+  if (valid.length === 0) return { results };
+  const products = valid.map((draft) => productOf(shop.keys.merchantId, draft));
   const body = new FormData();
   body.set('file', new File([JSON.stringify(products)], 'products.json', { type: 'application/json' }));
   const { data } = await callCatalog(shop, { method: 'POST', path: '/products/import', query: { version: 1 }, body });
@@ -112,12 +108,9 @@ export async function checkImport(
   trackingId: string,
   waiting: ListingRef[],
 ): Promise<WriteOutcome> {
-  const rows = await catalogRows(shop, { path: `/products/status/${trackingId}` }, 100).catch((error) => {
-    if (error instanceof PlatformError && error.kind === 'refused') return undefined;
-    throw error;
-  });
+  const rows = await catalogRows(shop, { path: `/products/status/${trackingId}` }, 100).catch(caught('refused'));
   // The catalog no longer knows this import, so its products are read back.
-  if (!rows) return { results: [] };
+  if (rows instanceof PlatformError) return { results: [] };
   const all = read(productRows, rows);
   const ended = all.filter(({ importStatus }) => importStatus === 'SUCCESS' || importStatus === 'FAILED');
   const endedBySku = bySku(ended);

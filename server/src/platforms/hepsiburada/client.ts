@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import type { ListingRef, Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
 import type { PlatformRequest, Quota, Reply } from '../http.ts';
+import { allRows, numberedPages } from '../paging.ts';
 import { basicAuth, read, refusal } from '../replies.ts';
 
 export type Keys = { merchantId: string; serviceKey: string; integratorName: string };
@@ -24,7 +25,6 @@ const SERVICES = {
   orders: 'https://oms-external.hepsiburada.com',
 };
 
-const MAX_CATALOG_PAGES = 200;
 const KEYS_ADVICE =
   'Hepsiburada refused the keys. Check the merchant id, the service key and the integrator name, and that they are ' +
   'for the live shop and not the test one. A newly authorised integrator starts working after about 2 hours.';
@@ -90,13 +90,11 @@ function catalogBodyOf(reply: Reply) {
 export const callCatalog = async (shop: HepsiburadaShop, request: Call) =>
   catalogBodyOf(await send(shop, 'catalog', request));
 
-export async function catalogRows(shop: HepsiburadaShop, request: Call, size: number): Promise<unknown[]> {
-  const rows: unknown[] = [];
-  for (let page = 0; page < MAX_CATALOG_PAGES; page++) {
+export function catalogRows(shop: HepsiburadaShop, request: Call, size: number): Promise<unknown[]> {
+  const pages = numberedPages(async (page) => {
     const { data, totalPages } = await callCatalog(shop, { ...request, query: { ...request.query, page, size } });
-    const found = read(type.unknown.array(), data ?? []);
-    rows.push(...found);
-    if (totalPages ? page + 1 >= totalPages : found.length < size) return rows;
-  }
-  throw new PlatformError('unreadable', "The catalog's list did not end");
+    const rows = read(type.unknown.array(), data ?? []);
+    return { rows, isLast: totalPages ? page + 1 >= totalPages : rows.length < size };
+  });
+  return allRows(pages);
 }

@@ -1,34 +1,28 @@
 import { type } from 'arktype';
-import { PlatformError } from '../errors.ts';
+import { allRows, numberedPages } from '../paging.ts';
 import { read } from '../replies.ts';
 import { call, type HepsiburadaShop } from './client.ts';
 
 export const ORDERS = '/orders/merchantid/{merchant}';
 export const PACKAGES = '/packages/merchantid/{merchant}';
 
-const MAX_PAGES = 2000;
-
-const rows = type('Record<string, unknown>[]');
-export const feedPage = type({ items: rows.or('null'), 'totalCount?': 'number' });
-
-/** A time with no zone is Turkey's. */
-export function timeOf(text: string | null | undefined): Date | undefined {
-  const time = new Date(/(Z|[+-]\d\d:?\d\d)$/.test(text ?? '') ? `${text}` : `${text?.replace(' ', 'T')}+03:00`);
-  return Number.isNaN(time.getTime()) ? undefined : time;
-}
+export const feedPage = type({ items: 'Record<string, unknown>[] | null', 'totalCount?': 'number' });
 
 /** Reads a feed whole: its date filters fail or silently drop rows. Some feeds are bare arrays. */
-export async function readFeed(shop: HepsiburadaShop, path: string, limit: number) {
-  const feed = new Map<string, Record<string, unknown>>();
-  for (let offset = 0; offset < MAX_PAGES * limit; offset += limit) {
+export function readFeed(shop: HepsiburadaShop, path: string, limit: number) {
+  const seen = new Set<string>();
+  function isNew(row: object): boolean {
+    const sizeBefore = seen.size;
+    return seen.add(JSON.stringify(row)).size > sizeBefore;
+  }
+  const pages = numberedPages(async (page) => {
+    const offset = page * limit;
     // The package feed alone spells it with a capital, and may repeat its first page otherwise.
     const query = { offset, limit, Offset: path === PACKAGES ? offset : undefined };
     const body = await call(shop, 'orders', { path, query });
     const { items, totalCount } = read(feedPage, Array.isArray(body) ? { items: body } : body);
-    const sizeBefore = feed.size;
-    for (const row of items ?? []) feed.set(JSON.stringify(row), row);
-    const isLast = (items?.length ?? 0) < limit || offset + limit === totalCount;
-    if (isLast || feed.size === sizeBefore) return [...feed.values()];
-  }
-  throw new PlatformError('unreadable', 'The list of orders did not end');
+    const rows = items?.filter(isNew) ?? [];
+    return { rows, isLast: rows.length === 0 || (items?.length ?? 0) < limit || offset + limit === totalCount };
+  });
+  return allRows(pages);
 }

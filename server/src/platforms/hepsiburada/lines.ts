@@ -1,10 +1,11 @@
 import { fold, sumOf } from '@reseller/core';
 import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
-import type { OrderPart, OrderPartLine } from '../orders.ts';
+import { type OrderPart, type OrderPartLine, streetAddress, unitCount } from '../orders.ts';
 import { amount, id, percent, read } from '../replies.ts';
+import { timeOf } from '../time.ts';
 import { bodyOf, type HepsiburadaShop, send } from './client.ts';
-import { ORDERS, timeOf } from './feeds.ts';
+import { ORDERS } from './feeds.ts';
 
 const STATUSES: Record<string, OrderPart['status']> = {
   open: 'ready',
@@ -89,7 +90,6 @@ export function partOf(line: OrderLine, status: OrderPart['status'], rest: Order
   const placedAt = timeOf(line.orderDate);
   if (!placedAt) throw new PlatformError('unreadable', 'An order line has no date');
   const pieces = [line, ...rest].map(goodsOf);
-  const qty = pieces.reduce((units, piece) => units + piece.qty, 0);
   const to = line.shippingAddress;
   return {
     id: line.id,
@@ -98,14 +98,12 @@ export function partOf(line: OrderLine, status: OrderPart['status'], rest: Order
     status,
     placedAt,
     shipBy: timeOf(line.dueDate),
-    lines: [{ ...goodsOf(line), qty, revenue: sumOf(pieces.map((piece) => piece.revenue)) }],
+    lines: [{ ...goodsOf(line), qty: unitCount(pieces), revenue: sumOf(pieces.map((piece) => piece.revenue)) }],
     recipient: {
       name: to?.name ?? '',
       phone: to?.phoneNumber ?? '',
       // Hepsiburada's `district` is the neighbourhood, and its `town` is our district.
-      address: [to?.district && !to.address?.includes(to.district) && to.district, to?.address]
-        .filter(Boolean)
-        .join(' '),
+      address: streetAddress(to?.district, to?.address),
       district: to?.town ?? '',
       city: to?.city ?? '',
     },

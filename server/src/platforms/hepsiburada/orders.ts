@@ -1,9 +1,10 @@
 import { type } from 'arktype';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import type { OrderPart, OrderQuery, UnreadableOrder } from '../orders.ts';
 import { id, read, readOrder } from '../replies.ts';
+import { timeOf } from '../time.ts';
 import type { HepsiburadaShop } from './client.ts';
-import { ORDERS, PACKAGES, readFeed, timeOf } from './feeds.ts';
+import { ORDERS, PACKAGES, readFeed } from './feeds.ts';
 import { linesOfOrder, type OrderLine, orderLine, partOf, partsOfPackage, statusNamed } from './lines.ts';
 import { trackingOf } from './parcels.ts';
 
@@ -90,6 +91,15 @@ async function lookUp(shop: HepsiburadaShop, orderNumber: string, { departures, 
   return parts;
 }
 
+/** An order may no longer list a line that was cancelled. */
+function droppedFrom(listed: OrderPart[], known: OrderPart[], { departures, waiting }: Sightings): OrderPart[] {
+  return known
+    .filter(
+      ({ id }) => departures.cancelledLineIds.has(id) && !waiting.has(id) && !listed.some((part) => part.id === id),
+    )
+    .map((part) => ({ ...part, status: 'cancelled' }));
+}
+
 /** Orders whose state the feeds of waiting lines do not settle. Absence from them is never read as a cancellation. */
 function ordersInDoubt(seen: OrderPart[], { departures, waiting, open }: Sightings): Set<string> {
   const doubted = new Set(departures.orderNumbers);
@@ -118,19 +128,9 @@ export async function* readOrders(shop: HepsiburadaShop, query: OrderQuery) {
 
   const openByOrder = Map.groupBy(query.open, (part) => part.orderNumber);
   for (const orderNumber of doubted) {
-    try {
-      const parts = await lookUp(shop, orderNumber, sightings);
-      // The order may no longer list a line that was cancelled.
-      const dropped = (openByOrder.get(orderNumber) ?? []).filter(
-        ({ id }) =>
-          sightings.departures.cancelledLineIds.has(id) &&
-          !sightings.waiting.has(id) &&
-          !parts.some((part) => part.id === id),
-      );
-      yield [...parts, ...dropped.map((part): OrderPart => ({ ...part, status: 'cancelled' }))];
-    } catch (error) {
-      if (!(error instanceof PlatformError && error.kind === 'unreadable')) throw error;
-      yield [{ unreadable: error.message, orderNumber }];
-    }
+    const parts = await lookUp(shop, orderNumber, sightings).catch(caught('unreadable', 'refused'));
+    yield parts instanceof PlatformError
+      ? [{ unreadable: parts.message, orderNumber }]
+      : [...parts, ...droppedFrom(parts, openByOrder.get(orderNumber) ?? [], sightings)];
   }
 }

@@ -1,12 +1,10 @@
 import { type } from 'arktype';
 import type { RemoteReturn } from '../orders.ts';
 import { id, read } from '../replies.ts';
+import { RETURN_LIFE_MS, timeOf } from '../time.ts';
 import { failureOf, type HepsiburadaShop, send } from './client.ts';
-import { readFeed, timeOf } from './feeds.ts';
+import { readFeed } from './feeds.ts';
 import { linesOfOrder } from './lines.ts';
-
-/** A claim does not say when it last changed, so one that has ended is reported for this long after it was made. */
-const CLAIM_LIFE_MS = 30 * 86_400_000;
 
 const claimRow = type({
   number: id,
@@ -48,7 +46,7 @@ async function skuOf(shop: HepsiburadaShop, claim: Claim): Promise<string | unde
 }
 
 export async function readReturns(shop: HepsiburadaShop, since: Date): Promise<RemoteReturn[]> {
-  const isRecent = (claim: Claim) => (timeOf(claim.claimDate) ?? since).getTime() >= since.getTime() - CLAIM_LIFE_MS;
+  const isRecent = (claim: Claim) => (timeOf(claim.claimDate) ?? since).getTime() >= since.getTime() - RETURN_LIFE_MS;
   const claims = (await readClaims(shop)).filter((claim) => !ENDED[claim.status] || isRecent(claim));
   return Array.fromAsync(claims, async (claim) => ({
     id: claim.number,

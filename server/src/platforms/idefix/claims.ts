@@ -1,12 +1,11 @@
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import type { RemoteReturn } from '../orders.ts';
+import { type RemoteReturn, returnOfUnits } from '../orders.ts';
+import { allRows } from '../paging.ts';
 import { id, read } from '../replies.ts';
+import { RETURN_LIFE_MS } from '../time.ts';
 import { callOrRefusal, type Keys, pagesOf } from './client.ts';
-
-/** Claims are filtered by when they were opened, and may be decided this much later. */
-const LONGEST_CLAIM_MS = 30 * 86_400_000;
 
 const claimRow = type({
   id,
@@ -21,28 +20,25 @@ const claimRow = type({
 });
 const claimPage = type({ items: claimRow.array().or('null'), 'pageCount?': 'number' });
 
+const ENDED: Record<string, RemoteReturn['status']> = { approved: 'accepted', decline: 'withdrawn' };
+
 function returnOf({ id, orderNumber, items }: typeof claimRow.infer): RemoteReturn {
-  const standing = items.filter(({ state }) => state !== 'decline');
-  const undecided = standing.filter(({ state }) => state !== 'approved');
-  const units = standing.length > 0 ? standing : items;
-  const decision = standing.length > 0 ? 'accepted' : 'withdrawn';
-  return {
-    id,
-    orderNumber,
-    status: undecided.length > 0 ? 'open' : decision,
-    reason: units[0]?.customerReason ?? units[0]?.vendorReason ?? '',
-    lines: [...Map.groupBy(units, ({ barcode }) => barcode)].map(([barcode, same]) => ({ barcode, qty: same.length })),
-    handle: { undecidedIds: undecided.map((unit) => unit.id).join() },
-  };
+  const units = items.map(({ barcode, state, customerReason, vendorReason }) => ({
+    barcode,
+    status: ENDED[state] ?? 'open',
+    reason: customerReason ?? vendorReason ?? '',
+  }));
+  const undecidedIds = items.flatMap((unit) => (ENDED[unit.state] ? [] : unit.id)).join();
+  return { id, orderNumber, ...returnOfUnits(units), handle: { undecidedIds } };
 }
 
 async function claims(shop: Shop<Keys>, query: Record<string, string>): Promise<RemoteReturn[]> {
   const pages = pagesOf(shop, '/oms/{vendor}/claim-list', query, (reply) => read(claimPage, reply));
-  return (await Array.fromAsync(pages)).flat().map(returnOf);
+  return (await allRows(pages)).map(returnOf);
 }
 
 export function readReturns(shop: Shop<Keys>, since: Date): Promise<RemoteReturn[]> {
-  const day = new Date(Math.max(0, since.getTime() - LONGEST_CLAIM_MS)).toISOString().slice(0, 10);
+  const day = new Date(Math.max(0, since.getTime() - RETURN_LIFE_MS)).toISOString().slice(0, 10);
   return claims(shop, { startDate: `${day.replaceAll('-', '/')} 00:00:00` });
 }
 

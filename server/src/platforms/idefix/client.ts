@@ -1,14 +1,14 @@
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught } from '../errors.ts';
 import type { PlatformRequest, Quota } from '../http.ts';
+import { numberedPages } from '../paging.ts';
 import { refusal } from '../replies.ts';
 
 export type Keys = { apiKey: string; apiSecret: string; vendorId: string };
 
 const API = 'https://merchantapi.idefix.com';
 export const PAGE_SIZE = 100;
-const MOST_PAGES = 2000;
 
 /** No figure is published, and the limit is said to be tight. */
 export const quotas = { calls: { limit: 1, perMs: 1000 } } satisfies Record<string, Quota>;
@@ -37,27 +37,18 @@ export async function call(
 }
 
 /** Hands a refusal back, where it is an answer: an expired batch, or an act that was done before. */
-export async function callOrRefusal(...request: Parameters<typeof call>): Promise<unknown> {
-  try {
-    return await call(...request);
-  } catch (error) {
-    if (error instanceof PlatformError && error.kind === 'refused') return error;
-    throw error;
-  }
-}
+export const callOrRefusal = (...request: Parameters<typeof call>) => call(...request).catch(caught('refused'));
 
 /** The largest `limit` is not known, so a short page is not the end: only an empty one or the stated count is. */
-export async function* pagesOf<Row>(
+export function pagesOf<Row>(
   shop: Shop<Keys>,
   path: string,
   query: PlatformRequest['query'],
   readPage: (reply: unknown) => { items: Row[] | null; pageCount?: number },
 ): AsyncGenerator<Row[]> {
-  for (let page = 1; page <= MOST_PAGES; page++) {
+  return numberedPages(async (index) => {
+    const page = index + 1;
     const { items, pageCount } = readPage(await call(shop, path, { query: { ...query, page, limit: PAGE_SIZE } }));
-    if (!items?.length) return;
-    yield items;
-    if (pageCount !== undefined && page >= pageCount) return;
-  }
-  throw new PlatformError('unreadable', 'The list is too long to read');
+    return { rows: items ?? [], isLast: !items?.length || page >= (pageCount ?? Number.POSITIVE_INFINITY) };
+  });
 }

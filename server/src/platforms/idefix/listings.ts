@@ -42,7 +42,7 @@ async function findRows<Row extends { barcode: string }>(
   let pagesRead = 0;
   if (wanted.size === 0) return { found, pagesRead };
   for await (const rows of pages(wanted.size === 1 ? { barcode: barcodes[0] } : {})) {
-    pagesRead++;
+    if (rows.length > 0) pagesRead++;
     for (const row of rows) if (wanted.has(row.barcode)) found.set(row.barcode, row);
     if (found.size === wanted.size) break;
   }

@@ -2,7 +2,7 @@ import { fold, sumOf } from '@reseller/core';
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import type { OrderPart, OrderPartLine, OrderQuery } from '../orders.ts';
+import { type OrderPart, type OrderPartLine, type OrderQuery, streetAddress, unitCount } from '../orders.ts';
 import { amount, chunked, id, read, readOrder } from '../replies.ts';
 import { type Keys, PAGE_SIZE, pagesOf } from './client.ts';
 
@@ -88,7 +88,7 @@ function recipientOf(to: (typeof shipment.infer)['shippingAddress']): OrderPart[
   return {
     name: to?.fullName ?? '',
     phone: to?.phone ?? '',
-    address: [to?.neighboorhood, to?.address1, ...numbers].filter(Boolean).join(', '),
+    address: [streetAddress(to?.neighboorhood, to?.address1), ...numbers].filter(Boolean).join(', '),
     district: to?.county ?? '',
     city: to?.city ?? '',
   };
@@ -125,8 +125,6 @@ export function shipmentPages(shop: Shop<Keys>, query: Record<string, string>) {
   return pagesOf(shop, '/oms/{vendor}/list', fullQuery, (reply) => read(shipmentPage, reply));
 }
 
-const unitCount = (part: OrderPart | undefined) => part?.lines.reduce((sum, { qty }) => sum + qty, 0) ?? 0;
-
 /** A new shipment does not name the one that it came from, so that is worked out from its siblings. */
 function linked(siblings: OrderPart[], known: Map<string, OrderPart>): OrderPart[] {
   function gaveWayTo(old: OrderPart, part: OrderPart): boolean {
@@ -138,7 +136,8 @@ function linked(siblings: OrderPart[], known: Map<string, OrderPart>): OrderPart
   return siblings.map((part) => ({
     ...part,
     replaces: siblings.filter((old) => gaveWayTo(old, part)).map(({ id }) => id),
-    mayBeReplaced: part.status === 'cancelled' && Math.max(unitCount(part), unitCount(known.get(part.id))) > 1,
+    mayBeReplaced:
+      part.status === 'cancelled' && [part, known.get(part.id)].some((copy) => unitCount(copy?.lines ?? []) > 1),
   }));
 }
 

@@ -1,12 +1,12 @@
 import { fold } from '@reseller/core';
 import { type } from 'arktype';
+import { leavesOf } from '../category-tree.ts';
 import type { Named, RemoteAttribute, RemoteCategory, Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
 import { id, read } from '../replies.ts';
 import { call, callOrRefusal, type Keys } from './client.ts';
 
 const flag = 'boolean | null';
-const branches = type({ id, name: 'string.trim', 'subs?': 'unknown[] | null' }).array();
 const category = type({
   categoryAttributes: type({
     attributeId: id,
@@ -22,14 +22,8 @@ const category = type({
 });
 const brandList = type({ id, title: 'string' }).array();
 
-function leavesOf(tree: unknown, above: string[]): RemoteCategory[] {
-  return read(branches, tree).flatMap(({ id, name, subs }) =>
-    subs?.length ? leavesOf(subs, [...above, name]) : [{ id, name, path: [...above, name] }],
-  );
-}
-
 export async function categories(shop: Shop<Keys>): Promise<RemoteCategory[]> {
-  return leavesOf(await call(shop, '/pim/product-category'), []);
+  return leavesOf(await call(shop, '/pim/product-category'), 'subs');
 }
 
 export async function attributes(shop: Shop<Keys>, categoryId: string): Promise<RemoteAttribute[]> {

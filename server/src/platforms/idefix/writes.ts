@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import type { Handle, ItemResult, ListingDraft, ListingRef, OfferUpdate, Shop, WriteOutcome } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
 import { read, toLira } from '../replies.ts';
+import { packSkus, unpackSkus, vetted } from '../results.ts';
 import { call, callOrRefusal, type Keys } from './client.ts';
 import { isDeclined, poolRow, reasonIn } from './listings.ts';
 
@@ -12,7 +13,6 @@ const NO_STRUCK_PRICE = { comparePrice: 0 };
 const receipt = type({ batchRequestId: 'string > 0' });
 const rows = poolRow.array().or('null');
 const batchResult = type({ 'status?': 'string | null', 'products?': rows, 'items?': rows });
-const skuList = type('string.json.parse').to('string[]');
 
 const isId = (id: string | null) => /^\d+$/.test(id ?? '');
 
@@ -50,13 +50,9 @@ function productOf(draft: ListingDraft) {
 }
 
 export async function createListings(shop: Shop<Keys>, drafts: ListingDraft[]): Promise<WriteOutcome> {
-  const checked = drafts.map((draft) => ({ draft, reason: problemWith(draft) }));
-  const results = checked.flatMap(({ draft: { sku }, reason }): ItemResult[] =>
-    reason ? [{ sku, outcome: 'refused', reason }] : [],
-  );
-  const products = checked.filter(({ reason }) => !reason).map(({ draft }) => productOf(draft));
-  if (products.length === 0) return { results };
-  const reply = await call(shop, '/pim/pool/{vendor}/create', { json: { products } });
+  const { valid, results } = vetted(drafts, problemWith);
+  if (valid.length === 0) return { results };
+  const reply = await call(shop, '/pim/pool/{vendor}/create', { json: { products: valid.map(productOf) } });
   return { results, ticket: { kind: 'create', batchId: read(receipt, reply).batchRequestId } };
 }
 
@@ -73,7 +69,7 @@ export async function updateOffers(shop: Shop<Keys>, offers: OfferUpdate[]): Pro
     ...(offer.changed.stock && { inventoryQuantity: offer.stock }),
   }));
   const reply = await call(shop, '/pim/catalog/{vendor}/inventory-upload', { json: { items }, repeatable: true });
-  const priced = JSON.stringify(offers.filter(carriesPrice).map(({ sku }) => sku));
+  const priced = packSkus(offers.filter(carriesPrice));
   return { results: [], ticket: { kind: 'offers', batchId: read(receipt, reply).batchRequestId, priced } };
 }
 
@@ -104,7 +100,7 @@ export async function checkBatch(shop: Shop<Keys>, ticket: Handle, waiting: List
   if (/^(created|running)$/i.test(batch.status ?? '')) return { results: [], ticket };
 
   const byBarcode = new Map((batch.products ?? batch.items)?.map((row) => [row.barcode, row]));
-  const priced = new Set(read(skuList, ticket.priced ?? '[]'));
+  const priced = new Set(unpackSkus(ticket.priced));
   const results = waiting.flatMap(({ sku, barcode }) => {
     const row = byBarcode.get(barcode);
     const status = row?.status?.toLowerCase();

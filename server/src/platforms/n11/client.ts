@@ -14,11 +14,10 @@ export const quotas = { calls: { limit: 1, perMs: 200, scope: 'ip' } } satisfies
 
 const INVALID_REQUEST = /TASK_ERR_00[068]|(ConstraintViolation|IllegalArgument|MissingRequestHeader)Exception/;
 
-/** Also ends a request that n11 found invalid: that comes as HTTP 500, which would be retried as an outage. */
-export function throttleWaitMs(reply: Reply): number | undefined {
-  if (reply.status === 500 && INVALID_REQUEST.test(reply.text)) throw refusal(reply, messageOf(reply));
-  return reply.text.includes('accessLimit.reached') ? 60_000 : undefined;
-}
+/** A request that n11 finds invalid is answered with HTTP 500. */
+export const isRefusal = ({ status, text }: Reply): boolean => status === 500 && INVALID_REQUEST.test(text);
+
+export const throttleWaitMs = ({ text }: Reply) => (text.includes('accessLimit.reached') ? 60_000 : undefined);
 
 /** Wrong keys come as HTTP 400 from the order service, and as HTTP 200 over SOAP. */
 export const failureOf = (reply: Reply, message: string | null | undefined): PlatformError =>

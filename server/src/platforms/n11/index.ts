@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { type } from 'arktype';
 import type { Connector } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import { type Keys, type N11Shop, quotas, throttleWaitMs } from './client.ts';
+import { isRefusal, type Keys, type N11Shop, quotas, throttleWaitMs } from './client.ts';
 import { fees } from './fees.ts';
 import { queryProducts, readListings } from './listings.ts';
 import { accept, readOrders } from './orders.ts';
@@ -38,6 +38,7 @@ export const n11: Connector<Keys> = {
   needs: ['category', 'image'],
   fees,
   throttleWaitMs,
+  isRefusal,
 
   // The keys hold no seller number, and a shop's id is stored in the clear.
   shopId: (keys) => createHash('sha256').update(keys.appKey).digest('hex'),

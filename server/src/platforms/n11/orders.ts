@@ -2,34 +2,33 @@ import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
 import type { PlatformRequest } from '../http.ts';
 import type { OrderPart, OrderQuery, UnreadableOrder } from '../orders.ts';
+import { allRows, numberedPages } from '../paging.ts';
 import { id, read, readOrder } from '../replies.ts';
+import { DAY_MS, HOUR_MS } from '../time.ts';
 import { call, type N11Shop } from './client.ts';
 import { lineIdsOf, partOf } from './packages.ts';
 
 /** n11 silently cuts a window to 15 days. */
-const WINDOW_MS = 14 * 86_400_000;
-const CLOCK_SLACK_MS = 3_600_000;
+const WINDOW_MS = 14 * DAY_MS;
+const CLOCK_SLACK_MS = HOUR_MS;
 const EARLIEST_ORDERS = Date.UTC(2024, 10);
-const MAX_PAGES = 2000;
 
 const packagePage = type({ content: type({ 'orderNumber?': 'unknown' }).array(), 'totalPages?': 'number' });
 const lineResults = type({ content: type({ lineId: id, status: 'string', 'reasons?': 'string | null' }).array() });
 
-export async function* packagePages(shop: N11Shop, filter: PlatformRequest['query']) {
-  for (let page = 0; page < MAX_PAGES; page++) {
+export function packagePages(shop: N11Shop, filter: PlatformRequest['query']) {
+  return numberedPages(async (page) => {
     const body = await call(shop, '/rest/delivery/v1/shipmentPackages', { query: { ...filter, page, size: 100 } });
     const { content, totalPages = 0 } = read(packagePage, body);
-    yield content;
-    if (page + 1 >= totalPages || content.length === 0) return;
-  }
-  throw new PlatformError('unreadable', 'The list of orders did not end');
+    return { rows: content, isLast: page + 1 >= totalPages || content.length === 0 };
+  });
 }
 
 const readRows = (rows: { orderNumber?: unknown }[]) =>
   rows.flatMap((row) => readOrder(row.orderNumber, () => [partOf(row)]));
 const readable = (rows: (OrderPart | UnreadableOrder)[]) => rows.filter((row) => 'id' in row);
 const readWholeOrder = async (shop: N11Shop, orderNumber: string) =>
-  readRows((await Array.fromAsync(packagePages(shop, { orderNumber }))).flat());
+  readRows(await allRows(packagePages(shop, { orderNumber })));
 
 const shareGoods = (a: OrderPart, b: OrderPart) => a.lines.some(({ sku }) => b.lines.some((line) => line.sku === sku));
 

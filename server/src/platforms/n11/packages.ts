@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
-import type { OrderPart } from '../orders.ts';
+import { type OrderPart, streetAddress } from '../orders.ts';
 import { amount, id, percent, read } from '../replies.ts';
 import { USUAL_FEES, withFees } from './fees.ts';
 
@@ -68,7 +68,6 @@ export function partOf(row: unknown): OrderPart {
   const lines = status === 'cancelled' ? parcel.lines : standing;
   const history = parcel.packageHistories ?? [];
   const to = parcel.shippingAddress ?? {};
-  const street = to.address ?? '';
   return {
     // A package for location-based delivery has no id.
     id: parcel.id ?? `line-${parcel.lines[0]?.orderLineId}`,
@@ -90,7 +89,7 @@ export function partOf(row: unknown): OrderPart {
     recipient: {
       name: to.fullName || parcel.customerfullName || '',
       phone: to.gsm ?? '',
-      address: to.neighborhood && !street.includes(to.neighborhood) ? `${to.neighborhood}, ${street}` : street,
+      address: streetAddress(to.neighborhood, to.address),
       district: to.district ?? '',
       city: to.city ?? '',
     },

@@ -1,15 +1,12 @@
 import { type } from 'arktype';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import type { RemoteReturn } from '../orders.ts';
+import { allRows, numberedPages } from '../paging.ts';
 import { id, read } from '../replies.ts';
+import { DAY_MS, RETURN_LIFE_MS } from '../time.ts';
 import type { N11Shop } from './client.ts';
 import { packagePages } from './orders.ts';
 import { soap } from './soap.ts';
-
-const DAY_MS = 86_400_000;
-/** The period filters on the day that a return was asked for, so the read goes back as far as one stays open. */
-const RETURN_LIFE_MS = 30 * DAY_MS;
-const MAX_PAGES = 500;
 
 const claim = type({
   claimReturnId: 'string',
@@ -37,19 +34,15 @@ const ENDED: Record<string, RemoteReturn['status']> = {
 
 const dayInTurkey = new Intl.DateTimeFormat('en-GB', { timeZone: 'Europe/Istanbul' });
 
-async function readClaims(shop: N11Shop, search: object): Promise<Claim[]> {
-  const claims: Claim[] = [];
-  for (let currentPage = 0; currentPage < MAX_PAGES; currentPage++) {
+function readClaims(shop: N11Shop, search: object): Promise<Claim[]> {
+  const pages = numberedPages(async (currentPage) => {
     const fields = { searchData: { status: 'ALL', ...search }, pagingData: { currentPage } };
-    const { claimReturnList, pagingData } = read(
-      claimPage,
-      await soap(shop, 'returnService', 'ClaimReturnList', fields),
-    );
-    if (!claimReturnList) break;
-    claims.push(...claimReturnList.claimReturn);
-    if (currentPage + 1 >= Number(pagingData?.pageCount ?? 0)) break;
-  }
-  return claims;
+    const answer = await soap(shop, 'returnService', 'ClaimReturnList', fields);
+    const { claimReturnList, pagingData } = read(claimPage, answer);
+    const rows = claimReturnList ? claimReturnList.claimReturn : [];
+    return { rows, isLast: rows.length === 0 || currentPage + 1 >= Number(pagingData?.pageCount ?? 0) };
+  });
+  return allRows(pages);
 }
 
 /** A return names n11's product and not our stock code; its order has both. */
@@ -83,11 +76,8 @@ export async function readReturns(shop: N11Shop, since: Date): Promise<RemoteRet
 }
 
 export async function approveReturn(shop: N11Shop, { id: claimReturnId, orderNumber }: RemoteReturn): Promise<void> {
-  try {
-    await soap(shop, 'returnService', 'ClaimReturnApprove', { claimReturnId });
-  } catch (error) {
-    if (!(error instanceof PlatformError && error.kind === 'refused')) throw error;
-    const claims = await readClaims(shop, { searchInfoType: 'ORDERID', searchQuery: orderNumber });
-    if (!claims.some((row) => row.claimReturnId === claimReturnId && ENDED[row.status] === 'accepted')) throw error;
-  }
+  const reply = await soap(shop, 'returnService', 'ClaimReturnApprove', { claimReturnId }).catch(caught('refused'));
+  if (!(reply instanceof PlatformError)) return;
+  const claims = await readClaims(shop, { searchInfoType: 'ORDERID', searchQuery: orderNumber });
+  if (!claims.some((row) => row.claimReturnId === claimReturnId && ENDED[row.status] === 'accepted')) throw reply;
 }

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import type { Handle, ItemResult, ListingDraft, ListingRef, Offer, OfferUpdate, WriteOutcome } from '../connector.ts';
 import { id, read, toLira } from '../replies.ts';
+import { refused, vetted } from '../results.ts';
 import { call, type N11Shop } from './client.ts';
 import { readListings } from './listings.ts';
 import { BRAND_ATTRIBUTE_ID } from './taxonomy.ts';
@@ -21,16 +22,12 @@ const taskReport = type({
 
 interface Task<Item> {
   name: 'product-create' | 'price-stock-update';
-  /** One malformed row can reject the whole task. */
   problemOf(item: Item): string | undefined;
   rowOf(item: Item): object;
 }
 
-const refused = (sku: string, reason: string): ItemResult => ({ sku, outcome: 'refused', reason });
-
 async function queue<Item extends ListingRef>(shop: N11Shop, items: Item[], task: Task<Item>): Promise<WriteOutcome> {
-  const { valid = [], invalid = [] } = Object.groupBy(items, (item) => (task.problemOf(item) ? 'invalid' : 'valid'));
-  const results = invalid.map((item) => refused(item.sku, `n11 needs ${task.problemOf(item)}`));
+  const { valid, results } = vetted(items, task.problemOf);
   if (valid.length === 0) return { results };
   const json = { payload: { integrator: INTEGRATOR, skus: valid.map(task.rowOf) } };
   const answer = read(receipt, await call(shop, `/ms/product/tasks/${task.name}`, { method: 'POST', json }));
@@ -63,11 +60,11 @@ export const createListings = (shop: N11Shop, drafts: ListingDraft[]) =>
   queue(shop, drafts, {
     name: 'product-create',
     problemOf(draft) {
-      if (draft.price <= 0n) return 'a price above zero';
-      if (!titleOf(draft)) return `a title of at least ${MIN_TITLE_LENGTH} characters`;
-      if (!Number(draft.category.id)) return 'a mapped category';
-      if (draft.imageUrls.length === 0) return 'a picture';
-      return [0, 1, 10, 20].includes(draft.vatPct) ? undefined : 'a VAT rate of 0, 1, 10 or 20';
+      if (draft.price <= 0n) return 'n11 needs a price above zero';
+      if (!titleOf(draft)) return `n11 needs a title of at least ${MIN_TITLE_LENGTH} characters`;
+      if (!Number(draft.category.id)) return 'n11 needs a mapped category';
+      if (draft.imageUrls.length === 0) return 'n11 needs a picture';
+      return [0, 1, 10, 20].includes(draft.vatPct) ? undefined : 'n11 needs a VAT rate of 0, 1, 10 or 20';
     },
     rowOf: (draft) => ({
       title: titleOf(draft),
@@ -91,7 +88,7 @@ export const createListings = (shop: N11Shop, drafts: ListingDraft[]) =>
 export const updateOffers = (shop: N11Shop, offers: OfferUpdate[]) =>
   queue(shop, offers, {
     name: 'price-stock-update',
-    problemOf: ({ changed, price }) => (changed.price && price <= 0n ? 'a price above zero' : undefined),
+    problemOf: ({ changed, price }) => (changed.price && price <= 0n ? 'n11 needs a price above zero' : undefined),
     rowOf: (offer) => ({
       stockCode: offer.sku,
       ...(offer.changed.price && pricesOf(offer)),

@@ -1,12 +1,11 @@
 import { type } from 'arktype';
+import { leavesIn } from '../category-tree.ts';
 import type { RemoteAttribute, RemoteCategory } from '../connector.ts';
 import { id, read } from '../replies.ts';
 import { call, type N11Shop } from './client.ts';
 
 export const BRAND_ATTRIBUTE_ID = '1';
 
-const branch = type({ id, name: 'string', 'subCategories?': 'unknown[] | null' });
-const tree = type({ categories: 'unknown[]' });
 const attributeList = type({
   categoryAttributes: type({
     attributeId: id,
@@ -19,15 +18,8 @@ const attributeList = type({
   }).array(),
 });
 
-function leavesUnder(node: unknown, above: string[]): RemoteCategory[] {
-  const category = read(branch, node);
-  const path = [...above, category.name];
-  if (!category.subCategories?.length) return [{ id: category.id, name: category.name, path }];
-  return category.subCategories.flatMap((child) => leavesUnder(child, path));
-}
-
 export async function categories(shop: N11Shop): Promise<RemoteCategory[]> {
-  return read(tree, await call(shop, '/cdn/categories')).categories.flatMap((root) => leavesUnder(root, []));
+  return leavesIn(await call(shop, '/cdn/categories'));
 }
 
 /** The brand is left out where it takes free text, since the product's own is sent. */

@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 import { type } from 'arktype';
 import type { Handle, ItemResult, ListingDraft, ListingRef, Shop, WriteOutcome } from '../connector.ts';
+import { caught, PlatformError } from '../errors.ts';
 import { id, read, toLira } from '../replies.ts';
-import { call, type Keys, unlessRefused } from './client.ts';
+import { vetted } from '../results.ts';
+import { call, type Keys } from './client.ts';
 import { readListings } from './listings.ts';
 
 const NO_BATCH = '00000000-0000-0000-0000-000000000000';
@@ -90,13 +92,10 @@ async function turnedAway(shop: Shop<Keys>, drafts: ListingDraft[], errors: stri
   const blamed = named.filter(({ reason }) => reason);
   if (batchId !== NO_BATCH) return { results: await failuresOf(shop, blamed), ticket: { kind: 'create', batchId } };
   const reason = errors.join('; ').slice(0, 500);
-  if (blamed.length === 0)
-    return {
-      results: await failuresOf(
-        shop,
-        drafts.map((draft) => ({ ...draft, reason })),
-      ),
-    };
+  if (blamed.length === 0) {
+    const all = drafts.map((draft) => ({ ...draft, reason }));
+    return { results: await failuresOf(shop, all) };
+  }
   const bystanders = named.filter((draft) => !draft.reason);
   const retries = bystanders.map(({ sku }): ItemResult => ({ sku, outcome: 'later', reason, afterMs: 10_000 }));
   return { results: [...(await failuresOf(shop, blamed)), ...retries] };
@@ -117,15 +116,14 @@ async function submit(shop: Shop<Keys>, drafts: ListingDraft[]): Promise<WriteOu
 }
 
 export async function createListings(shop: Shop<Keys>, drafts: ListingDraft[]): Promise<WriteOutcome> {
-  const refused: ItemResult[] = [];
-  const byBarcode = new Map<string, ListingDraft>();
-  for (const draft of drafts) {
-    const reason = byBarcode.has(draft.barcode) ? 'Another product has the same barcode' : problemWith(draft);
-    if (reason) refused.push({ sku: draft.sku, outcome: 'refused', reason });
-    else byBarcode.set(draft.barcode, draft);
-  }
-  const { results, ticket } = await submit(shop, [...byBarcode.values()]);
-  return { results: [...refused, ...results], ticket };
+  const barcodes = new Set<string>();
+  const { valid, results: refusals } = vetted(drafts, (draft) => {
+    const problem = barcodes.has(draft.barcode) ? 'Another product has the same barcode' : problemWith(draft);
+    if (!problem) barcodes.add(draft.barcode);
+    return problem;
+  });
+  const { results, ticket } = await submit(shop, valid);
+  return { results: [...refusals, ...results], ticket };
 }
 
 /** Stands in for the batch result of a lone product. */
@@ -140,9 +138,9 @@ export async function followBarcodes(shop: Shop<Keys>, ticket: Handle, waiting: 
 export async function checkCreation(shop: Shop<Keys>, ticket: Handle, waiting: ListingRef[]): Promise<WriteOutcome> {
   const query = { BatchRequestId: ticket.batchId };
   const reply = await call(shop, { path: '/product/getProductBatchResult', query, quota: 'reads' }).catch(
-    unlessRefused,
+    caught('refused'),
   );
-  const batch = reply === undefined ? null : read(batchResult, reply).data;
+  const batch = reply instanceof PlatformError ? null : read(batchResult, reply).data;
   if (!batch) return { results: [] };
   if (batch.status === RUNNING) return { results: [], ticket };
 

@@ -1,5 +1,6 @@
 import type { Connector } from '../connector.ts';
-import { forgetToken, type Keys, quotas, throttleWaitMs } from './client.ts';
+import { forgetToken } from '../tokens.ts';
+import { type Keys, quotas, throttleWaitMs } from './client.ts';
 import { checkCreation, createListings, followBarcodes } from './creation.ts';
 import { approved, readListings } from './listings.ts';
 import { checkOffers, OFFERS_PER_REQUEST, updateOffers } from './offers.ts';

@@ -1,9 +1,9 @@
 import { fold } from '@reseller/core';
 import { type } from 'arktype';
 import type { Handle, ItemResult, ListingRef, OfferUpdate, Shop, WriteOutcome } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import { id, read, toLira } from '../replies.ts';
-import { call, type Keys, quotas, unlessRefused } from './client.ts';
+import { call, type Keys, quotas } from './client.ts';
 
 export const OFFERS_PER_REQUEST = 3000;
 const APPLIED = 0;
@@ -80,8 +80,8 @@ export async function updateOffers(shop: Shop<Keys>, offers: OfferUpdate[]): Pro
 async function rowsOf(shop: Shop<Keys>, batchId: string): Promise<Row[] | undefined> {
   const path = `/listing-state/batch-id/${batchId}/lake-projections`;
   const query = { page: 1, pageSize: OFFERS_PER_REQUEST };
-  const reply = await call(shop, { path, query, quota: 'reads' }).catch(unlessRefused);
-  if (reply === undefined) return undefined;
+  const reply = await call(shop, { path, query, quota: 'reads' }).catch(caught('refused'));
+  if (reply instanceof PlatformError) return undefined;
   const { data } = read(resultPage, reply);
   return (data === null || Array.isArray(data) ? read(resultRows, data) : read(nestedRows, data).data) ?? [];
 }

@@ -1,16 +1,16 @@
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import type { OrderPart, OrderQuery } from '../orders.ts';
+import { type OrderPart, type OrderQuery, streetAddress } from '../orders.ts';
+import { numberedPages } from '../paging.ts';
 import { id, read, readOrder } from '../replies.ts';
+import { DAY_MS, TURKEY_OFFSET_MS, timeOf } from '../time.ts';
 import { call, type Keys } from './client.ts';
 
-const DAY_MS = 86_400_000;
 /** Within the month that the platform allows, even in February. */
 const WINDOW_MS = 28 * DAY_MS;
 const MOST_WINDOWS = 7;
 const PAGE_SIZE = 500;
-export const MOST_PAGES = 200;
 const DELIVERY_TTL_MS = 3_600_000;
 
 const STATUSES: Record<number, OrderPart['status']> = {
@@ -76,13 +76,8 @@ export function deliveryOf(shop: Shop<Keys>) {
   });
 }
 
-/** Times without a zone are Turkey's, which is UTC+3 all year. */
-const turkeyMinute = (epochMs: number) => new Date(epochMs + 3 * 3_600_000).toISOString().slice(0, 16);
-
-function timeOf(written: string): Date | undefined {
-  const time = new Date(written.replace(' ', 'T') + (/Z$|[+-]\d\d:\d\d$/.test(written) ? '' : '+03:00'));
-  return time.getTime() > 0 ? time : undefined;
-}
+/** Times without a zone are Turkey's. */
+const turkeyMinute = (epochMs: number) => new Date(epochMs + TURKEY_OFFSET_MS).toISOString().slice(0, 16);
 
 /** Newest first, back to `since`. The first ends tomorrow, because the platform leaves the end out. */
 export function windowsSince(since: Date) {
@@ -101,7 +96,7 @@ function partsOf(row: unknown, isPlatformCargo: boolean): OrderPart[] {
   const recipient = {
     name: to?.nameSurname ?? '',
     phone: to?.phoneNumber ?? '',
-    address: [to?.neighborhoodName, to?.addressDetail].filter(Boolean).join(', '),
+    address: streetAddress(to?.neighborhoodName, to?.addressDetail),
     district: to?.districtName ?? '',
     city: to?.cityName ?? '',
   };
@@ -117,7 +112,7 @@ function partsOf(row: unknown, isPlatformCargo: boolean): OrderPart[] {
       replaces: [],
       status,
       placedAt,
-      shipBy: timeOf(item.estimatedShippingDate ?? ''),
+      shipBy: timeOf(item.estimatedShippingDate),
       lines: [{ barcode: product.code, sku: product.stockCode || undefined, qty, revenue }],
       recipient,
       platformBillsParcel: isPlatformCargo,
@@ -136,26 +131,23 @@ async function readPage(shop: Shop<Keys>, filter: object, pageNumber: number) {
   const rows = read(orderList, reply).data ?? [];
   const isPlatformCargo = rows.length > 0 && (await deliveryOf(shop)).isPlatformCargo;
   const parts = rows.flatMap((row) => readOrder(row.orderNumber, () => partsOf(row, isPlatformCargo)));
-  return { parts, isLast: rows.length < PAGE_SIZE };
+  return { rows: parts, isLast: rows.length < PAGE_SIZE };
 }
 
 /** Every line of the order that `part` is in, as it stands now. */
 export async function rereadOrder(shop: Shop<Keys>, { orderNumber, placedAt }: OrderPart) {
   const startDate = turkeyMinute(placedAt.getTime() - DAY_MS);
   const endDate = turkeyMinute(placedAt.getTime() + DAY_MS);
-  return (await readPage(shop, { orderNumber: Number(orderNumber), startDate, endDate }, 1)).parts;
+  return (await readPage(shop, { orderNumber: Number(orderNumber), startDate, endDate }, 1)).rows;
 }
 
 /** There is no filter by time of change, so four weeks are read whole, and older open orders one by one. */
 export async function* readOrders(shop: Shop<Keys>, { since, open }: OrderQuery) {
   const unseen = new Map<string | null, OrderPart>(open.map((part) => [part.orderNumber, part]));
   for (const window of windowsSince(since)) {
-    for (let pageNumber = 1; ; pageNumber++) {
-      if (pageNumber > MOST_PAGES) throw new PlatformError('unreadable', 'There are too many orders to read');
-      const { parts, isLast } = await readPage(shop, window, pageNumber);
+    for await (const parts of numberedPages((page) => readPage(shop, window, page + 1))) {
       for (const { orderNumber } of parts) unseen.delete(orderNumber);
       yield parts;
-      if (isLast) break;
     }
   }
   for (const part of unseen.values()) yield await rereadOrder(shop, part);

@@ -1,10 +1,11 @@
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import type { OrderPart, RemoteReturn } from '../orders.ts';
+import { allRows, numberedPages } from '../paging.ts';
 import { id, read } from '../replies.ts';
 import { call, type Keys } from './client.ts';
-import { MOST_PAGES, windowsSince } from './orders.ts';
+import { windowsSince } from './orders.ts';
 
 const PAGE_SIZE = 100;
 const PENDING = 1;
@@ -31,16 +32,14 @@ const refundRow = type({
 const refundPage = type({ data: type({ refundList: refundRow.array().or('null') }).or('null') });
 
 /** Returns and requests to cancel are listed alike. Their `totalPages` cannot be trusted. */
-async function refundRows(shop: Shop<Keys>, path: string, filter: object) {
-  const rows: (typeof refundRow.infer)[] = [];
-  for (let pageNumber = 1; pageNumber <= MOST_PAGES; pageNumber++) {
-    const json = { ...filter, pageSize: PAGE_SIZE, pageNumber };
+function refundRows(shop: Shop<Keys>, path: string, filter: object) {
+  const pages = numberedPages(async (page) => {
+    const json = { ...filter, pageSize: PAGE_SIZE, pageNumber: page + 1 };
     const reply = await call(shop, { method: 'POST', path, json, quota: 'orders', repeatable: true });
-    const page = read(refundPage, reply).data?.refundList ?? [];
-    rows.push(...page);
-    if (page.length < PAGE_SIZE) break;
-  }
-  return rows;
+    const rows = read(refundPage, reply).data?.refundList ?? [];
+    return { rows, isLast: rows.length < PAGE_SIZE };
+  });
+  return allRows(pages);
 }
 
 export async function readReturns(shop: Shop<Keys>, since: Date): Promise<RemoteReturn[]> {
@@ -66,13 +65,11 @@ export async function readReturns(shop: Shop<Keys>, since: Date): Promise<Remote
 
 export async function approveReturn(shop: Shop<Keys>, claim: RemoteReturn): Promise<void> {
   const json = { refundId: claim.id, status: APPROVE };
-  try {
-    await call(shop, { method: 'POST', path: '/order/updateRefund', json, quota: 'orders' });
-  } catch (error) {
-    if (!(error instanceof PlatformError) || error.kind !== 'refused') throw error;
-    const now = await readReturns(shop, new Date(claim.handle.listedFrom ?? Date.now()));
-    if (!now.some(({ id, status }) => id === claim.id && status === 'accepted')) throw error;
-  }
+  const path = '/order/updateRefund';
+  const reply = await call(shop, { method: 'POST', path, json, quota: 'orders' }).catch(caught('refused'));
+  if (!(reply instanceof PlatformError)) return;
+  const now = await readReturns(shop, new Date(claim.handle.listedFrom ?? Date.now()));
+  if (!now.some(({ id, status }) => id === claim.id && status === 'accepted')) throw reply;
 }
 
 /** Grants the buyer's own request to cancel a line. Such a request names the barcode, not the line. */

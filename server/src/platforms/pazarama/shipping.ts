@@ -1,8 +1,8 @@
 import { carrierNamed, fold } from '@reseller/core';
 import type { Shop } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
-import type { OrderPart, Shipment } from '../orders.ts';
-import { call, type Keys, unlessRefused } from './client.ts';
+import { caught, PlatformError } from '../errors.ts';
+import { isUnshipped, type OrderPart, type Shipment } from '../orders.ts';
+import { call, type Keys } from './client.ts';
 import { deliveryOf, rereadOrder } from './orders.ts';
 import { grantCancellation } from './refunds.ts';
 
@@ -30,7 +30,7 @@ async function prepare(shop: Shop<Keys>, parts: OrderPart[]): Promise<OrderPart[
     throw new PlatformError('refused', 'A line of this order was cancelled on Pazarama');
   }
   for (const line of lines) if (line.status === 'ready') await setStatus(shop, line, PREPARING);
-  return lines.filter(({ status }) => status === 'ready' || status === 'accepted');
+  return lines.filter(isUnshipped);
 }
 
 export async function accept(shop: Shop<Keys>, parts: OrderPart[]): Promise<void> {
@@ -64,7 +64,8 @@ async function cancelLine(shop: Shop<Keys>, line: OrderPart): Promise<void> {
   if (line.handle.status === BUYER_ASKS_TO_CANCEL) return grantCancellation(shop, line);
   if (line.status === 'ready') {
     // Whether a new line may be given up without being accepted first is not known.
-    if (await setStatus(shop, line, NOT_SUPPLIED).catch(unlessRefused)) return;
+    const reply = await setStatus(shop, line, NOT_SUPPLIED).catch(caught('refused'));
+    if (!(reply instanceof PlatformError)) return;
     await setStatus(shop, line, PREPARING);
   }
   await setStatus(shop, line, NOT_SUPPLIED);

@@ -2,13 +2,14 @@ import { type ArkErrors, type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
 import type { Reply } from '../http.ts';
+import { allRows, cursorPages } from '../paging.ts';
 import { read, refusal } from '../replies.ts';
+import { withToken } from '../tokens.ts';
 
 export type Keys = { shopDomain?: string; clientId?: string; clientSecret?: string; accessToken?: string };
 export type ShopifyShop = Shop<Keys>;
 
 const API_VERSION = '2026-10';
-const TOKEN_MARGIN_MS = 60_000;
 /** 402 is a frozen store and 423 a locked one: like wrong keys, only their owner can mend them. */
 const CLOSED_STORE_STATUSES = [402, 404, 423];
 
@@ -56,25 +57,21 @@ function messageOf({ json, text }: Reply): string | undefined {
 
 const keysRefused = (reply: Reply) => new PlatformError('auth', refusal(reply, messageOf(reply)).message);
 
-async function tokenOf(shop: ShopifyShop): Promise<string> {
+function readToken(reply: Reply) {
+  if (!reply.ok) throw keysRefused(reply);
+  const { access_token, expires_in } = read(Token, reply.json);
+  return { token: access_token, lifeS: expires_in };
+}
+
+function signed(shop: ShopifyShop, send: (token: string) => Promise<Reply>): Promise<Reply> {
   const { clientId, clientSecret, accessToken } = shop.keys;
-  if (!clientId || !clientSecret) {
-    if (accessToken) return accessToken;
-    throw new PlatformError('auth', "Enter the app's client ID and client secret, or an older app's access token");
-  }
-  return shop.remember('token', async () => {
+  if (clientId && clientSecret) {
+    const url = `https://${domainOf(shop.keys)}/admin/oauth/access_token`;
     const form = { grant_type: 'client_credentials', client_id: clientId, client_secret: clientSecret };
-    const reply = await shop.http.send({
-      method: 'POST',
-      url: `https://${domainOf(shop.keys)}/admin/oauth/access_token`,
-      headers: { 'content-type': 'application/x-www-form-urlencoded' },
-      body: new URLSearchParams(form).toString(),
-      repeatable: true,
-    });
-    if (!reply.ok) throw keysRefused(reply);
-    const token = read(Token, reply.json);
-    return { value: token.access_token, ttlMs: token.expires_in * 1000 - TOKEN_MARGIN_MS };
-  });
+    return withToken(shop, { url, form, read: readToken, lapsedStatus: 401 }, send);
+  }
+  if (accessToken) return send(accessToken);
+  throw new PlatformError('auth', "Enter the app's client ID and client secret, or an older app's access token");
 }
 
 export interface Operation {
@@ -89,19 +86,15 @@ export async function graphql<T>(
   reader: (data: unknown) => T | ArkErrors,
   { query, variables, repeatable = query.startsWith('query') }: Operation,
 ): Promise<T> {
-  const send = async () =>
+  const reply = await signed(shop, (token) =>
     shop.http.send({
       method: 'POST',
       url: `https://${domainOf(shop.keys)}/admin/api/${API_VERSION}/graphql.json`,
-      headers: { 'x-shopify-access-token': await tokenOf(shop) },
+      headers: { 'x-shopify-access-token': token },
       json: { query, variables },
       repeatable,
-    });
-  let reply = await send();
-  if (reply.status === 401 && shop.keys.clientSecret) {
-    shop.forget('token');
-    reply = await send();
-  }
+    }),
+  );
   if (CLOSED_STORE_STATUSES.includes(reply.status)) throw keysRefused(reply);
   if (!reply.ok) throw refusal(reply, messageOf(reply));
 
@@ -145,21 +138,12 @@ export async function forEachAliased<Item, T>(
   return items.map((item, at) => [item, read(reader, data[`item${at}`])]);
 }
 
-/** Shopify itself stops at 25,000 objects. */
-const MAX_PAGES = 1000;
+type LoadPage<T> = (after: string | null) => Promise<{ nodes: T[]; pageInfo: typeof PageInfo.infer }>;
 
-export async function* pagesOf<T>(
-  load: (after: string | null) => Promise<{ nodes: T[]; pageInfo: typeof PageInfo.infer }>,
-): AsyncGenerator<T[]> {
-  let after: string | null = null;
-  for (let page = 0; page < MAX_PAGES; page++) {
-    const { nodes, pageInfo } = await load(after);
-    yield nodes;
-    if (!pageInfo.hasNextPage) return;
-    after = pageInfo.endCursor;
-  }
-  throw new PlatformError('unreadable', `Shopify's list did not end after ${MAX_PAGES} pages`);
-}
+export const pagesOf = <T>(load: LoadPage<T>) =>
+  cursorPages(async (after) => {
+    const { nodes, pageInfo } = await load(after ?? null);
+    return { rows: nodes, next: pageInfo.hasNextPage ? pageInfo.endCursor : null };
+  });
 
-export const allPagesOf = async <T>(load: Parameters<typeof pagesOf<T>>[0]): Promise<T[]> =>
-  (await Array.fromAsync(pagesOf(load))).flat();
+export const allPagesOf = <T>(load: LoadPage<T>): Promise<T[]> => allRows(pagesOf(load));

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import type { BuyboxStanding, ListingRef, RemoteListing } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { numberedPages } from '../paging.ts';
 import { amount, chunked, id, percent, read } from '../replies.ts';
 import { call, callList, type TrendyolShop } from './client.ts';
 
@@ -11,7 +11,6 @@ const BARCODES_PER_FILTER = 50;
 const FEW_BARCODES = 2;
 const UNAPPROVED_PAGE_SIZE = 1000;
 const NUMBERED_PAGES = 10;
-const MAX_UNAPPROVED_PAGES = 200;
 
 /** Trendyol drops a barcode's spaces, and knows it only in that form from then on. */
 export const barcodeOf = ({ barcode }: ListingRef): string => barcode.replaceAll(' ', '');
@@ -81,15 +80,16 @@ function reviewOf({ status, rejectReasonDetails }: typeof unapprovedRow.infer): 
 /** Never filtered by status or date, which has hidden waiting products. */
 async function findUnapproved(shop: TrendyolShop, barcode: string | undefined, found: Found): Promise<void> {
   let nextPageToken: string | undefined;
-  for (let page = 0; page < MAX_UNAPPROVED_PAGES; page++) {
+  const pages = numberedPages(async (page) => {
     const query = { barcode, size: UNAPPROVED_PAGE_SIZE, ...(page < NUMBERED_PAGES ? { page } : { nextPageToken }) };
     const body = await callList(shop, { path: `${PRODUCTS}/unapproved`, query, quota: 'listings' });
     const { content, totalPages, nextPageToken: token } = read(unapprovedPage, body);
-    for (const row of content) if (!found.has(row.barcode)) found.set(row.barcode, reviewOf(row));
-    if (content.length < UNAPPROVED_PAGE_SIZE || page + 1 === totalPages) return;
     nextPageToken = token ?? undefined;
+    return { rows: content, isLast: content.length < UNAPPROVED_PAGE_SIZE || page + 1 === totalPages };
+  });
+  for await (const rows of pages) {
+    for (const row of rows) if (!found.has(row.barcode)) found.set(row.barcode, reviewOf(row));
   }
-  throw new PlatformError('unreadable', 'The list of unapproved products did not end');
 }
 
 export async function readListings(shop: TrendyolShop, listings: ListingRef[]): Promise<RemoteListing[]> {

@@ -3,17 +3,17 @@ import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
 import type { Reply } from '../http.ts';
 import type { OrderPart, OrderQuery } from '../orders.ts';
+import { cursorPages } from '../paging.ts';
 import { read, readOrder } from '../replies.ts';
+import { DAY_MS, TURKEY_OFFSET_MS } from '../time.ts';
 import { call, messageOf, send, type TrendyolShop } from './client.ts';
-import { ISTANBUL_OFFSET_MS, lineQuantitiesOf, partOf } from './packages.ts';
+import { lineQuantitiesOf, partOf } from './packages.ts';
 
 export const ORDERS = '/order/sellers/{seller}';
 
-const DAY_MS = 86_400_000;
 const WINDOW_MS = 14 * DAY_MS;
 const HISTORY_MS = 89 * DAY_MS;
 const STREAM_GAP_MS = 5000;
-const MAX_PAGES = 1000;
 
 const packagePage = type({
   content: type({ 'orderNumber?': 'unknown' }).array(),
@@ -23,33 +23,26 @@ const packagePage = type({
 const labelReply = type({ data: type({ label: 'string' }).array().atLeastLength(1) });
 
 /** Which zone the date filters are read in is not settled, so windows end late enough for either. */
-const windowEnd = () => Date.now() + ISTANBUL_OFFSET_MS;
+export const windowEnd = () => Date.now() + TURKEY_OFFSET_MS;
 
-async function* readWindow(shop: TrendyolShop, lastModifiedStartDate: number, lastModifiedEndDate: number) {
-  let nextCursor: string | undefined;
-  for (let pages = 0; pages < MAX_PAGES; pages++) {
+function readWindow(shop: TrendyolShop, lastModifiedStartDate: number, lastModifiedEndDate: number) {
+  return cursorPages(async (nextCursor) => {
+    if (nextCursor) await shop.http.pause(STREAM_GAP_MS);
     const query = { lastModifiedStartDate, lastModifiedEndDate, size: 200, nextCursor };
     const page = read(packagePage, await call(shop, { path: `${ORDERS}/orders/stream`, query, quota: 'orders' }));
-    yield page.content.flatMap((row) => readOrder(row.orderNumber, () => [partOf(row)]));
-    if (!page.hasMore) return;
-    if (!page.nextCursor) break;
-    nextCursor = page.nextCursor;
-    await shop.http.pause(STREAM_GAP_MS);
-  }
-  throw new PlatformError('unreadable', 'The list of orders did not end');
+    if (page.hasMore && !page.nextCursor) throw new PlatformError('unreadable', 'The list of orders broke off');
+    const rows = page.content.flatMap((row) => readOrder(row.orderNumber, () => [partOf(row)]));
+    return { rows, next: page.hasMore ? page.nextCursor : null };
+  });
 }
 
 export async function* readOrders(shop: TrendyolShop, { since }: OrderQuery) {
-  // Trendyol has left new orders out of its answers for hours, so a whole window is read again once a day.
-  const sweep = await shop.remember('order sweep', async () => ({ value: { isDue: true }, ttlMs: DAY_MS }));
   const end = windowEnd();
-  const wanted = Math.min(since.getTime(), sweep.isDue ? end - WINDOW_MS : end);
-  const start = Math.max(wanted, end - HISTORY_MS);
+  const start = Math.max(since.getTime(), end - HISTORY_MS);
   for (let from = start; from < end; from += WINDOW_MS) {
     if (from > start) await shop.http.pause(STREAM_GAP_MS);
     yield* readWindow(shop, from, Math.min(from + WINDOW_MS, end));
   }
-  sweep.isDue = false;
 }
 
 /**

@@ -3,9 +3,7 @@ import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
 import type { OrderPart, OrderPartLine } from '../orders.ts';
 import { amount, id, percent, read } from '../replies.ts';
-
-/** `orderDate` alone is Istanbul's wall clock written as if it were UTC. */
-export const ISTANBUL_OFFSET_MS = 3 * 3_600_000;
+import { TURKEY_OFFSET_MS } from '../time.ts';
 
 const STATUSES: Record<string, OrderPart['status']> = {
   awaiting: 'unpaid',
@@ -100,7 +98,8 @@ export function partOf(row: unknown): OrderPart {
     status,
     // A partial cancellation cancels the whole package, and the rest comes back later as a new one.
     mayBeReplaced: status === 'cancelled' && lines.reduce((units, line) => units + line.quantity, 0) > 1,
-    placedAt: new Date(parcel.orderDate - ISTANBUL_OFFSET_MS),
+    // This time alone is Istanbul's wall clock written as if it were UTC.
+    placedAt: new Date(parcel.orderDate - TURKEY_OFFSET_MS),
     changedAt: dateOf(parcel.lastModifiedDate),
     shipBy: dateOf(parcel.agreedDeliveryDate),
     lines: lines.map(lineOf),

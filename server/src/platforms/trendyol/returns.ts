@@ -1,15 +1,12 @@
 import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
 import type { PlatformRequest } from '../http.ts';
-import type { RemoteReturn } from '../orders.ts';
+import { type RemoteReturn, returnOfUnits } from '../orders.ts';
+import { allRows, numberedPages } from '../paging.ts';
 import { id, read } from '../replies.ts';
+import { RETURN_LIFE_MS } from '../time.ts';
 import { call, callList, type TrendyolShop } from './client.ts';
-import { ORDERS } from './orders.ts';
-import { ISTANBUL_OFFSET_MS } from './packages.ts';
-
-/** The dates may filter on a claim's creation, so the read goes back as far as one stays open. */
-const CLAIM_LIFE_MS = 30 * 86_400_000;
-const MAX_PAGES = 200;
+import { ORDERS, windowEnd } from './orders.ts';
 
 const claimRow = type({
   claimId: id,
@@ -43,33 +40,24 @@ const unitsOf = (claim: typeof claimRow.infer) =>
     })),
   );
 
-function returnOf(claim: typeof claimRow.infer): RemoteReturn {
-  const all = unitsOf(claim);
-  const standing = all.filter((unit) => unit.status !== 'withdrawn');
-  const units = standing.length > 0 ? standing : all;
-  return {
-    id: claim.claimId,
-    orderNumber: claim.orderNumber,
-    status: units.some((unit) => unit.status === 'open') ? 'open' : (units[0]?.status ?? 'withdrawn'),
-    reason: units[0]?.reason ?? '',
-    lines: [...Map.groupBy(units, (unit) => unit.barcode)].map(([barcode, same]) => ({ barcode, qty: same.length })),
-    handle: {},
-  };
-}
+const returnOf = (claim: typeof claimRow.infer): RemoteReturn => ({
+  id: claim.claimId,
+  orderNumber: claim.orderNumber,
+  ...returnOfUnits(unitsOf(claim)),
+  handle: {},
+});
 
-async function readClaims(shop: TrendyolShop, filter: PlatformRequest['query']) {
-  const claims: (typeof claimRow.infer)[] = [];
-  for (let page = 0; page < MAX_PAGES; page++) {
+function readClaims(shop: TrendyolShop, filter: PlatformRequest['query']) {
+  const pages = numberedPages(async (page) => {
     const query = { ...filter, page, size: 50 };
     const found = read(claimPage, await callList(shop, { path: `${ORDERS}/claims`, query, quota: 'claims' }));
-    claims.push(...(found.content ?? []));
-    if (page + 1 >= (found.totalPages ?? 0)) break;
-  }
-  return claims;
+    return { rows: found.content ?? [], isLast: page + 1 >= (found.totalPages ?? 0) };
+  });
+  return allRows(pages);
 }
 
 export async function readReturns(shop: TrendyolShop, since: Date): Promise<RemoteReturn[]> {
-  const window = { startDate: Math.max(since.getTime() - CLAIM_LIFE_MS, 0), endDate: Date.now() + ISTANBUL_OFFSET_MS };
+  const window = { startDate: Math.max(since.getTime() - RETURN_LIFE_MS, 0), endDate: windowEnd() };
   return (await readClaims(shop, window)).map(returnOf);
 }
 

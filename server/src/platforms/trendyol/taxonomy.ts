@@ -1,12 +1,10 @@
 import { type } from 'arktype';
+import { leavesIn } from '../category-tree.ts';
 import type { Named, RemoteAttribute, RemoteCategory } from '../connector.ts';
+import { allRows, numberedPages } from '../paging.ts';
 import { id, read } from '../replies.ts';
 import { call, callList, type TrendyolShop } from './client.ts';
 
-const MAX_VALUE_PAGES = 50;
-
-const categoryNodes = type({ id, name: 'string', 'subCategories?': 'unknown[] | null' }).array();
-const categoryTree = type({ categories: 'unknown[]' });
 const brandList = type({ id, name: 'string' }).array();
 const attributeList = type({
   categoryAttributes: type({
@@ -26,16 +24,8 @@ const valuePage = type({
   }).array(),
 });
 
-function leavesOf(nodes: unknown[], above: string[]): RemoteCategory[] {
-  return read(categoryNodes, nodes).flatMap(({ id, name, subCategories }) => {
-    const path = [...above, name];
-    return subCategories?.length ? leavesOf(subCategories, path) : { id, name, path };
-  });
-}
-
 export async function categories(shop: TrendyolShop): Promise<RemoteCategory[]> {
-  const tree = await call(shop, { path: '/product/product-categories', quota: 'taxonomy' });
-  return leavesOf(read(categoryTree, tree).categories, []);
+  return leavesIn(await call(shop, { path: '/product/product-categories', quota: 'taxonomy' }));
 }
 
 export async function brands(shop: TrendyolShop, name: string): Promise<Named[]> {
@@ -44,16 +34,15 @@ export async function brands(shop: TrendyolShop, name: string): Promise<Named[]>
 }
 
 async function valuesAt(shop: TrendyolShop, path: string): Promise<Named[]> {
-  const values: Named[] = [];
-  for (let page = 0; page < MAX_VALUE_PAGES; page++) {
+  const pages = numberedPages(async (page) => {
     const body = await callList(shop, { path, query: { page, size: 1000 }, quota: 'taxonomy' });
     const { content, totalPages = 0 } = read(valuePage, body);
-    for (const value of content) {
-      values.push({ id: value.attributeValueId, name: value.attributeValue ?? value.attributeValueName ?? '' });
-    }
-    if (page + 1 >= totalPages) break;
-  }
-  return values;
+    return { rows: content, isLast: page + 1 >= totalPages };
+  });
+  return (await allRows(pages)).map((value) => ({
+    id: value.attributeValueId,
+    name: value.attributeValue ?? value.attributeValueName ?? '',
+  }));
 }
 
 export async function attributes(shop: TrendyolShop, categoryId: string): Promise<RemoteAttribute[]> {

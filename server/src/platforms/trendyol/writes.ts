@@ -3,6 +3,7 @@ import { type } from 'arktype';
 import type { Handle, ItemResult, ListingDraft, ListingRef, OfferUpdate, WriteOutcome } from '../connector.ts';
 import type { Reply } from '../http.ts';
 import { read, toLira } from '../replies.ts';
+import { vetted } from '../results.ts';
 import { bodyOf, send, type TrendyolShop } from './client.ts';
 import { barcodeOf, PRODUCTS, readListings } from './listings.ts';
 
@@ -38,14 +39,15 @@ const afterRepeatWindow = ({ sku }: ListingRef): ItemResult => ({
 });
 
 function problemOf(draft: ListingDraft): string | undefined {
-  if (!/^[\p{L}\d._-]{1,40}$/u.test(barcodeOf(draft))) return 'a barcode of up to 40 letters, digits and . - _';
-  if (draft.title.length > 100) return 'a title of at most 100 characters';
-  if (draft.sku.length > 100) return 'a stock code of at most 100 characters';
-  if (draft.description.length > 30_000) return 'a description of at most 30,000 characters';
-  if (![0, 1, 10, 20].includes(draft.vatPct)) return 'a VAT rate of 0, 1, 10 or 20';
-  if (!Number(draft.brand.id) || !Number(draft.category.id)) return 'a mapped brand and category';
-  if (draft.imageUrls.length === 0) return 'a picture';
-  return draft.price > 0n ? undefined : 'a price above zero';
+  if (!/^[\p{L}\d._-]{1,40}$/u.test(barcodeOf(draft)))
+    return 'Trendyol needs a barcode of up to 40 letters, digits and . - _';
+  if (draft.title.length > 100) return 'Trendyol needs a title of at most 100 characters';
+  if (draft.sku.length > 100) return 'Trendyol needs a stock code of at most 100 characters';
+  if (draft.description.length > 30_000) return 'Trendyol needs a description of at most 30,000 characters';
+  if (![0, 1, 10, 20].includes(draft.vatPct)) return 'Trendyol needs a VAT rate of 0, 1, 10 or 20';
+  if (!Number(draft.brand.id) || !Number(draft.category.id)) return 'Trendyol needs a mapped brand and category';
+  if (draft.imageUrls.length === 0) return 'Trendyol needs a picture';
+  return draft.price > 0n ? undefined : 'Trendyol needs a price above zero';
 }
 
 function productOf(draft: ListingDraft) {
@@ -72,12 +74,7 @@ function productOf(draft: ListingDraft) {
 }
 
 export async function createListings(shop: TrendyolShop, drafts: ListingDraft[]): Promise<WriteOutcome> {
-  const results: ItemResult[] = [];
-  const valid = drafts.filter((draft) => {
-    const problem = problemOf(draft);
-    if (problem) results.push({ sku: draft.sku, outcome: 'refused', reason: `Trendyol needs ${problem}` });
-    return !problem;
-  });
+  const { valid, results } = vetted(drafts, problemOf);
   if (valid.length === 0) return { results };
   const reply = await send(shop, {
     method: 'POST',

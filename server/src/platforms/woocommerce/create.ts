@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 import type { ItemResult, ListingDraft, WriteOutcome } from '../connector.ts';
-import { PlatformError } from '../errors.ts';
+import { caught, PlatformError } from '../errors.ts';
 import { chunked, read } from '../replies.ts';
+import { refused } from '../results.ts';
 import { call, failureOf, LOOKUP_TTL_MS, PAGE_SIZE, send, settingOf, WooError, type WooShop } from './client.ts';
 import {
   findBySku,
@@ -51,12 +52,8 @@ export async function createListings(shop: WooShop, drafts: ListingDraft[]): Pro
 }
 
 async function unlessRefused(drafts: ListingDraft[], creating: Promise<ItemResult[]>): Promise<ItemResult[]> {
-  try {
-    return await creating;
-  } catch (error) {
-    if (!(error instanceof PlatformError) || error.kind !== 'refused') throw error;
-    return drafts.map(({ sku }) => ({ sku, outcome: 'refused', reason: error.message }));
-  }
+  const results = await creating.catch(caught('refused'));
+  return results instanceof PlatformError ? drafts.map(({ sku }) => refused(sku, results.message)) : results;
 }
 
 async function createSimple(shop: WooShop, drafts: ListingDraft[]): Promise<ItemResult[]> {

@@ -1,11 +1,9 @@
 import { CURRENCY, divideRounded } from '@reseller/core';
 import { type } from 'arktype';
-import { PlatformError } from '../errors.ts';
 import type { GoodsRef, OrderPart, OrderQuery, RemoteReturn } from '../orders.ts';
+import { numberedPages } from '../paging.ts';
 import { amount, id, read, readOrder } from '../replies.ts';
 import { call, LOOKUP_TTL_MS, MetaData, PAGE_SIZE, type WooShop } from './client.ts';
-
-const MAX_PAGES = 500;
 
 /** A plugin's own status is not here, and its orders are left alone. */
 const STATUSES: Record<string, OrderPart['status']> = {
@@ -68,8 +66,8 @@ function goodsOf({ sku, product_id, variation_id }: typeof Goods.infer): GoodsRe
 const metaOf = (fields: typeof MetaData.infer | undefined, key: string) =>
   String(fields?.find((field) => field.key === key)?.value ?? '');
 
-async function* pagesOf(shop: WooShop, since: Date, status?: string) {
-  for (let page = 1; page <= MAX_PAGES; page++) {
+function pagesOf(shop: WooShop, since: Date, status?: string) {
+  return numberedPages(async (index) => {
     const query = {
       // With a `Z` as well as `dates_are_gmt`, the store shifts the time twice and hides hours of orders.
       modified_after: since.toISOString().slice(0, 19),
@@ -81,13 +79,11 @@ async function* pagesOf(shop: WooShop, since: Date, status?: string) {
       dp: 2,
       status,
       per_page: PAGE_SIZE,
-      page,
+      page: index + 1,
     };
-    const orders = read(RawOrders, await call(shop, '/orders', { query }));
-    yield orders;
-    if (orders.length < PAGE_SIZE) return;
-  }
-  throw new PlatformError('unreadable', `The store's orders did not end after ${MAX_PAGES} pages`);
+    const rows = read(RawOrders, await call(shop, '/orders', { query }));
+    return { rows, isLast: rows.length < PAGE_SIZE };
+  });
 }
 
 /** Unread, so that a broken refund fails only its own order. */
