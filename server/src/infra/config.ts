@@ -53,7 +53,7 @@ const environment = Joi.object({
   DATABASE_URL: url('postgres', 'postgresql'),
   REDIS_URL: url('redis', 'rediss'),
   MASTER_KEY: text,
-  TRUSTED_PROXIES: Joi.number().integer().min(0).max(10).empty('').default(0),
+  TRUSTED_PROXIES: Joi.number().integer().min(0).max(10).empty(''),
   LOG_LEVEL: text.valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   METRICS_TOKEN: text.min(16),
   IYZICO_API_KEY: text,
@@ -77,7 +77,8 @@ export function readConfig(env: NodeJS.ProcessEnv, defaultDataDir: string): Conf
     databaseUrl: value.DATABASE_URL,
     redisUrl: value.REDIS_URL,
     masterKey: value.MASTER_KEY,
-    trustedProxies: value.TRUSTED_PROXIES,
+    // We speak no TLS, so an https address has a proxy. Unbelieved, it would make every caller one guesser.
+    trustedProxies: value.TRUSTED_PROXIES ?? (value.PUBLIC_URL?.startsWith('https:') ? 1 : 0),
     logLevel: value.LOG_LEVEL,
     metricsToken: value.METRICS_TOKEN,
     iyzico: value.IYZICO_API_KEY && {

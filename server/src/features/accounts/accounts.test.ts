@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { refusal } from '../../../test/support/client.ts';
 import { PASSWORD, startWorld } from '../../../test/support/world.ts';
 
-const world = await startWorld({ worker: false, env: { TRUSTED_PROXIES: '1' } });
+// An https address means a proxy in front, with no further setting.
+const world = await startWorld({ worker: false, env: { PUBLIC_URL: 'https://shop.example' } });
 
 async function signInFrom(address, login, password, code?) {
   const response = await fetch(`${world.url}/api/v1/sessions`, {
@@ -76,16 +77,46 @@ test('a guesser behind the proxy is throttled, while the member still signs in',
   expect((await signInFrom('192.0.2.7', username, PASSWORD)).status).toBe(201);
 });
 
-test('staff with a second factor need a code, and each code works once', async () => {
-  const body = { username: 'depo', email: 'depo@example.com', password: PASSWORD, role: 'staff' };
+async function staffWithSecondFactor(username) {
+  const body = { username, email: `${username}@example.com`, password: PASSWORD, role: 'staff' };
   await world.staff.api('POST /admin/users', { body });
-  const { api } = await world.signIn('depo');
+  const { api } = await world.signIn(username);
   const totp = new TOTP({ secret: (await api('POST /me/second-factor', { body: { password: PASSWORD } })).secret });
   await api('PUT /me/second-factor', { body: { enabled: true, code: totp.generate() } });
+  return { nextCode: () => totp.generate({ timestamp: Date.now() + 30_000 }) };
+}
+
+test('staff with a second factor need a code, and each code works once', async () => {
+  const { nextCode } = await staffWithSecondFactor('depo');
   expect((await signInFrom('192.0.2.8', 'depo', PASSWORD)).error.code).toBe('code_required');
-  const next = totp.generate({ timestamp: Date.now() + 30_000 });
+  const next = nextCode();
   expect((await signInFrom('192.0.2.8', 'depo', PASSWORD, next)).status).toBe(201);
   expect((await signInFrom('192.0.2.8', 'depo', PASSWORD, next)).status).toBe(401);
+});
+
+test('wrong codes are counted across addresses, and only from those who know the password', async () => {
+  const { nextCode } = await staffWithSecondFactor('kasa');
+  const guessFromMany = async (password) => {
+    const guesses = Array.from({ length: 12 }, (_, at) => signInFrom(`198.51.100.${at}`, 'kasa', password, 'abcdef'));
+    return (await Promise.all(guesses)).filter(({ status }) => status === 429).length;
+  };
+  expect(await guessFromMany('guess')).toBe(0);
+  expect((await signInFrom('192.0.2.9', 'kasa', PASSWORD, nextCode())).status).toBe(201);
+  expect(await guessFromMany(PASSWORD)).toBe(2);
+});
+
+test('a session ends after 30 days unused, and a staff one after 3', async () => {
+  const [member, staff] = [await world.reseller(), await world.signIn(world.staff.username)];
+  async function answerAfter(days, { api, sessionId }) {
+    const lastSeenAt = new Date(Date.now() - days * 86_400_000);
+    await world.ctx.db.updateTable('sessions').set({ lastSeenAt }).where('id', '=', sessionId).execute();
+    return api('GET /me').then(
+      () => 'ok',
+      ({ code }) => code,
+    );
+  }
+  expect([await answerAfter(29, member), await answerAfter(31, member)]).toEqual(['ok', 'session_ended']);
+  expect([await answerAfter(2, staff), await answerAfter(4, staff)]).toEqual(['ok', 'session_ended']);
 });
 
 test('the staff log holds each action and its outcome, without passwords', async () => {

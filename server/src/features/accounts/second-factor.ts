@@ -1,6 +1,7 @@
 import { ApiError, invalidField } from '@reseller/core';
 import { Secret, TOTP } from 'otpauth';
 import type { Context } from '../../infra/context.ts';
+import { codeGuesses, throttled } from './throttle.ts';
 
 const STEP_MS = 30_000;
 
@@ -20,7 +21,7 @@ export async function beginSecondFactor(ctx: Context, userId: string, username: 
 }
 
 /** Accepts the code before and after the current one, for a phone whose clock is a little off, and each only once. */
-export async function useCode(ctx: Context, userId: string, code: string): Promise<boolean> {
+async function useCode(ctx: Context, userId: string, code: string): Promise<boolean> {
   const factor = await ctx.db
     .selectFrom('secondFactors')
     .select('sealedSecret')
@@ -42,8 +43,14 @@ export async function useCode(ctx: Context, userId: string, code: string): Promi
   return numUpdatedRows > 0;
 }
 
+export function requireCode(ctx: Context, userId: string, code: string, refusal: ApiError): Promise<void> {
+  return throttled(ctx, codeGuesses(userId), async () => {
+    if (!(await useCode(ctx, userId, code))) throw refusal;
+  });
+}
+
 export async function switchSecondFactor(ctx: Context, userId: string, enabled: boolean, code: string): Promise<void> {
-  if (!(await useCode(ctx, userId, code))) throw invalidField('code', 'invalid', 'is wrong or was already used');
+  await requireCode(ctx, userId, code, invalidField('code', 'invalid', 'is wrong or was already used'));
   if (enabled) await ctx.db.updateTable('secondFactors').set({ enabled }).where('userId', '=', userId).execute();
   else await removeSecondFactor(ctx, userId);
 }

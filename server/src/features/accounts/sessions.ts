@@ -1,18 +1,27 @@
-import { ApiError, fold, PAGE_SIZE } from '@reseller/core';
+import { ApiError, type FieldProblem, fold, PAGE_SIZE } from '@reseller/core';
 import type { BodyOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import type { SignedInUser } from '../../http/handlers.ts';
 import { type Context, transaction } from '../../infra/context.ts';
 import { accountDisabled, idleLimit, signToken } from './authenticator.ts';
-import { hashPassword, isPassword, throttled } from './passwords.ts';
+import { hashPassword, isPassword } from './passwords.ts';
 import { getProfile, updateProfile } from './profile.ts';
-import { useCode } from './second-factor.ts';
+import { requireCode } from './second-factor.ts';
+import { passwordGuesses, throttled } from './throttle.ts';
 
 const wrongCredentials = () => new ApiError('wrong_credentials', 'Wrong username, e-mail or password');
+const codeRequired = (code: FieldProblem) =>
+  new ApiError('code_required', 'Enter the current code from the authenticator app', { code });
 
 export async function signIn(ctx: Context, input: BodyOf<'POST /sessions'>, address: string) {
   const login = fold(input.login);
-  const { id, passwordHash } = await throttled(ctx, login, address, () => identify(ctx, login, input));
+  const { id, passwordHash } = await throttled(ctx, passwordGuesses(login, address), () =>
+    identify(ctx, login, input.password),
+  );
+  if ((await getProfile(ctx, id)).hasSecondFactor) {
+    if (!input.code) throw codeRequired('required');
+    await requireCode(ctx, id, input.code, codeRequired('invalid'));
+  }
   const session = await transaction(ctx, async (tx) => {
     // Holding the row stops a password change from ending every session but this late one.
     const user = await tx.db
@@ -34,18 +43,13 @@ export async function signIn(ctx: Context, input: BodyOf<'POST /sessions'>, addr
   return { token: signToken(ctx, session.id), sessionId: session.id, user };
 }
 
-async function identify(ctx: Context, login: string, { password, code }: BodyOf<'POST /sessions'>) {
+async function identify(ctx: Context, login: string, password: string) {
   const user = await ctx.db
     .selectFrom('users')
     .select(['id', 'passwordHash'])
     .where(login.includes('@') ? 'emailKey' : 'usernameKey', '=', login)
     .executeTakeFirst();
   if (!(await isPassword(user?.passwordHash, password)) || !user) throw wrongCredentials();
-  if ((await getProfile(ctx, user.id)).hasSecondFactor && !(code && (await useCode(ctx, user.id, code)))) {
-    throw new ApiError('code_required', 'Enter the current code from the authenticator app', {
-      code: code ? 'invalid' : 'required',
-    });
-  }
   return user;
 }
 
