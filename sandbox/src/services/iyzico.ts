@@ -42,6 +42,7 @@ const checkoutForm = type({
 /** What a test may change about a payment. `signedWith` is another secret, as a forger would have. */
 const twist = type({
   'fraudStatus?': '1 | 0 | -1',
+  'paymentStatus?': "'INIT_BANK_TRANSFER'",
   'paidPrice?': 'number',
   'currency?': 'string',
   'signedWith?': 'string',
@@ -68,7 +69,8 @@ function authFailure(req: Request) {
 
 function detailOf(token: string, conversationId: string, { form, attempt, twist }: Checkout) {
   if (!attempt) return failure('5122', 'Gönderilen tokena ait ödeme bilgisi bulunamadı');
-  const { paymentId, status: paymentStatus } = attempt;
+  const { paymentId, status } = attempt;
+  const paymentStatus = twist.paymentStatus ?? status;
   if (paymentStatus === 'FAILURE')
     return { ...failure('10051', 'Kart limiti yetersiz, yetersiz bakiye'), paymentStatus, token };
   const { fraudStatus = 1, paidPrice = Number(form.paidPrice), currency = form.currency } = twist;

@@ -23,7 +23,8 @@ const MINUTE_MS = 60_000;
 const SHORTEST_CHECK_WAIT_MS = 2 * MINUTE_MS;
 /** A payment page lasts 30 minutes. */
 const SESSION_OVER_MS = 35 * MINUTE_MS;
-const STOP_CHECKING_FAILED_MS = 24 * 60 * MINUTE_MS;
+/** iyzico's page can also take a bank transfer, for which its example allows five days. */
+const STOP_CHECKING_FAILED_MS = 14 * 24 * 60 * MINUTE_MS;
 /** iyzico answers about 100 such questions a minute, and buyers who come back need theirs. */
 const CHECKS_PER_MINUTE = 50;
 
@@ -74,7 +75,7 @@ export async function settle(ctx: Context, verdict: Verdict): Promise<void> {
     } else if (verdict.outcome === 'refused' && topUp.status === 'pending') {
       await changeTopUp(tx, topUp, { status: 'failed', reason: verdict.reason });
     } else if (verdict.outcome === 'in_review' && topUp.status === 'failed') {
-      await changeTopUp(tx, topUp, { status: 'pending', reason: null });
+      await changeTopUp(tx, topUp, { status: 'pending', reason: null, nextCheckAt: topUp.nextCheckAt ?? tx.now() });
     }
   });
 }

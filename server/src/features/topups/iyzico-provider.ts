@@ -19,7 +19,7 @@ const TIMEOUT_MS = 20_000;
 const OUTAGE_CODES = ['1000', '1001', '50000'];
 const FRAUD_STATUS = { approved: 1, rejected: -1 };
 
-/** iyzico demands a buyer's national id, phone and address, which no account holds. */
+/** iyzico demands these, and no account holds them. Its own shop plug-ins send this id, and a word for what they lack. */
 const NOT_COLLECTED = {
   identityNumber: '11111111111',
   gsmNumber: '+905000000000',

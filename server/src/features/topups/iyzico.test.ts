@@ -94,6 +94,17 @@ test('the sweep credits a payment that nobody confirmed, also after an outage', 
   expect(await payment.state()).toEqual(['paid', '250.50']);
 });
 
+test('money that arrives days after its page has closed is still credited', async () => {
+  const payment = await checkout();
+  await payment.payWith(GOOD_CARD);
+  await payment.twist({ paymentStatus: 'INIT_BANK_TRANSFER' });
+  await runLater(world, sweepCardPayments, 3 * 24 * 60);
+  expect(await payment.state()).toEqual(['failed', '0.00']);
+  await payment.twist({});
+  await runLater(world, sweepCardPayments, 6 * 24 * 60);
+  expect(await payment.state()).toEqual(['paid', '250.50']);
+});
+
 test.each([
   [1, ['paid', '250.50']],
   [-1, ['failed', '0.00']],
