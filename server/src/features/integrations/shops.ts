@@ -27,15 +27,17 @@ export function shopOf(ctx: Context, connection: Connection, { urgent = false } 
   return { ...shop, http: { ...shop.http, send: () => Promise.reject(new PlatformError('auth', SHOP_TAKEN)) } };
 }
 
+const selectWorking = (ctx: Context, platform: PlatformId) =>
+  selectConnections(ctx).where('platform', '=', platform).where('status', '!=', 'failed').limit(1);
+
+export const hasWorkingShop = async (ctx: Context, platform: PlatformId): Promise<boolean> =>
+  (await selectWorking(ctx, platform).execute()).length > 0;
+
 /** Any member's shop will do for reading a platform's categories. Chance spreads the calls over their quotas. */
 export async function anyWorkingShop(ctx: Context, platform: PlatformId): Promise<Shop | undefined> {
   const [connection] = await connectionsOf(
     ctx,
-    selectConnections(ctx)
-      .where('platform', '=', platform)
-      .where('status', '!=', 'failed')
-      .orderBy(sql`status = 'ok' desc, random()`)
-      .limit(1),
+    selectWorking(ctx, platform).orderBy(sql`status = 'ok' desc, random()`),
   );
   return connection && shopOf(ctx, connection);
 }

@@ -87,7 +87,7 @@ export async function listConnectionsForStaff(
     .where('i.id', '>', idCursor(cursor, LOWEST_ID))
     .orderBy('i.id')
     .limit(PAGE_ROWS);
-  if (failing) connections = connections.where('i.status', '=', 'failed');
+  if (failing) connections = connections.where('i.status', '=', sql.lit('failed'));
   if (userId) connections = connections.where('userId', '=', userId);
   return pageOf(
     await connections.execute(),

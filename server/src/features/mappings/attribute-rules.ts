@@ -22,6 +22,12 @@ export const keyOf = (text: string): string => fold(text).trim().replace(/\s+/g,
 export const factsOf = (...sources: Record<string, string>[]): Facts =>
   new Map(sources.flatMap(Object.entries).map(([name, value]) => [keyOf(name), value]));
 
+export const variantFacts = (
+  brand: string,
+  attributes: Record<string, string>,
+  options: Record<string, string>,
+): Facts => factsOf({ [BRAND_SOURCE]: brand }, attributes, options);
+
 /** Undefined for a text that the attribute does not take. */
 function answerer({ id, name, values, allowsCustom }: RemoteAttribute) {
   const byName = new Map(values.map((value) => [value.name, value]));
@@ -43,6 +49,8 @@ export function compileRule(rule: AttributeRule) {
     answer: (facts: Facts) => (source && answerTo(facts.get(source))) || fallback,
   };
 }
+
+export type CompiledRule = ReturnType<typeof compileRule>;
 
 /** Checks the operator's choices. A required attribute without one is kept too, so that it shows as missing. */
 export function rulesOf(attributes: RemoteAttribute[], choices: AttributeChoice[]): AttributeRule[] {

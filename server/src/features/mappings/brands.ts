@@ -1,25 +1,26 @@
 import type { PlatformId } from '@reseller/core';
 import type { BodyOf } from '@reseller/core/api';
 import { sql } from 'kysely';
-import { type Context, rowsOf } from '../../infra/context.ts';
+import type { Context } from '../../infra/context.ts';
 import type { Named } from '../../platforms/connector.ts';
-import { getSettings } from '../settings/index.ts';
 import { keyOf } from './attribute-rules.ts';
+import { settleCensus } from './census.ts';
 import { best, likenessTo } from './likeness.ts';
 import { remoteBrands, requireBrands } from './platform-lists.ts';
 
 /** Spellings of one brand are one row, under the commonest. Products without a brand count under the default one. */
 export async function listBrandMappings(ctx: Context, platform: PlatformId) {
-  const { defaultBrand } = await getSettings(ctx);
-  const counts = await rowsOf(
-    ctx,
-    sql<{ brand: string; products: number }>`
-      select coalesce(brand, ${defaultBrand}) as brand, count(*)::int as products
-      from products where active group by 1 order by 2 desc, 1`,
-  );
+  await settleCensus(ctx);
+  const counts = await ctx.db
+    .selectFrom('census')
+    .select(['brand', 'brandKey', sql<number>`sum(products)::int`.as('products')])
+    .groupBy(['brand', 'brandKey'])
+    .orderBy('products', 'desc')
+    .orderBy('brand')
+    .execute();
   const rows = await ctx.db.selectFrom('brandMappings').selectAll().where('platform', '=', platform).execute();
   const mappings = new Map(rows.map((row) => [row.brandKey, { id: row.remoteId, name: row.remoteName }]));
-  return [...Map.groupBy(counts, ({ brand }) => keyOf(brand))].map(([key, spellings]) => ({
+  return [...Map.groupBy(counts, ({ brandKey }) => brandKey)].map(([key, spellings]) => ({
     brand: spellings[0]?.brand ?? key,
     products: spellings.reduce((sum, { products }) => sum + products, 0),
     remote: mappings.get(key) ?? null,

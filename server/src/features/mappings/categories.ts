@@ -1,31 +1,30 @@
 import { invalidField, notFound, type PlatformId } from '@reseller/core';
 import type { BodyOf, QueryOf } from '@reseller/core/api';
-import { sql } from 'kysely';
-import { type Context, rowsOf } from '../../infra/context.ts';
+import type { Context } from '../../infra/context.ts';
 import type { RemoteCategory } from '../../platforms/connector.ts';
 import { categoryPaths, wordsOf } from '../catalog/index.ts';
 import { BRAND_SOURCE, keyOf, rulesOf } from './attribute-rules.ts';
+import { settleCensus } from './census.ts';
 import { best, likenessTo } from './likeness.ts';
 import { remoteCategories, remoteCategory } from './platform-lists.ts';
-import { countReady } from './readiness.ts';
-
-const MOST_SOURCES = 200;
+import { productsIn, readCensus, readyOn } from './readiness.ts';
 
 const written = (path: string[]) => path.join(' > ');
 
 export async function listCategoryMappings(ctx: Context, platform: PlatformId) {
-  const counts = await countReady(ctx, [platform]);
+  const groups = await readCensus(ctx);
+  const isReady = await readyOn(ctx, platform);
   const rows = await ctx.db.selectFrom('categoryMappings').selectAll().where('platform', '=', platform).execute();
   const mappings = new Map(rows.map((row) => [row.categoryId, row]));
   const paths = await categoryPaths(ctx);
-  return [...counts]
-    .map(([categoryId, { products, ready }]) => {
+  return [...Map.groupBy(groups, ({ categoryId }) => categoryId)]
+    .map(([categoryId, inCategory]) => {
       const mapping = mappings.get(categoryId);
       return {
         categoryId,
         path: written(paths.get(categoryId) ?? []),
-        products,
-        ready: ready[platform] ?? 0,
+        products: productsIn(inCategory),
+        ready: productsIn(inCategory.filter(isReady)),
         remote: mapping ? { id: mapping.remoteId, name: mapping.remoteName } : null,
         attributes: mapping?.rules.map(({ id, source, fallback }) => ({ id, source, fallback })) ?? [],
       };
@@ -62,13 +61,13 @@ export async function findRemoteCategories(
 
 /** The names of the options and attributes that a category's products have, commonest first. */
 async function sourcesIn(ctx: Context, categoryId: string): Promise<string[]> {
-  const rows = await rowsOf(
-    ctx,
-    sql<{ source: string }>`
-      select source from products p join variants v on v.product_id = p.id, jsonb_object_keys(attributes || options) source
-      where category_id = ${categoryId} group by source order by count(*) desc, source limit ${MOST_SOURCES}`,
-  );
-  const spellings = Map.groupBy([...rows.map(({ source }) => source), BRAND_SOURCE], keyOf);
+  await settleCensus(ctx);
+  const found = await ctx.db
+    .selectFrom('censusSources')
+    .select('names')
+    .where('categoryId', '=', categoryId)
+    .executeTakeFirst();
+  const spellings = Map.groupBy([...(found?.names ?? []), BRAND_SOURCE], keyOf);
   return [...spellings.values()].flatMap((names) => names.slice(0, 1));
 }
 

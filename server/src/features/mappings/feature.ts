@@ -2,6 +2,7 @@ import type { Feature } from '../../http/handlers.ts';
 import { wholeList } from '../../infra/cursor.ts';
 import { findRemoteBrands, listBrandMappings, mapBrand } from './brands.ts';
 import { describeAttributes, findRemoteCategories, listCategoryMappings, mapCategory } from './categories.ts';
+import { censusUpkeep } from './census.ts';
 import { listReadiness } from './readiness.ts';
 
 export const mappings: Feature = {
@@ -21,4 +22,5 @@ export const mappings: Feature = {
       findRemoteBrands(ctx, params.platform, query.q).then(wholeList),
     'PUT /admin/mappings/{platform}/brands': (ctx, { params, body }) => mapBrand(ctx, params.platform, body),
   },
+  jobs: [censusUpkeep],
 };

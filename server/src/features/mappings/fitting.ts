@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../infra/context.ts';
 import { connectors } from '../../platforms/index.ts';
 import { getSettings } from '../settings/index.ts';
-import { BRAND_SOURCE, compileRule, type Facts, factsOf, keyOf } from './attribute-rules.ts';
+import { type CompiledRule, compileRule, type Facts, keyOf, variantFacts } from './attribute-rules.ts';
 
 /** What the operator must put right before a product can be published. */
 export interface Obstacle {
@@ -40,7 +40,7 @@ export const selectCandidates = (ctx: Context) =>
 
 type CandidateRow = Awaited<ReturnType<ReturnType<typeof selectCandidates>['executeTakeFirstOrThrow']>>;
 
-export interface Candidate extends CandidateRow {
+interface Candidate extends CandidateRow {
   brand: string;
   brandKey: string;
   offered: (VariantRow & { facts: Facts })[];
@@ -53,47 +53,68 @@ export async function candidatesOf<Row extends CandidateRow>(ctx: Context, rows:
     const brand = row.brand ?? defaultBrand;
     const offered = row.variants
       .filter(({ active }) => active)
-      .map((variant) => ({ ...variant, facts: factsOf({ [BRAND_SOURCE]: brand }, row.attributes, variant.options) }));
+      .map((variant) => ({ ...variant, facts: variantFacts(brand, row.attributes, variant.options) }));
     return { ...row, brand, brandKey: keyOf(brand), offered };
   });
 }
 
-/** One platform's mappings for the categories and brands of these products, or for all. */
-export async function loadFitting(ctx: Context, platform: PlatformId, products?: Candidate[]) {
-  const { needs } = connectors[platform];
-  let categoryRows = ctx.db.selectFrom('categoryMappings').selectAll().where('platform', '=', platform);
-  let brandRows = ctx.db.selectFrom('brandMappings').selectAll().where('platform', '=', platform);
-  if (products) {
-    const among = (values: string[]) => sql<string>`any(${[...new Set(values)]})`;
-    categoryRows = categoryRows.where('categoryId', '=', among(products.map(({ categoryId }) => categoryId)));
-    brandRows = brandRows.where('brandKey', '=', among(products.map(({ brandKey }) => brandKey)));
-  }
-  const categories = new Map(
-    (await categoryRows.execute()).map((row) => [
-      row.categoryId,
-      { id: row.remoteId, rules: row.rules.map(compileRule) },
-    ]),
-  );
-  const brands = new Map(
-    (await brandRows.execute()).map((row) => [row.brandKey, { id: row.remoteId, name: row.remoteName }]),
-  );
+const REQUIREMENTS = ['category', 'attributes', 'brand', 'image', 'ean13'] as const;
+
+type Requirement = (typeof REQUIREMENTS)[number];
+
+/** What a product lacks of all that the platform asks for. Required attributes are asked wherever there are any. */
+export const unmetOn = (platform: PlatformId, has: Record<Requirement, boolean>): Requirement[] =>
+  REQUIREMENTS.filter((need) => !has[need] && (need === 'attributes' || connectors[platform].needs.includes(need)));
+
+/** The names of the required attributes that one of the variants has no value for. */
+export const unansweredBy = (variants: { facts: Facts }[], rules: CompiledRule[]): string[] =>
+  rules.filter((rule) => rule.required && variants.some(({ facts }) => !rule.answer(facts))).map(({ name }) => name);
+
+const among = <Value>(values: readonly Value[]) => sql<Value>`any(${[...new Set(values)]})`;
+
+export async function loadCategoryMappings(ctx: Context, platforms: readonly PlatformId[], categoryIds: string[]) {
+  const rows = await ctx.db
+    .selectFrom('categoryMappings')
+    .select(['platform', 'categoryId', 'remoteId as id', 'rules'])
+    .where('platform', '=', among(platforms))
+    .where('categoryId', '=', among(categoryIds))
+    .execute();
+  return rows.map((row) => ({ ...row, rules: row.rules.map(compileRule) }));
+}
+
+/** One platform's mappings for the categories and brands of these products. */
+export async function loadFitting(ctx: Context, platform: PlatformId, products: Candidate[]) {
+  const categoryIds = products.map(({ categoryId }) => categoryId);
+  const categoryRows = await loadCategoryMappings(ctx, [platform], categoryIds);
+  const brandRows = await ctx.db
+    .selectFrom('brandMappings')
+    .selectAll()
+    .where('platform', '=', platform)
+    .where('brandKey', '=', among(products.map(({ brandKey }) => brandKey)))
+    .execute();
+  const categories = new Map(categoryRows.map((row) => [row.categoryId, row]));
+  const brands = new Map(brandRows.map((row) => [row.brandKey, { id: row.remoteId, name: row.remoteName }]));
 
   function obstaclesOf(product: Candidate): Obstacle[] {
     if (!product.active || product.offered.length === 0) return [{ obstacle: 'inactive', detail: null }];
     const category = categories.get(product.categoryId);
-    const unanswered = category?.rules
-      .filter((rule) => rule.required && product.offered.some(({ facts }) => !rule.answer(facts)))
-      .map(({ name }) => name);
-    const invalid = needs.includes('ean13') && product.offered.find(({ barcode }) => !isEan13(barcode));
-
-    const obstacles: Obstacle[] = [];
-    const add = (obstacle: Obstacle['obstacle'], detail: string | null) => obstacles.push({ obstacle, detail });
-    if (needs.includes('category') && !category) add('category_unmapped', product.categoryName);
-    if (unanswered?.length) add('attribute_missing', unanswered.join(', '));
-    if (needs.includes('brand') && !brands.has(product.brandKey)) add('brand_unmapped', product.brand);
-    if (needs.includes('image') && product.imageIds.length === 0) add('image_missing', null);
-    if (invalid) add('barcode_invalid', invalid.barcode);
-    return obstacles;
+    const unanswered = unansweredBy(product.offered, category?.rules ?? []);
+    const invalidBarcode = product.offered.find(({ barcode }) => !isEan13(barcode))?.barcode ?? null;
+    const unmet = unmetOn(platform, {
+      category: category !== undefined,
+      attributes: unanswered.length === 0,
+      brand: brands.has(product.brandKey),
+      image: product.imageIds.length > 0,
+      ean13: invalidBarcode === null,
+    });
+    const obstacles: Record<Requirement, Obstacle> = {
+      category: { obstacle: 'category_unmapped', detail: product.categoryName },
+      attributes: { obstacle: 'attribute_missing', detail: unanswered.join(', ') },
+      brand: { obstacle: 'brand_unmapped', detail: product.brand },
+      image: { obstacle: 'image_missing', detail: null },
+      ean13: { obstacle: 'barcode_invalid', detail: invalidBarcode },
+    };
+    return unmet.map((need) => obstacles[need]);
   }
 
   return { categories, brands, obstaclesOf };
