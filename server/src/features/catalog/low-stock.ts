@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-/** A query for the `id` of each product with a variant on sale at this stock or less, once for each such variant. */
+/** A query for the `id` of each product on sale that has a variant on sale at this stock or less. */
 export const lowStockIds = (lowStockAt: number) => sql`
-  select product_id as id from variants
-  where active and stock_digits <= ${sql.lit(String(lowStockAt).length)} and stock <= ${lowStockAt}`;
+  select distinct product_id as id from variants
+  where active and stock_digits <= ${sql.lit(String(lowStockAt).length)} and stock <= ${lowStockAt}
+    and not exists (select from products where id = product_id and not active)`;

@@ -47,7 +47,7 @@ export async function listProductsForStaff(ctx: Context, query: QueryOf<'GET /ad
       from variants where product_id = p.id`,
     extra: sql`json_build_object('sku', t.sku, 'variantCount', t.variant_count, 'active', p.active)`,
     conditions: [sql`t.variant_count > 0`, condition[query.show ?? 'all']],
-    ids: query.show === 'low_stock' ? sql`select distinct id from (${lowStockIds(lowStockAt)}) low` : undefined,
+    ids: query.show === 'low_stock' ? sql`${lowStockIds(lowStockAt)} order by id desc` : undefined,
   };
   return browse(ctx, shelf, query, (rest: { sku: string; variantCount: number; active: boolean }) => rest);
 }

@@ -13,7 +13,7 @@ import {
 import type { ReplyOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
-import { profitLines } from './profit.ts';
+import { NET, profitLines } from './profit.ts';
 
 const TOP_PRODUCTS = 50;
 
@@ -44,7 +44,7 @@ const groupsOf = (userId: string, period: Period) => sql<Group>`
       case 0 when grouping(day) then 'day' when grouping(platform) then 'platform'
         when grouping(product_id) then 'product' else 'period' end as axis,
       sum(units)::int as units, sum(revenue)::bigint as revenue, sum(cost)::bigint as cost,
-      sum(commission)::bigint as commission, sum(shipping)::bigint as shipping, sum(net)::bigint as net
+      sum(commission)::bigint as commission, sum(shipping)::bigint as shipping, ${NET} as net
     from (select *, (at at time zone ${BUSINESS_TIME_ZONE})::date as day from ${profitLines(userId, period)} lines) dated
     group by grouping sets ((), day, platform, product_id)
     having count(*) > 0

@@ -1,7 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
 import { refusal } from '../../../test/support/client.ts';
 import { RECIPIENT, startWorld } from '../../../test/support/world.ts';
-import { openMarketplaceOrder } from '../orders/index.ts';
+import { cancelUnits, openMarketplaceOrder, withOrder } from '../orders/index.ts';
 import { withWallet } from '../wallet/index.ts';
 
 const world = await startWorld({ worker: false });
@@ -94,6 +94,23 @@ test.each([
   );
   const { totals, products } = await reportOf(member, '2026-03-01', '2026-03-01');
   expect(products.map(({ shipping }) => shipping).sort()).toEqual(shares);
+  expect(totals.shipping).toBe('10.00');
+});
+
+test.each([0n, 200_00n])('a cancelled line leaves the parcel to the other, at a revenue of %s', async (revenue) => {
+  const member = await world.reseller({ balance: '1000' });
+  const [cut, kept] = [await world.product(), await world.product()];
+  world.travelTo('2026-03-01T12:00:00Z');
+  const order = await sell(
+    member,
+    'trendyol',
+    [cut, kept].map((product) => [product, 1, revenue, 0n]),
+  );
+  await withOrder(world.ctx, order, (tx, wallet, locked) =>
+    cancelUnits(tx, wallet, locked, [{ variantId: cut.variants[0].id, qty: 1 }]),
+  );
+  const { totals, products } = await reportOf(member, '2026-03-01', '2026-03-01');
+  expect(products).toMatchObject([{ productId: kept.id, shipping: '10.00' }]);
   expect(totals.shipping).toBe('10.00');
 });
 

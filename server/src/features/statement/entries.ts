@@ -66,20 +66,21 @@ export async function latestTransactions(ctx: Context, userId: string, count: nu
 export async function readStatement(ctx: Context, userId: string, query: QueryOf<'GET /statement'>) {
   const cursor = integerCursor(query.cursor, 0);
   const stretch = await stretchOf(ctx, userId, query);
-  const [entries, { debits, credits }] = await Promise.all([
+  const [entries, { credits }] = await Promise.all([
     entriesAfter(ctx, stretch, Math.max(cursor, stretch.afterPosition), PAGE_ROWS),
+    // Only credits have an index that holds their amounts, and the two balances then give the debits.
     rowOf(
       ctx,
-      sql<{ debits: Minor; credits: Minor }>`
-        select coalesce(sum(greatest(-amount, 0)), 0)::bigint as debits, coalesce(sum(greatest(amount, 0)), 0)::bigint as credits
-        from ledger_entries
-        where user_id = ${userId} and position > ${stretch.afterPosition} and position <= ${stretch.lastPosition}`,
+      sql<{ credits: Minor }>`
+        select coalesce(sum(amount), 0)::bigint as credits from ledger_entries
+        where user_id = ${userId} and amount > 0
+          and position > ${stretch.afterPosition} and position <= ${stretch.lastPosition}`,
     ),
   ]);
   return {
     opening: toDecimal(stretch.opening),
     closing: toDecimal(stretch.closing),
-    debits: toDecimal(debits),
+    debits: toDecimal(stretch.opening + credits - stretch.closing),
     credits: toDecimal(credits),
     ...pageOf(entries, ({ position }) => position, toTransaction),
   };
