@@ -1,13 +1,11 @@
-import { ArkErrors, type } from 'arktype';
+import { type ArkErrors, type } from 'arktype';
 import { Router } from 'express';
 import { FAULT_KINDS, type Faults } from './faults.ts';
+import { readOr } from './marketplaces/common/reading.ts';
 import { ControlError, type Marketplace } from './simulator.ts';
 
-export function readControlBody<T>(reader: (body: unknown) => T | ArkErrors, body: unknown): T {
-  const result = reader(body ?? {});
-  if (result instanceof ArkErrors) throw new ControlError(400, result.summary);
-  return result;
-}
+export const readControlBody = <T>(reader: (body: unknown) => T | ArkErrors, body: unknown): T =>
+  readOr(reader, body ?? {}, (why) => new ControlError(400, why));
 
 export const priceText = type('number > 0 | string.numeric').pipe((price) => Number(price).toFixed(2));
 

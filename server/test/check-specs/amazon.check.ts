@@ -3,9 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { QUOTAS } from '../../src/platforms/amazon/client.ts';
 import { amazon } from '../../src/platforms/amazon/index.ts';
 import { MOST_SINGLE_CALLS } from '../../src/platforms/amazon/offers.ts';
-import { connectorRig } from '../support/connector-rig.ts';
+import { connectorRig, SHIPMENT } from '../support/connector-rig.ts';
 import { readSpec, specFiles } from './folder.ts';
-import { recordedShop, SHIPMENT } from './shops.ts';
+import { recordedShop } from './shops.ts';
 
 const FEED_SCHEMA = 'listings-feed-schema-v2.json';
 const rig = await connectorRig('amazon', amazon);

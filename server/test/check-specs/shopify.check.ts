@@ -11,9 +11,9 @@ import {
 } from 'graphql';
 import { describe, expect, test } from 'vitest';
 import { shopify } from '../../src/platforms/shopify/index.ts';
-import { connectorRig } from '../support/connector-rig.ts';
+import { connectorRig, SHIPMENT } from '../support/connector-rig.ts';
 import { readSpec, specFiles } from './folder.ts';
-import { recordedShop, SHIPMENT } from './shops.ts';
+import { recordedShop } from './shops.ts';
 
 const SOURCE = join(import.meta.dirname, '../../src/platforms/shopify');
 const rig = await connectorRig('shopify', shopify);

@@ -1,7 +1,5 @@
 import { connectorStory } from '../support/connector-story.ts';
 
-export const SHIPMENT = { carrier: 'Aras Kargo', trackingNo: '1234567890' };
-
 /** A new shop on a simulator, with every request and its reply kept in `exchanges`. */
 export async function recordedShop(rig, connector) {
   const seller = await rig.seller();

@@ -2,6 +2,7 @@ import { startSandbox } from '@reseller/sandbox';
 import { afterAll } from 'vitest';
 import { createOutbound } from '../../src/infra/outbound.ts';
 import { openShop } from '../../src/platforms/shop.ts';
+import { connectorStory } from './connector-story.ts';
 import { newSeller } from './sandbox-control.ts';
 
 /** A connector wired to its simulator over real HTTP, with no server or database between them. */
@@ -16,12 +17,20 @@ export async function connectorRig(platform, connector, { speed = 1000, timeoutM
     if (!connector.quotas[name]) throw new Error(`${platform} declares no quota "${name}"`);
   }
   const shopWith = (keys) => openShop(connector, keys, new Map(), { outbound, awaitQuota, speed, timeoutMs });
-  return {
-    sandboxUrl: sandbox.url,
-    shopWith,
-    async seller(options = {}) {
-      const seller = await newSeller(sandbox.url, platform, options);
-      return { ...seller, shop: shopWith(seller.keys) };
-    },
-  };
+  async function seller(options = {}) {
+    const made = await newSeller(sandbox.url, platform, options);
+    return { ...made, shop: shopWith(made.keys) };
+  }
+  /** A new shop with the steps of its story. `switches` and `set` are for the simulators that have switches. */
+  async function open(switches?) {
+    const made = await seller();
+    const set = (changes) => made.call('PUT', `/sellers/${made.id}/switches`, changes);
+    if (switches) await set(switches);
+    return { ...made, seller: made, set, ...connectorStory(connector, made.shop) };
+  }
+  return { sandboxUrl: sandbox.url, shopWith, seller, open };
 }
+
+export const SHIPMENT = { carrier: 'Aras Kargo', trackingNo: '1234567890' };
+
+export const outcomes = (results) => results.map((result) => result?.outcome);

@@ -1,8 +1,6 @@
-import { Router } from 'express';
-import { readControlBody } from '../../control.ts';
 import type { Definition } from '../../simulator.ts';
 import { toKurus, toLiraText } from '../common/money.ts';
-import { found, sellerBook } from '../common/sellers.ts';
+import { found, sellerBook, switchControl } from '../common/sellers.ts';
 import { amazonHosts, tokenOf } from './api.ts';
 import { barcodeOf, titleOf } from './catalog.ts';
 import { workOffQueue } from './feed-processing.ts';
@@ -34,17 +32,16 @@ export const amazon: Definition<AmazonState> = {
     return {
       ...book.controls,
       ...amazonHosts(context),
-      control: Router()
-        .put('/sellers/:id/switches', (req, res) => {
-          res.json(Object.assign(book.get(req.params.id).switches, readControlBody(switchChanges, req.body)));
-        })
-        .post('/sellers/:id/orders/:number/cancellation-request', (req, res) => {
+      control: switchControl(book.get, switchChanges).post(
+        '/sellers/:id/orders/:number/cancellation-request',
+        (req, res) => {
           const visit = visitTo(req.params.id);
           const order = orderOf(visit, req.params.number);
           order.cancellationRequested = true;
           touch(visit, order);
           res.json({});
-        }),
+        },
+      ),
       sellerOf: (req) => tokenOf(state, req)?.seller.id,
       throttle: (_req, res) => void res.status(429).json(quotaExceeded().body),
       createSeller() {

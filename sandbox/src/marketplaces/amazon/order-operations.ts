@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { Request } from 'express';
 import { queryNumber, queryText } from '../common/http.ts';
-import { updatedSince } from '../shopify/timeline.ts';
+import { updatedSince } from '../common/timeline.ts';
 import { orderView } from './order-view.ts';
 import { fulfillmentStatusOf, shippedQty, touch } from './orders.ts';
 import { apiError, invalidInput, type Operation, queryChoices, readInput, timeText } from './protocol.ts';

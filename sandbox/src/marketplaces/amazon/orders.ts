@@ -6,7 +6,7 @@ import {
   type SimulatedOrder,
 } from '../../simulator.ts';
 import { divideLines, takeStock } from '../common/stock.ts';
-import { addToTimeline, markUpdated } from '../shopify/timeline.ts';
+import { addToTimeline, markUpdated } from '../common/timeline.ts';
 import { asinsOf } from './catalog.ts';
 import { isOnSale } from './listings.ts';
 import type { Listing, Order, OrderLine, Parcel, Seller, Visit } from './seller.ts';

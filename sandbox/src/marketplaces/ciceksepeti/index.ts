@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { type } from 'arktype';
 import express, { type Request, type RequestHandler, Router } from 'express';
-import { readControlBody } from '../../control.ts';
 import type { Definition, Marketplace } from '../../simulator.ts';
 import { answerRefusal, Refusal } from '../common/http.ts';
 import { toKurus, toLiraText } from '../common/money.ts';
-import { found, sellerBook } from '../common/sellers.ts';
+import { found, sellerBook, switchControl } from '../common/sellers.ts';
 import { actOnOrder, placeOrder, summarise } from './buyer.ts';
 import { categoryRoutes } from './categories.ts';
 import { orderRoutes } from './order-routes.ts';
@@ -20,6 +19,7 @@ const switches = type({
   '+': 'reject',
   'cargoModel?': "'platform' | 'own'",
   'badKeyReply?': "'json' | 'empty'",
+  'addressPerLine?': 'boolean',
   'addressBlocked?': 'boolean',
   'priceField?': "'salesPrice' | 'totalPrice'",
 });
@@ -50,9 +50,7 @@ function create(context: Context): Marketplace {
     api: Router()
       .use('/api/v1', authenticate, readJson, categoryRoutes, productRoutes(context), orderRoutes(context))
       .use(answerRefusal),
-    control: Router().put('/sellers/:id/switches', (req, res) => {
-      res.json(Object.assign(settled(req.params.id).switches, readControlBody(switches, req.body)));
-    }),
+    control: switchControl(settled, switches),
     sellerOf,
     throttle: (_req, res) => res.status(400).json({ Message: limitMessage('farklı istekleri 5 saniyede 1', 1000) }),
 
@@ -64,7 +62,13 @@ function create(context: Context): Marketplace {
         id,
         revoked: false,
         commissionPct,
-        switches: { cargoModel: 'platform', badKeyReply: 'json', addressBlocked: false, priceField: 'salesPrice' },
+        switches: {
+          cargoModel: 'platform',
+          badKeyReply: 'json',
+          addressBlocked: false,
+          addressPerLine: false,
+          priceField: 'salesPrice',
+        },
         byStockCode: new Map(),
         byBarcode: new Map(),
         batches: new Map(),

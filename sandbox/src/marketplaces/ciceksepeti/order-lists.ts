@@ -52,7 +52,7 @@ function dayAndTime(prefix: string, at: number) {
 }
 
 function orderRow({ switches, commissionPct }: Seller, order: Order, line: Line) {
-  const buyer = buyerNumber(order.id);
+  const buyer = buyerNumber(switches.addressPerLine ? line.id : order.id);
   const total = toLira(line.price * BigInt(line.qty));
   return {
     orderId: order.id,

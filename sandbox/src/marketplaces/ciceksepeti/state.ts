@@ -74,6 +74,8 @@ export interface Seller extends SellerAccount {
     cargoModel: 'platform' | 'own';
     badKeyReply: 'json' | 'empty';
     addressBlocked: boolean;
+    /** Each line of an order is a gift to someone else. */
+    addressPerLine: boolean;
     priceField: 'salesPrice' | 'totalPrice';
   };
   byStockCode: Map<string, Product>;

@@ -1,3 +1,6 @@
+import type { ArkErrors } from 'arktype';
+import { Router } from 'express';
+import { readControlBody } from '../../control.ts';
 import { ControlError } from '../../simulator.ts';
 
 export interface SellerAccount {
@@ -29,3 +32,12 @@ export function sellerBook<Seller extends SellerAccount>(sellers: Map<string, Se
     },
   };
 }
+
+/** The control route that changes how the platform treats one seller. */
+export const switchControl = (
+  sellerOf: (id: string) => { switches: object },
+  reader: (body: unknown) => object | ArkErrors,
+) =>
+  Router().put('/sellers/:id/switches', (req, res) => {
+    res.json(Object.assign(sellerOf(req.params.id).switches, readControlBody(reader, req.body)));
+  });

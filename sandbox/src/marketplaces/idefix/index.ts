@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { type } from 'arktype';
 import express, { type Request, type RequestHandler, Router } from 'express';
-import { readControlBody } from '../../control.ts';
 import type { Definition, Marketplace } from '../../simulator.ts';
 import { answerRefusal } from '../common/http.ts';
 import { toKurus, toLiraText } from '../common/money.ts';
-import { found, sellerBook } from '../common/sellers.ts';
+import { found, sellerBook, switchControl } from '../common/sellers.ts';
 import { lookupRoutes } from './lookups.ts';
 import { orderRoutes } from './order-routes.ts';
 import { productRoutes } from './product-routes.ts';
@@ -56,9 +55,7 @@ function create(context: Context): Marketplace {
       .use('/oms', orderRoutes(context))
       .use((_req, res) => res.sendStatus(res.locals.seller ? 404 : 503))
       .use(answerRefusal),
-    control: Router().put('/sellers/:id/switches', (req, res) => {
-      res.json(Object.assign(vendor(req.params.id).switches, readControlBody(switches, req.body)));
-    }),
+    control: switchControl(vendor, switches),
     sellerOf,
     throttle: (_req, res) => throttle(res, 1000),
 

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { type } from 'arktype';
 import express, { type Request, type RequestHandler, Router } from 'express';
-import { readControlBody } from '../../control.ts';
 import type { Definition, Marketplace } from '../../simulator.ts';
 import { answerRefusal, basicAuthOf, Refusal } from '../common/http.ts';
 import { toKurus, toLiraText } from '../common/money.ts';
-import { found, sellerBook } from '../common/sellers.ts';
+import { found, sellerBook, switchControl } from '../common/sellers.ts';
 import { actOnOrder, placeOrder, summarise } from './buyer.ts';
 import { lookupRoutes } from './lookups.ts';
 import { orderRoutes } from './order-routes.ts';
@@ -82,9 +81,7 @@ function create(context: Context): Marketplace {
     api: Router()
       .use((req, res, next) => (res.locals.host === TOKEN_HOST ? login : gateway)(req, res, next))
       .use(answerRefusal),
-    control: Router().put('/sellers/:id/switches', (req, res) => {
-      res.json(Object.assign(sellers.get(req.params.id).switches, readControlBody(switches, req.body)));
-    }),
+    control: switchControl(sellers.get, switches),
     sellerOf,
     throttle: (req, res) => throttle(sellers.active(sellerOf(req, res.locals.host)), res),
 

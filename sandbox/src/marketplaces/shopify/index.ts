@@ -1,8 +1,7 @@
 import { Router } from 'express';
-import { readControlBody } from '../../control.ts';
 import type { Definition } from '../../simulator.ts';
 import { toKurus, toLiraText } from '../common/money.ts';
-import { found, sellerBook } from '../common/sellers.ts';
+import { found, sellerBook, switchControl } from '../common/sellers.ts';
 import { shopifyApi } from './api.ts';
 import { finishBulkOperations, STORAGE_HOST, storageHost } from './bulk.ts';
 import { throttledAnswer } from './cost.ts';
@@ -37,14 +36,10 @@ export const shopify: Definition<{ shops: Map<string, Shop> }> = {
       ...book.controls,
       servesHost: (host) => host.endsWith(DOMAIN_SUFFIX) || host === STORAGE_HOST,
       api: Router().use((req, res, next) => (res.locals.host === STORAGE_HOST ? storage : admin)(req, res, next)),
-      control: Router()
-        .put('/sellers/:id/switches', (req, res) => {
-          res.json(Object.assign(book.get(req.params.id).switches, readControlBody(switchChanges, req.body)));
-        })
-        .get('/sellers/:id/legacy-keys', (req, res) => {
-          const shop = book.get(req.params.id);
-          res.json({ shopDomain: shop.id + DOMAIN_SUFFIX, accessToken: shop.legacyToken });
-        }),
+      control: switchControl(book.get, switchChanges).get('/sellers/:id/legacy-keys', (req, res) => {
+        const shop = book.get(req.params.id);
+        res.json({ shopDomain: shop.id + DOMAIN_SUFFIX, accessToken: shop.legacyToken });
+      }),
       sellerOf: (_req, host) => shopAt(host)?.id,
       throttle(req, res) {
         if (req.path.endsWith('/graphql.json')) res.json(throttledAnswer(THROTTLE_FAULT_POINTS, 0));

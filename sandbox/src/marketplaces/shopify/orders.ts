@@ -8,6 +8,7 @@ import {
 } from '../../simulator.ts';
 import { takeDue } from '../common/queue.ts';
 import { divideLines, takeStock } from '../common/stock.ts';
+import { addToTimeline, markUpdated } from '../common/timeline.ts';
 import {
   type Fulfillment,
   isOnSale,
@@ -18,7 +19,6 @@ import {
   type Units,
   type Visit,
 } from './shop.ts';
-import { addToTimeline, markUpdated } from './timeline.ts';
 
 const FIRST_ORDER_SERIAL = 1001;
 

@@ -1,5 +1,5 @@
+import { updatedSince } from '../common/timeline.ts';
 import { DOMAIN_SUFFIX, LOCATION, type Order, PUBLICATIONS, type Shop, type Visit } from './shop.ts';
-import { updatedSince } from './timeline.ts';
 import {
   connectionOf,
   fromCursor,

@@ -1,8 +1,6 @@
-import { Router } from 'express';
-import { readControlBody } from '../../control.ts';
 import type { Definition } from '../../simulator.ts';
 import { toKurus, toLiraText } from '../common/money.ts';
-import { found, sellerBook } from '../common/sellers.ts';
+import { found, sellerBook, switchControl } from '../common/sellers.ts';
 import { wooCommerceApi } from './api.ts';
 import { actOnOrder, placeOrder, summaryOf } from './orders.ts';
 import { deleteProduct, isOnSale, nameOf, saveProduct, sellingPrice } from './products.ts';
@@ -17,9 +15,7 @@ export const woocommerce: Definition<{ stores: Map<string, Store> }> = {
       ...book.controls,
       servesHost: (host) => host.endsWith(DOMAIN_SUFFIX),
       api: wooCommerceApi(storeAt, clock),
-      control: Router().put('/sellers/:id/switches', (req, res) => {
-        res.json(Object.assign(book.get(req.params.id).switches, readControlBody(switchChanges, req.body)));
-      }),
+      control: switchControl(book.get, switchChanges),
       sellerOf: (_req, host) => storeAt(host)?.id,
       // WooCommerce has no limit of its own: this is the web host speaking.
       throttle: (_req, res) => void res.status(429).send('<html><body><h1>Too Many Requests</h1></body></html>'),

@@ -4,7 +4,7 @@ import { buyerNumber } from '../../taxonomy.ts';
 import { queryText } from '../common/http.ts';
 import { ISTANBUL_OFFSET_MS } from '../common/istanbul-time.ts';
 import { toLira, toLiraText } from '../common/money.ts';
-import { updatedSince } from '../shopify/timeline.ts';
+import { updatedSince } from '../common/timeline.ts';
 import { setStatus } from './orders.ts';
 import {
   invalidParam,

@@ -7,7 +7,7 @@ import {
 } from '../../simulator.ts';
 import { toKurus } from '../common/money.ts';
 import { divideLines, returnStock, takeStock } from '../common/stock.ts';
-import { addToTimeline, markUpdated } from '../shopify/timeline.ts';
+import { addToTimeline, markUpdated } from '../common/timeline.ts';
 import { isOnSale, nameOf, sellingPrice } from './products.ts';
 import type { Order, Store, Visit } from './store.ts';
 

@@ -1,22 +1,11 @@
 import { expect, test } from 'vitest';
-import { connectorRig } from '../../../test/support/connector-rig.ts';
-import { connectorStory } from '../../../test/support/connector-story.ts';
+import { connectorRig, outcomes, SHIPMENT } from '../../../test/support/connector-rig.ts';
 import { amazon } from './index.ts';
 
 const rig = await connectorRig('amazon', amazon);
-const SHIPMENT = { carrier: 'Aras Kargo', trackingNo: '1234567890' };
-
-async function open(switches = {}) {
-  const seller = await rig.seller();
-  const set = (changes) => seller.call('PUT', `/sellers/${seller.id}/switches`, changes);
-  await set(switches);
-  return { seller, set, shop: seller.shop, ...connectorStory(amazon, seller.shop) };
-}
-
-const outcomes = (results) => results.map(({ outcome }) => outcome);
 
 test("Test fails in Amazon's words for each wrong key", async () => {
-  const { seller, shop } = await open();
+  const { seller, shop } = await rig.open();
   await amazon.test(shop);
   for (const [field, words] of [
     ['refreshToken', /invalid grant/],
@@ -29,7 +18,7 @@ test("Test fails in Amazon's words for each wrong key", async () => {
 });
 
 test('an offer is made only on one sure catalog item, and never over a sku in use', async () => {
-  const { seller, set, draft, variants, create, readBack, untilLive } = await open();
+  const { seller, set, draft, variants, create, readBack, untilLive } = await rig.open();
   const [good, unknown, ambiguous, restricted] = await variants([...'ABCD']);
   await set({
     unknownBarcodes: [unknown.barcode],
@@ -49,7 +38,7 @@ test('an offer is made only on one sure catalog item, and never over a sku in us
 });
 
 test('a listing that Amazon turns down has its reason, and one that was deleted is left out', async () => {
-  const { seller, draft, create, publish, update, untilState, readBack } = await open();
+  const { seller, draft, create, publish, update, untilState, readBack } = await rig.open();
   const banned = await draft({ sku: 'YASAKLI-1' });
   expect(outcomes(await create([banned]))).toEqual(['accepted']);
   const [verdict] = await untilState([banned], 'rejected');
@@ -64,7 +53,7 @@ test('a listing that Amazon turns down has its reason, and one that was deleted 
 });
 
 test('many changes go in one feed, and a zero does not wait for it', async () => {
-  const { seller, shop, variants, create, settle } = await open();
+  const { seller, shop, variants, create, settle } = await rig.open();
   const mugs = await variants(Array.from({ length: 60 }, String));
   expect(new Set(outcomes(await create(mugs)))).toEqual(new Set(['accepted']));
   await expect.poll(seller.listings).toHaveLength(60);
@@ -77,7 +66,7 @@ test('many changes go in one feed, and a zero does not wait for it', async () =>
 });
 
 test('orders are read over pages, held while unpaid or unwanted, and shipped once', async () => {
-  const { seller, shop, draft, publish, orders, partsOf } = await open();
+  const { seller, shop, draft, publish, orders, partsOf } = await rig.open();
   const [{ barcode, sku }] = await publish([await draft({ stock: 500 })]);
   const lines = [{ barcode, qty: 2 }];
   const numbers = [await seller.buy(lines, { unpaid: true })];

@@ -1,16 +1,9 @@
 import { expect, test, vi } from 'vitest';
-import { connectorRig } from '../../../test/support/connector-rig.ts';
-import { connectorStory } from '../../../test/support/connector-story.ts';
+import { connectorRig, outcomes } from '../../../test/support/connector-rig.ts';
 import { hepsiburada } from './index.ts';
 import { orderLine, partOf, partsOfPackage } from './lines.ts';
 
 const rig = await connectorRig('hepsiburada', hepsiburada);
-const outcomes = (results) => results.map((result) => result?.outcome);
-
-async function newMerchant() {
-  const seller = await rig.seller();
-  return { ...seller, ...connectorStory(hepsiburada, seller.shop) };
-}
 
 test.each(['serviceKey', 'integratorName'])('a wrong %s fails Test with advice on all three keys', async (field) => {
   const merchant = await rig.seller();
@@ -20,7 +13,7 @@ test.each(['serviceKey', 'integratorName'])('a wrong %s fails Test with advice o
 });
 
 test('products open at their price under the SKU that we gave, and are never listed twice', async () => {
-  const me = await newMerchant();
+  const me = await rig.open();
   const mugs = await me.publish([...(await me.variants(['Mavi', 'Gri'])), await me.draft({ sku: 'kupa-small' })]);
   expect((await me.readBack(mugs))[2]).toMatchObject({ sku: 'kupa-small', price: 24_990n, stock: 25 });
   expect(outcomes(await me.create([mugs[2], await me.draft({ sku: 'with space' })]))).toEqual(['exists', 'refused']);
@@ -28,8 +21,8 @@ test('products open at their price under the SKU that we gave, and are never lis
 });
 
 test('a barcode that the catalog knows waits for approval, and a banned title is rejected', async () => {
-  const [mug] = await (await newMerchant()).publish();
-  const me = await newMerchant();
+  const [mug] = await (await rig.open()).publish();
+  const me = await rig.open();
   const [same, banned] = [{ ...mug, ids: {} }, await me.draft({ title: 'Yasaklı Seramik Kupa' })];
   await me.create([same, banned]);
   await me.untilState([same], 'needs_approval');
@@ -38,7 +31,7 @@ test('a barcode that the catalog knows waits for approval, and a banned title is
 });
 
 test('updates arrive, while a price that locks its listing and a deleted listing fail alone', async () => {
-  const me = await newMerchant();
+  const me = await rig.open();
   const [cheaper, locked, gone] = await me.publish(await me.variants(['Mavi', 'Gri', 'Sarı']));
   await me.editListing(gone.barcode, { deleted: true });
   const results = await me.update(
@@ -55,14 +48,14 @@ test('updates arrive, while a price that locks its listing and a deleted listing
 });
 
 test('a lost upload is left to be read back', async () => {
-  const me = await newMerchant();
+  const me = await rig.open();
   const [mug] = await me.publish();
   await me.fault('lose-batch');
   expect(outcomes(await me.update([mug, { stock: 3 }]))).toEqual([undefined]);
 });
 
 test('orders are found across the pages of both feeds, and a broken one is reported', async () => {
-  const me = await newMerchant();
+  const me = await rig.open();
   const buy = (rest?) => me.buy([{ barcode: '8690000009999', qty: 1, foreign: true }], rest);
   for (let placed = 0; placed < 115; placed++) await buy();
   for (const part of (await me.orders()).slice(0, 12)) await hepsiburada.accept(me.shop, [part]);
@@ -72,7 +65,7 @@ test('orders are found across the pages of both feeds, and a broken one is repor
 });
 
 test('a line keeps its id from feed to feed, up to its return', async () => {
-  const me = await newMerchant();
+  const me = await rig.open();
   const [{ barcode, sku }] = await me.publish();
   const number = await me.buy([{ barcode, qty: 2 }]);
   let open = await me.partsOf(number);
@@ -108,7 +101,7 @@ test("Hepsiburada's own discount takes nothing from the revenue, before packing 
 });
 
 test('a buyer cancels one unit and the rest stand; a packed order is unpacked to be cancelled', async () => {
-  const me = await newMerchant();
+  const me = await rig.open();
   const mugs = await me.publish(await me.variants(['Mavi', 'Gri']));
   const number = await me.buy(mugs.map(({ barcode }) => ({ barcode, qty: 2 })));
   const bought = await me.partsOf(number);
@@ -124,7 +117,7 @@ test('a buyer cancels one unit and the rest stand; a packed order is unpacked to
 });
 
 test("a packed parcel has a label, and only the seller's own carrier sends a tracking number", async () => {
-  const me = await newMerchant();
+  const me = await rig.open();
   const number = await me.buy([{ barcode: '8690000009999', qty: 1, foreign: true }]);
   await hepsiburada.accept(me.shop, await me.partsOf(number));
   const [part] = await me.partsOf(number);

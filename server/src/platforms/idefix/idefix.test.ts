@@ -1,17 +1,14 @@
 import { expect, test } from 'vitest';
 import { connectorRig } from '../../../test/support/connector-rig.ts';
-import { connectorStory } from '../../../test/support/connector-story.ts';
 import { idefix } from './index.ts';
 
 const rig = await connectorRig('idefix', idefix);
 
 async function newShop(switches = {}) {
-  const seller = await rig.seller();
-  await seller.call('PUT', `/sellers/${seller.id}/switches`, switches);
-  const story = connectorStory(idefix, seller.shop);
+  const story = await rig.open(switches);
   const [mug] = await story.publish([await story.draft({ stock: 500 })]);
   const units = (qty) => [{ barcode: mug.barcode, qty }];
-  return { seller, shop: seller.shop, mug, units, ...story };
+  return { ...story, mug, units };
 }
 
 test('Test passes with the right keys, and fails with a wrong secret or vendor', async () => {

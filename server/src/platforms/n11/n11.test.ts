@@ -6,11 +6,6 @@ import { n11 } from './index.ts';
 
 const rig = await connectorRig('n11', n11);
 
-async function newStore() {
-  const seller = await rig.seller();
-  return { ...seller, ...connectorStory(n11, seller.shop) };
-}
-
 test('a wrong secret is a failure of the keys in each family of calls, whatever its HTTP status', async () => {
   const shop = rig.shopWith({ ...(await rig.seller()).keys, appSecret: 'wrong' });
   await expect(n11.test(shop)).rejects.toMatchObject({ kind: 'auth', message: expect.stringContaining('doğrulama') });
@@ -25,7 +20,7 @@ test("a wrong shipment template fails Test, which names the shop's own", async (
 });
 
 test('an invalid request is a refusal although it comes as HTTP 500, and an outage is not', async () => {
-  const me = await newStore();
+  const me = await rig.open();
   const tooLarge = call(me.shop, '/ms/product-query', { query: { size: 251 } });
   await expect(tooLarge).rejects.toMatchObject({ kind: 'refused', message: expect.stringContaining('Exception') });
   const empty = call(me.shop, '/ms/product/tasks/product-create', { method: 'POST', json: { payload: { skus: [] } } });
@@ -35,7 +30,7 @@ test('an invalid request is a refusal although it comes as HTTP 500, and an outa
 });
 
 test('variants and a short title go on sale; a duplicate is adopted and a banned title rejected', async () => {
-  const me = await newStore();
+  const me = await rig.open();
   const [blue, , short] = await me.publish([
     ...(await me.variants(['Mavi', 'Gri'])),
     await me.draft({ title: 'Kupa' }),
@@ -48,7 +43,7 @@ test('variants and a short title go on sale; a duplicate is adopted and a banned
 });
 
 test('price and stock change apart, and a deleted listing or a lost task is not taken for success', async () => {
-  const me = await newStore();
+  const me = await rig.open();
   const [blue, grey, gone] = await me.publish(await me.variants(['Mavi', 'Gri', 'Sarı']));
   await me.editListing(gone.barcode, { deleted: true });
   const results = await me.update([blue, { price: 19_905n }], [grey, { stock: 0 }], [gone, { stock: 1 }]);
@@ -62,13 +57,13 @@ test('price and stock change apart, and a deleted listing or a lost task is not 
 });
 
 test('a shop of several pages is read back whole', async () => {
-  const me = await newStore();
+  const me = await rig.open();
   const drafts = await me.publish(await Promise.all(Array.from({ length: 260 }, () => me.draft())));
   expect(await n11.readListings(me.shop, [...drafts, await me.draft()])).toHaveLength(260);
 });
 
 test('orders are read over several pages and beyond the 15 days that one query covers', async () => {
-  const me = await newStore();
+  const me = await rig.open();
   const daysAgo = (days) => Date.now() - days * 86_400_000;
   const goods = [{ barcode: 'OTHER-1', qty: 1, foreign: true }];
   const numbers = [await me.buy(goods, { placedAt: daysAgo(20) })];
@@ -83,7 +78,7 @@ test('orders are read over several pages and beyond the 15 days that one query c
 });
 
 test('an order is accepted, followed to delivery, and its return approved over SOAP', async () => {
-  const me = await newStore();
+  const me = await rig.open();
   const [{ barcode, sku }] = await me.publish();
   const number = await me.buy([{ barcode, qty: 2 }]);
   const parts = await me.partsOf(number);
@@ -107,7 +102,7 @@ test.each([
   ['split', 3],
   ['cancel', 2],
 ])('after a partial %s the new packages replace the old one and hold %i units', async (action, units) => {
-  const me = await newStore();
+  const me = await rig.open();
   const [{ barcode }] = await me.publish();
   const number = await me.buy([{ barcode, qty: 3 }]);
   const open = await me.partsOf(number);

@@ -16,19 +16,17 @@ const advanceClock = (advanceMs) =>
   });
 
 async function newShop(switches = {}) {
-  const seller = await rig.seller();
-  await seller.call('PUT', `/sellers/${seller.id}/switches`, switches);
-  const story = connectorStory(pazarama, seller.shop);
+  const me = await rig.open(switches);
   async function sale() {
-    const [{ barcode }] = await story.publish();
-    const number = await seller.buy([{ barcode, qty: 2 }]);
-    return { barcode, number, parts: await story.partsOf(number) };
+    const [{ barcode }] = await me.publish();
+    const number = await me.buy([{ barcode, qty: 2 }]);
+    return { barcode, number, parts: await me.partsOf(number) };
   }
-  return { seller, shop: seller.shop, sale, ...story };
+  return { ...me, sale };
 }
 
 test('a wrong secret fails Test in the words of the platform, and a dead token is renewed', async () => {
-  const { seller, shop } = await newShop();
+  const { seller, shop } = await rig.open();
   const wrong = pazarama.test(rig.shopWith({ ...seller.keys, clientSecret: 'wrong' }));
   await expect(wrong).rejects.toMatchObject({ kind: 'auth', message: 'Token bulunamadı veya geçersiz' });
   await shop.remember('token', async () => ({ value: 'lapsed', ttlMs: 3_600_000 }));
@@ -36,7 +34,7 @@ test('a wrong secret fails Test in the words of the platform, and a dead token i
 });
 
 test('variants go on sale, and a duplicate is adopted whether it comes alone or in a batch', async () => {
-  const { seller, draft, variants, publish, create } = await newShop();
+  const { seller, draft, variants, publish, create } = await rig.open();
   const [white, blue] = await publish(await variants(['Beyaz', 'Mavi'], { modelCode: 'A-LONG-MODEL-CODE' }));
   expect(await create([white])).toMatchObject([{ outcome: 'exists' }]);
   expect(await create([blue, await draft()])).toMatchObject([{ outcome: 'exists' }, { outcome: 'accepted' }]);
@@ -44,7 +42,7 @@ test('variants go on sale, and a duplicate is adopted whether it comes alone or 
 });
 
 test('each bad product fails alone, with its reason', async () => {
-  const { draft, create, untilState } = await newShop();
+  const { draft, create, untilState } = await rig.open();
   const banned = await draft({ title: 'Yasaklı Kupa' });
   const others = [{ barcode: banned.barcode }, { attributes: [] }, { title: 'Kupa '.repeat(30) }];
   expect(await create([banned, ...(await Promise.all(others.map(draft)))])).toMatchObject([
@@ -57,7 +55,7 @@ test('each bad product fails alone, with its reason', async () => {
 });
 
 test('price and stock both arrive, and a value held already is no failure', async () => {
-  const { draft, publish, update, readBack } = await newShop();
+  const { draft, publish, update, readBack } = await rig.open();
   const [mug, cup] = await publish([await draft(), await draft()]);
   const results = await update(
     [mug, { price: 19_999n, stock: 0 }],
@@ -82,7 +80,7 @@ test('a deep price cut that waits for staff is not called done', async () => {
 });
 
 test('a stock of 0 stands when the price that follows it fails', async () => {
-  const { seller, publish, update, readBack } = await newShop();
+  const { seller, publish, update, readBack } = await rig.open();
   const [mug] = await publish();
   await seller.fault('html', { match: 'updatePrice' });
   expect(await update([mug, { price: 20_000n, stock: 0 }])).toMatchObject([{ outcome: 'unsure' }]);
@@ -90,7 +88,7 @@ test('a stock of 0 stands when the price that follows it fails', async () => {
 });
 
 test('listings and orders are read over several pages, and a broken order blocks no other', async () => {
-  const { seller, draft, publish, orders } = await newShop();
+  const { seller, draft, publish, orders } = await rig.open();
   const mugs = await publish(await Promise.all(Array.from({ length: 101 }, () => draft())));
   for (const _ of [1, 2, 3, 4, 5]) await Promise.all(mugs.map(({ barcode }) => seller.buy([{ barcode, qty: 2 }])));
   const broken = await seller.buy([{ barcode: mugs[0].barcode, qty: 1 }], { malformed: true });
@@ -133,7 +131,7 @@ test("cancelling gives up a new order, and grants a buyer's own request on an ac
 });
 
 test('an open order from months ago is still followed', async () => {
-  const { seller, publish, partsOf } = await newShop();
+  const { seller, publish, partsOf } = await rig.open();
   const [{ barcode }] = await publish();
   const since = new Date(Date.now() - 60 * 86_400_000);
   const number = await seller.buy([{ barcode, qty: 1 }], { placedAt: since.getTime() });

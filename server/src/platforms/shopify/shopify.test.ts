@@ -1,22 +1,11 @@
 import { expect, test } from 'vitest';
-import { connectorRig } from '../../../test/support/connector-rig.ts';
-import { connectorStory } from '../../../test/support/connector-story.ts';
+import { connectorRig, outcomes, SHIPMENT } from '../../../test/support/connector-rig.ts';
 import { shopify } from './index.ts';
 
 const rig = await connectorRig('shopify', shopify);
-const SHIPMENT = { carrier: 'Aras Kargo', trackingNo: '1234567890' };
-
-async function open(switches = {}) {
-  const seller = await rig.seller();
-  const set = (changes) => seller.call('PUT', `/sellers/${seller.id}/switches`, changes);
-  await set(switches);
-  return { seller, set, shop: seller.shop, ...connectorStory(shopify, seller.shop) };
-}
-
-const outcomes = (results) => results.map(({ outcome }) => outcome);
 
 test('Test takes either kind of key and a pasted address, and words each refusal as Shopify does', async () => {
-  const { seller, set } = await open();
+  const { seller, set } = await rig.open();
   const pasted = { ...seller.keys, shopDomain: `HTTPS://${seller.keys.shopDomain.toUpperCase()}/` };
   await shopify.test(rig.shopWith(pasted));
   expect(shopify.shopId(pasted)).toBe(seller.keys.shopDomain);
@@ -38,7 +27,7 @@ test('Test takes either kind of key and a pasted address, and words each refusal
 });
 
 test('variants make one product, which a later variant joins, and a refused product fails alone', async () => {
-  const { seller, draft, variants, create, readBack } = await open();
+  const { seller, draft, variants, create, readBack } = await rig.open();
   const [blue, red, green] = await variants(['Mavi', 'Kırmızı', 'Yeşil']);
   const first = await create([blue, red, await draft({ title: 'Yasaklı kupa' })]);
   expect(outcomes(first)).toEqual(['accepted', 'accepted', 'refused']);
@@ -53,7 +42,7 @@ test('variants make one product, which a later variant joins, and a refused prod
 });
 
 test('offers pass a throttle and a deleted neighbour, and a stock may return to an earlier number', async () => {
-  const { seller, variants, publish, update, readBack } = await open();
+  const { seller, variants, publish, update, readBack } = await rig.open();
   const [kept, gone] = await publish(await variants(['Mavi', 'Kırmızı']));
   await seller.editListing(gone.barcode, { deleted: true });
   await seller.fault('throttle', { times: 1 });
@@ -66,7 +55,7 @@ test('offers pass a throttle and a deleted neighbour, and a stock may return to 
 });
 
 test('orders come over several pages with all their lines, and a broken one blocks no other', async () => {
-  const { seller, variants, publish, orders, partsOf } = await open();
+  const { seller, variants, publish, orders, partsOf } = await rig.open();
   const mugs = await publish(await variants([...'ABCDEFG'], { stock: 99 }));
   const one = [{ barcode: mugs[0].barcode, qty: 2 }];
   const broken = await seller.buy(one, { malformed: true });
@@ -82,7 +71,7 @@ test('orders come over several pages with all their lines, and a broken one bloc
 });
 
 test("shipping and cancelling leave the store's own goods alone, and may be repeated", async () => {
-  const { seller, shop, publish, partsOf } = await open();
+  const { seller, shop, publish, partsOf } = await rig.open();
   const [{ barcode, sku }] = await publish();
   const mixed = await seller.buy([
     { barcode, qty: 2 },

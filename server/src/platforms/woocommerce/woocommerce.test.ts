@@ -1,22 +1,11 @@
 import { expect, test } from 'vitest';
-import { connectorRig } from '../../../test/support/connector-rig.ts';
-import { connectorStory } from '../../../test/support/connector-story.ts';
+import { connectorRig, outcomes, SHIPMENT } from '../../../test/support/connector-rig.ts';
 import { woocommerce } from './index.ts';
 
 const rig = await connectorRig('woocommerce', woocommerce);
-const SHIPMENT = { carrier: 'Aras Kargo', trackingNo: '1234567890' };
-
-async function open(switches = {}) {
-  const seller = await rig.seller();
-  const set = (changes) => seller.call('PUT', `/sellers/${seller.id}/switches`, changes);
-  await set(switches);
-  return { seller, set, shop: seller.shop, ...connectorStory(woocommerce, seller.shop) };
-}
-
-const outcomes = (results) => results.map(({ outcome }) => outcome);
 
 test('Test takes an address as people type it, and needs writing rights and lira', async () => {
-  const { seller, set } = await open();
+  const { seller, set } = await rig.open();
   const host = new URL(seller.keys.storeUrl).host;
   for (const storeUrl of [host.toUpperCase(), `http://${host}/`, `https://${host}/wp-admin/admin.php?page=wc`]) {
     await woocommerce.test(rig.shopWith({ ...seller.keys, storeUrl }));
@@ -35,7 +24,7 @@ test('Test takes an address as people type it, and needs writing rights and lira
 });
 
 test('a later variation joins its product, and what the store refuses fails alone', async () => {
-  const { seller, draft, variants, create } = await open();
+  const { seller, draft, variants, create } = await rig.open();
   const [white, black, grey] = await variants(['Beyaz', 'Siyah', 'Gri']);
   const plain = await draft();
   const banned = await draft({ title: 'Yasaklı kupa' });
@@ -53,7 +42,7 @@ test('a later variation joins its product, and what the store refuses fails alon
 });
 
 test("a price replaces the seller's sale price, also where the site takes smaller batches", async () => {
-  const { seller, set, draft, variants, publish, update, readBack } = await open();
+  const { seller, set, draft, variants, publish, update, readBack } = await rig.open();
   const [onSale, trashed, variation] = await publish([await draft(), await draft(), ...(await variants(['Mavi']))]);
   await seller.editListing(onSale.barcode, { price: '10.00' });
   await seller.editListing(trashed.barcode, { deleted: true });
@@ -69,7 +58,7 @@ test("a price replaces the seller's sale price, also where the site takes smalle
 });
 
 test('every page of orders is read in UTC, with VAT, a province and a phone', async () => {
-  const { seller, draft, publish, orders } = await open({ vatPct: 20 });
+  const { seller, draft, publish, orders } = await rig.open({ vatPct: 20 });
   const [{ barcode, sku, ids }] = await publish([await draft({ stock: 500 })]);
   const broken = await seller.buy([{ barcode, qty: 1 }], { malformed: true });
   await seller.buy([{ barcode, qty: 1 }], { unpaid: true });
@@ -85,7 +74,7 @@ test('every page of orders is read in UTC, with VAT, a province and a phone', as
 });
 
 test('an order is completed or cancelled only when all of it is ours, and a later refund is a return', async () => {
-  const { seller, shop, publish, partsOf } = await open();
+  const { seller, shop, publish, partsOf } = await rig.open();
   const [{ barcode, sku }] = await publish();
   const line = { barcode, qty: 2 };
   const shared = await seller.buy([line, { barcode: 'own', qty: 1, foreign: true }]);
