@@ -1,27 +1,20 @@
 import { expect, test, vi } from 'vitest';
 import { connectorRig } from '../../../test/support/connector-rig.ts';
-import { connectorStory } from '../../../test/support/connector-story.ts';
 import { ciceksepeti } from './index.ts';
 
 const rig = await connectorRig('ciceksepeti', ciceksepeti);
 
-async function newShop(switches = {}) {
-  const seller = await rig.seller();
-  await seller.call('PUT', `/sellers/${seller.id}/switches`, switches);
-  return { seller, shop: seller.shop, ...connectorStory(ciceksepeti, seller.shop) };
-}
-
 test('a wrong key fails Test in the words of the platform, and a blocked address is not blamed on the key', async () => {
-  const { seller, shop } = await newShop();
+  const { seller, shop } = await rig.open();
   await ciceksepeti.test(shop);
   const wrong = ciceksepeti.test(rig.shopWith({ ...seller.keys, apiKey: 'wrong' }));
   await expect(wrong).rejects.toMatchObject({ kind: 'auth', message: 'Geçersiz API Key' });
-  const blocked = await newShop({ addressBlocked: true });
+  const blocked = await rig.open({ addressBlocked: true });
   await expect(ciceksepeti.test(blocked.shop)).rejects.toMatchObject({ kind: 'unavailable' });
 });
 
 test('variants go on sale, a duplicate is adopted, and each bad product fails alone', async () => {
-  const { seller, draft, variants, publish, create, untilState } = await newShop();
+  const { seller, draft, variants, publish, create, untilState } = await rig.open();
   const [white] = await publish(await variants(['Beyaz', 'Mavi'], { description: '<p>Kupa</p>' }));
   expect(await seller.listings()).toHaveLength(2);
   const banned = await draft({ title: 'Yasaklı Kupa' });
@@ -31,7 +24,7 @@ test('variants go on sale, a duplicate is adopted, and each bad product fails al
 });
 
 test('a price and a stock of 0 arrive and read back, under either name for the price', async () => {
-  const { seller, draft, publish, update, readBack } = await newShop({ priceField: 'totalPrice' });
+  const { seller, draft, publish, update, readBack } = await rig.open({ priceField: 'totalPrice' });
   const [mug, cup] = await publish([await draft(), await draft()]);
   const results = await update([mug, { price: 19_999n }], [cup, { stock: 0 }], [await draft(), { stock: 1 }]);
   expect(results.map(({ outcome }) => outcome)).toEqual(['accepted', 'accepted', 'missing']);
@@ -40,7 +33,7 @@ test('a price and a stock of 0 arrive and read back, under either name for the p
 });
 
 test('a price cut of more than half is made in steps, and only the last counts as done', async () => {
-  const { publish, update, readBack } = await newShop();
+  const { publish, update, readBack } = await rig.open();
   const [mug] = await publish();
   expect(await update([mug, { price: 10_000n }])).toMatchObject([{ outcome: 'later' }]);
   const [{ price }] = await readBack([mug]);
@@ -49,7 +42,7 @@ test('a price cut of more than half is made in steps, and only the last counts a
 });
 
 test('a throttled stock of 0 gets through in another body, since the same one would be refused', async () => {
-  const { seller, shop, publish, update } = await newShop();
+  const { seller, shop, publish, update } = await rig.open();
   const [mug] = await publish();
   await seller.fault('throttle', { match: 'price-and-stock', times: 2 });
   const send = vi.spyOn(shop.http, 'send');
@@ -59,14 +52,14 @@ test('a throttled stock of 0 gets through in another body, since the same one wo
 });
 
 test('a read-back that is throttled on the way misses no listing', async () => {
-  const { seller, draft, publish, readBack } = await newShop();
+  const { seller, draft, publish, readBack } = await rig.open();
   const mugs = await publish(await Promise.all(Array.from({ length: 130 }, () => draft())));
   await seller.fault('throttle');
   expect(await readBack(mugs)).toMatchObject(mugs.map(({ sku }) => ({ sku })));
 });
 
 test('orders over several pages come whole, and a broken one blocks no other', async () => {
-  const { seller, shop, variants, publish } = await newShop();
+  const { seller, shop, variants, publish } = await rig.open();
   const mugs = await publish(await variants(['Beyaz', 'Mavi', 'Gri'], { stock: 99 }));
   const lines = mugs.map(({ barcode }) => ({ barcode, qty: 2 }));
   await Promise.all(Array.from({ length: 40 }, () => seller.buy(lines)));
@@ -79,8 +72,18 @@ test('orders over several pages come whole, and a broken one blocks no other', a
   expect(Math.abs(Date.now() - parts[0].placedAt)).toBeLessThan(600_000);
 });
 
+test('an order for several addresses is left to a person, so that it is not all sent to one', async () => {
+  const { seller, variants, publish, orders } = await rig.open({ addressPerLine: true });
+  const lines = (await publish(await variants(['Beyaz', 'Mavi']))).map(({ barcode }) => ({ barcode, qty: 1 }));
+  const [gifts, single] = [await seller.buy(lines), await seller.buy(lines.slice(1))];
+  expect(await orders()).toMatchObject([
+    { orderNumber: gifts, unreadable: expect.stringContaining('several addresses') },
+    { orderNumber: single, status: 'ready' },
+  ]);
+});
+
 test('accepting yields the cargo code, and a return is approved, however often each is repeated', async () => {
-  const { seller, shop, publish, partsOf } = await newShop();
+  const { seller, shop, publish, partsOf } = await rig.open();
   const [{ barcode, sku }] = await publish();
   const number = await seller.buy([{ barcode, qty: 2 }]);
   const parts = await partsOf(number);
@@ -94,7 +97,7 @@ test('accepting yields the cargo code, and a return is approved, however often e
 });
 
 test('a shop with its own carrier sends the tracking number', async () => {
-  const { seller, shop, publish, partsOf } = await newShop({ cargoModel: 'own' });
+  const { seller, shop, publish, partsOf } = await rig.open({ cargoModel: 'own' });
   const [{ barcode }] = await publish();
   const number = await seller.buy([{ barcode, qty: 1 }]);
   const parts = await partsOf(number);
@@ -103,7 +106,7 @@ test('a shop with its own carrier sends the tracking number', async () => {
 });
 
 test("a buyer's cancellation is seen, even on an order from weeks ago, and it can no longer be accepted", async () => {
-  const { seller, shop, publish, partsOf } = await newShop();
+  const { seller, shop, publish, partsOf } = await rig.open();
   const [{ barcode }] = await publish();
   const placedAt = Date.now() - 30 * 86_400_000;
   const number = await seller.buy([{ barcode, qty: 1 }], { placedAt });

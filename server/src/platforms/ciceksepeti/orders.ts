@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import { type OrderPart, type OrderQuery, streetAddress, type UnreadableOrder } from '../orders.ts';
+import { isUnshipped, type OrderPart, type OrderQuery, streetAddress, type UnreadableOrder } from '../orders.ts';
 import { numberedPages } from '../paging.ts';
 import { amount, id, read, readOrder } from '../replies.ts';
 import { DAY_MS, TURKEY_OFFSET_MS, timeOf } from '../time.ts';
@@ -119,10 +119,19 @@ export async function partsOfOrder(shop: Shop<Keys>, orderNumber: string, filter
   return partsOfRows(rows).filter((part) => 'id' in part);
 }
 
+/** A buyer may send each line to someone else, and an order of ours is one parcel. */
+function toOneAddress(parts: OrderPart[]): OrderPart[] {
+  const addresses = new Set(
+    parts.filter(isUnshipped).map(({ recipient: to }) => JSON.stringify([to.name, to.address])),
+  );
+  if (addresses.size <= 1) return parts;
+  throw new PlatformError('unreadable', 'This order goes to several addresses. Arrange each parcel by hand');
+}
+
 /** An order with one unreadable line is unreadable as a whole, so that half of it is never sent. */
 function partsOfRows(rows: { orderId?: unknown }[]): (OrderPart | UnreadableOrder)[] {
   const orders = Map.groupBy(rows, (row) => row.orderId);
-  return [...orders].flatMap(([orderId, lines]) => readOrder(orderId, () => lines.map(partOf)));
+  return [...orders].flatMap(([orderId, lines]) => readOrder(orderId, () => toOneAddress(lines.map(partOf))));
 }
 
 function readWindow(shop: Shop<Keys>, windowsBack: number, filter: object) {

@@ -34,8 +34,7 @@ async function move(shop: Shop<Keys>, parts: OrderPart[], isBehind: typeof isNew
 /** Opens the parcel under the platform's cargo contract. A shop with its own carrier has nothing to accept. */
 export async function accept(shop: Shop<Keys>, parts: OrderPart[]): Promise<void> {
   const lines = parts.filter((part) => part.platformBillsParcel && isNew(part));
-  const parcels = Map.groupBy(lines, ({ recipient }) => JSON.stringify(recipient));
-  const orderItemsGroup = [...parcels.values()].map((parcel) => ({ orderItemIds: parcel.map(({ id }) => Number(id)) }));
+  const orderItemsGroup = [{ orderItemIds: lines.map(({ id }) => Number(id)) }];
   await move(shop, lines, isNew, '/Order/readyforcargowithcsintegration', { orderItemsGroup });
 }
 
