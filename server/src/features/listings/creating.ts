@@ -39,7 +39,7 @@ export async function createSome(ctx: Context, link: Link): Promise<void> {
       const draft = prepared.get(productId)?.variants.find((variant) => variant.variantId === variantId)?.draft;
       if (!draft || !onOffer.has(productId)) continue;
       // A create that may have arrived keeps its names, or a renamed variant would be listed twice.
-      drafts.set(id, { ...draft, ...(submittedAt ? refOf(listing) : { ids: {} }), price, stock });
+      drafts.set(id, { ...draft, ...(submittedAt ? refOf(listing) : { ids: listing.ids }), price, stock });
     }
     const batch = newBatch(
       'create',
