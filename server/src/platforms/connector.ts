@@ -37,7 +37,10 @@ export interface Connector<Keys = Record<string, string>> extends ReplyHooks {
   /** Absent where a brand is free text. */
   brands?(shop: Shop<Keys>, name: string): Promise<Named[]>;
 
-  /** A product's variants arrive in one call. What the shop has already is `exists`, never a second listing. */
+  /**
+   * A product's variants arrive in one call. What the shop has already is `exists`, never a second listing; if it was
+   * rejected, its content is sent again where the platform allows.
+   */
   createListings(shop: Shop<Keys>, drafts: ListingDraft[]): Promise<WriteOutcome>;
   updateOffers(shop: Shop<Keys>, offers: OfferUpdate[]): Promise<WriteOutcome>;
   /** Asks once about an open batch. `waiting` are its listings that have no result yet. */

@@ -1,5 +1,6 @@
 import { PLATFORM_IDS } from '@reseller/core';
 import { test } from 'vitest';
+import { readyProduct } from '../../../test/support/ready-products.ts';
 import { editVariant, openShop } from '../../../test/support/selling.ts';
 import { startWorld } from '../../../test/support/world.ts';
 
@@ -35,3 +36,16 @@ test.concurrent.for(['trendyol', 'shopify'])(
     await shop.untilOffer(product, { price: '430.00', stock: 6 });
   },
 );
+
+test.concurrent("a product that Trendyol rejected is corrected by publishing it again, and sells at today's offer", async () => {
+  const shop = await openShop(world);
+  const product = await readyProduct(world, ['trendyol'], { name: 'Yasaklı Seramik Kupa' });
+  await shop.setPrice(product, '400.00');
+  await shop.publish([product]);
+  await shop.untilListing(product, { state: 'rejected' });
+
+  await world.staff.api('PATCH /admin/products/{id}', { params: { id: product.id }, body: { name: 'Seramik Kupa' } });
+  await editVariant(world, product, { stock: 6 });
+  await shop.list([product], '430.00');
+  await shop.untilOffer(product, { title: 'Seramik Kupa', price: '430.00', stock: 6 });
+});

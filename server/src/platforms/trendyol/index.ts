@@ -1,12 +1,13 @@
 import type { Connector } from '../connector.ts';
 import { read } from '../replies.ts';
+import { checkBatch } from './batches.ts';
 import { call, type Keys, quotas } from './client.ts';
 import { fees } from './fees.ts';
 import { approvedPage, buybox, PRODUCTS, readListings } from './listings.ts';
 import { accept, cancel, label, readOrders } from './orders.ts';
 import { approveReturn, readReturns } from './returns.ts';
 import { attributes, brands, categories } from './taxonomy.ts';
-import { checkBatch, createListings, MAX_BATCH_ITEMS, updateOffers } from './writes.ts';
+import { createListings, MAX_BATCH_ITEMS, updateOffers } from './writes.ts';
 
 export const trendyol: Connector<Keys> = {
   keyFields: [

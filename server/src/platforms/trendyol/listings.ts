@@ -15,6 +15,9 @@ const NUMBERED_PAGES = 10;
 /** Trendyol drops a barcode's spaces, and knows it only in that form from then on. */
 export const barcodeOf = ({ barcode }: ListingRef): string => barcode.replaceAll(' ', '');
 
+/** Whether any read-back has found it rejected. It spares a create from asking about every product. */
+export const wasRejected = ({ ids }: ListingRef): boolean => ids.rejected !== undefined;
+
 const approvedVariant = type({
   barcode: 'string',
   'commission?': percent.or('null'),
@@ -74,7 +77,7 @@ function reviewOf({ status, rejectReasonDetails }: typeof unapprovedRow.infer): 
     ?.map((detail) => [detail.rejectReason, detail.rejectReasonDetail].filter(Boolean).join(': '))
     .join('; ');
   const isRejected = status ? status === 'rejected' : Boolean(reason);
-  return isRejected ? { state: 'rejected', reason } : { state: 'in_review' };
+  return isRejected ? { state: 'rejected', reason, ids: { rejected: 'once' } } : { state: 'in_review' };
 }
 
 /** Never filtered by status or date, which has hidden waiting products. */

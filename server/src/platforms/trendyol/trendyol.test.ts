@@ -1,19 +1,13 @@
 import { expect, test, vi } from 'vitest';
-import { connectorRig } from '../../../test/support/connector-rig.ts';
-import { connectorStory } from '../../../test/support/connector-story.ts';
+import { connectorRig, outcomes } from '../../../test/support/connector-rig.ts';
 import { trendyol } from './index.ts';
 
 // Slow enough that the 15 minutes in which a request may not be repeated outlast a few updates.
 const rig = await connectorRig('trendyol', trendyol, { speed: 200 });
 const anHourAgo = new Date(Date.now() - 3_600_000);
 
-async function newShop() {
-  const seller = await rig.seller();
-  return { ...seller, ...connectorStory(trendyol, seller.shop) };
-}
-
 test('Test passes the right keys and refuses a wrong secret', async () => {
-  const { shop, keys } = await newShop();
+  const { shop, keys } = await rig.open();
   await trendyol.test(shop);
   await expect(trendyol.test(rig.shopWith({ ...keys, apiSecret: 'wrong' }))).rejects.toMatchObject({
     kind: 'auth',
@@ -22,7 +16,7 @@ test('Test passes the right keys and refuses a wrong secret', async () => {
 });
 
 test('variants go on sale, a duplicate is adopted, and bad products fail alone', async () => {
-  const me = await newShop();
+  const me = await rig.open();
   const mugs = await me.variants(['Mavi', 'Siyah']);
   const banned = await me.draft({ title: 'Yasaklı Seramik Kupa' });
   const results = await me.create([...mugs, banned, await me.draft({ vatPct: 18 })]);
@@ -35,8 +29,21 @@ test('variants go on sale, a duplicate is adopted, and bad products fail alone',
   expect(await me.listings()).toHaveLength(2);
 });
 
+test('a rejected product is corrected beside a new one, and one that is still wrong is rejected again', async () => {
+  const me = await rig.open();
+  const banned = await me.variants(['Mavi', 'Siyah'], { title: 'Yasaklı Seramik Kupa' });
+  await me.create(banned);
+  await me.untilState(banned, 'rejected');
+
+  const [mended, fresh] = [{ ...banned[0], title: 'Seramik Kupa' }, await me.draft()];
+  expect(outcomes(await me.create([mended, banned[1], fresh]))).toEqual(['exists', 'exists', 'accepted']);
+  await me.untilLive([mended, fresh]);
+  await me.untilState([banned[1]], 'rejected');
+  expect(await me.listing(mended.barcode)).toMatchObject({ title: 'Seramik Kupa' });
+});
+
 test('a stock of 0 gets through although the same request was just made', async () => {
-  const me = await newShop();
+  const me = await rig.open();
   const [mug] = await me.publish();
   for (const stock of [0, 5, 0]) {
     expect(await me.update([mug, { stock }])).toMatchObject([{ outcome: 'accepted' }]);
@@ -47,7 +54,7 @@ test('a stock of 0 gets through although the same request was just made', async 
 });
 
 test('a lost batch is given up on, and a deleted listing is missing', async () => {
-  const me = await newShop();
+  const me = await rig.open();
   const [mug] = await me.publish();
   await me.fault('lose-batch');
   expect(await me.update([mug, { stock: 7 }])).toEqual([undefined]);
@@ -56,7 +63,7 @@ test('a lost batch is given up on, and a deleted listing is missing', async () =
 });
 
 test('the buybox shows a cheaper rival', async () => {
-  const me = await newShop();
+  const me = await rig.open();
   const [mug] = await me.publish();
   expect(await trendyol.buybox(me.shop, [mug])).toMatchObject([{ holdsBox: true, runnerUpPrice: null }]);
   await me.call('PUT', `/rivals/${mug.barcode}`, { price: '199.90' });
@@ -64,7 +71,7 @@ test('the buybox shows a cheaper rival', async () => {
 });
 
 test('every page of orders is read, past one that is broken', async () => {
-  const me = await newShop();
+  const me = await rig.open();
   const lines = [{ barcode: 'OTHER-1', qty: 1, foreign: true }];
   const broken = await me.buy(lines, { malformed: true });
   for (let placed = 0; placed < 205; placed++) await me.buy(lines);
@@ -74,7 +81,7 @@ test('every page of orders is read, past one that is broken', async () => {
 });
 
 test('an order is paid, accepted, labelled, delivered and returned', async () => {
-  const me = await newShop();
+  const me = await rig.open();
   const [{ barcode }] = await me.publish();
   const number = await me.buy([{ barcode, qty: 2 }], { unpaid: true });
   expect(await me.partsOf(number)).toMatchObject([{ status: 'unpaid', recipient: { name: '' } }]);
@@ -101,7 +108,7 @@ test('an order is paid, accepted, labelled, delivered and returned', async () =>
 });
 
 test('split packages name their parent, and cancelling them can be repeated', async () => {
-  const me = await newShop();
+  const me = await rig.open();
   const [{ barcode }] = await me.publish();
   const number = await me.buy([{ barcode, qty: 3 }]);
   const [parent] = await me.partsOf(number);
