@@ -70,11 +70,21 @@ const predates = ({ placedAt }: OrderPart, { createdAt }: Connection) =>
 export const storableJson = (value: unknown): string =>
   JSON.stringify(value, (_key, text) => (typeof text === 'string' ? text.replaceAll('\0', '').toWellFormed() : text));
 
-/** Stores what a page says that is new, and marks those orders for `settle`. Nothing else happens here. */
-export async function recordParts(ctx: Context, connection: Connection, page: OrderPart[]): Promise<void> {
-  const { platform, shopId, userId } = connection;
+/** A page's copies of one order's parts, beside what was stored of that order. */
+interface Sighting {
+  number: string;
+  copies: OrderPart[];
+  before: KnownPart[];
+  movedVariantIds: string[];
+}
+
+const merged = ({ before, copies }: Sighting, identify: Identify, now: Date): KnownPart[] =>
+  copies.reduce((parts, copy) => withCopy(parts, copy, identify, now), before);
+
+/** Leaves out orders that predate the connection, or were imported for the shop's former member. */
+async function sightingsIn(ctx: Context, connection: Connection, page: OrderPart[]): Promise<Sighting[]> {
+  const { platform, shopId } = connection;
   const copiesByNumber = Map.groupBy(page, ({ orderNumber }) => orderNumber);
-  if (copiesByNumber.size === 0) return;
   const rows = await ctx.db
     .selectFrom('platformOrders')
     .select(['number', 'userId', 'parts', 'movedVariantIds'])
@@ -82,31 +92,42 @@ export async function recordParts(ctx: Context, connection: Connection, page: Or
     .where(sql<boolean>`number = any(${[...copiesByNumber.keys()]})`)
     .execute();
   const rowsByNumber = new Map(rows.map((row) => [row.number, row]));
-  const now = new Date();
-  let identify: Identify | undefined;
-
-  for (const [number, copies] of copiesByNumber) {
+  return [...copiesByNumber].flatMap(([number, copies]) => {
     const row = rowsByNumber.get(number);
-    if (row ? row.userId !== userId : copies.some((copy) => predates(copy, connection))) continue;
-    const before = row ? readParts(row.parts) : [];
-    const merge = (by: Identify) => copies.reduce((parts, copy) => withCopy(parts, copy, by, now), before);
-    if (merge(() => ({ variantId: null })) === before) continue;
-    identify ??= await identifierFor(ctx, connection, page);
-    const parts = merge(identify);
+    if (row ? row.userId !== connection.userId : copies.some((copy) => predates(copy, connection))) return [];
+    return { number, copies, before: row ? readParts(row.parts) : [], movedVariantIds: row?.movedVariantIds ?? [] };
+  });
+}
 
-    const news = parts.filter((part) => !before.includes(part) && isOurs(part) && isPaidFor(part));
-    const recipient = copies.findLast((copy) => news.some(({ id }) => id === copy.id))?.recipient;
-    const changes = {
-      parts: serialize(parts),
-      isOpen: unfinished(parts).length > 0,
-      movedVariantIds: [...new Set([...(row?.movedVariantIds ?? []), ...variantsMoved(before, parts)])],
-      changedAt: parts.some(isOurs) ? now : null,
-      ...(recipient && { recipient: storableJson(recipient) }),
-    };
-    await ctx.db
-      .insertInto('platformOrders')
-      .values({ platform, shopId, number, userId, placedAt: new Date(Number(copies[0]?.placedAt) || now), ...changes })
-      .onConflict((conflict) => conflict.columns(['platform', 'shopId', 'number']).doUpdateSet(changes))
-      .execute();
-  }
+async function store(ctx: Context, { platform, shopId, userId }: Connection, sighting: Sighting, identify: Identify) {
+  const { number, copies, before } = sighting;
+  const now = new Date();
+  const parts = merged(sighting, identify, now);
+  const news = parts.filter((part) => !before.includes(part) && isOurs(part) && isPaidFor(part));
+  const recipient = copies.findLast((copy) => news.some(({ id }) => id === copy.id))?.recipient;
+  const changes = {
+    parts: serialize(parts),
+    isOpen: unfinished(parts).length > 0,
+    movedVariantIds: [...new Set([...sighting.movedVariantIds, ...variantsMoved(before, parts)])],
+    changedAt: parts.some(isOurs) ? now : null,
+    ...(recipient && { recipient: storableJson(recipient) }),
+  };
+  await ctx.db
+    .insertInto('platformOrders')
+    .values({ platform, shopId, number, userId, placedAt: new Date(Number(copies[0]?.placedAt) || now), ...changes })
+    .onConflict((conflict) => conflict.columns(['platform', 'shopId', 'number']).doUpdateSet(changes))
+    .execute();
+}
+
+/** Most of a page has been read before. Telling that needs no look-up, since a line that is known keeps its goods. */
+const hasNews = (sighting: Sighting) => merged(sighting, () => ({ variantId: null }), new Date()) !== sighting.before;
+
+/** Stores what a page says that is new, and marks those orders for `settle`. Nothing else happens here. */
+export async function recordParts(ctx: Context, connection: Connection, page: OrderPart[]): Promise<void> {
+  if (page.length === 0) return;
+  const changed = (await sightingsIn(ctx, connection, page)).filter(hasNews);
+  if (changed.length === 0) return;
+  const copies = changed.flatMap((sighting) => sighting.copies);
+  const identify = await identifierFor(ctx, connection, copies);
+  for (const sighting of changed) await store(ctx, connection, sighting, identify);
 }

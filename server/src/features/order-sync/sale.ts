@@ -37,7 +37,8 @@ export async function loadLinkedOrder(ctx: Context, orderId: string) {
   return sale && order && { sale, order };
 }
 
-export const isInWarehouse = ({ status }: Order): boolean => ['awaiting_balance', 'new', 'preparing'].includes(status);
+export const isInWarehouse = ({ status }: Pick<Order, 'status'>): boolean =>
+  ['awaiting_balance', 'new', 'preparing'].includes(status);
 
 /** The standing parts that this order's goods travel in. */
 export const partsOf = ({ parts }: Sale, { lines }: Order): KnownPart[] =>

@@ -33,7 +33,12 @@ function compare({ config }: Context, { parts, orders }: Sale, asOf: Date) {
 }
 
 /** Each order has a transaction of its own, for the sake of the lock order, and looks afresh under the wallet's lock. */
-async function settle(ctx: Context, connection: Connection, id: string, asOf: Date): Promise<void> {
+async function settle(
+  ctx: Context,
+  connection: Connection,
+  { id, changedAt }: Pick<Sale, 'id' | 'changedAt'>,
+  asOf: Date,
+) {
   const step = (work: (tx: Tx, wallet: Wallet, sale: Sale) => Promise<void>) =>
     withWallet(ctx, connection.userId, async (tx, wallet) => work(tx, wallet, await loadSale(tx, id)));
   async function followOrder(tx: Tx, wallet: Wallet, sale: Sale, orderId: string) {
@@ -41,7 +46,13 @@ async function settle(ctx: Context, connection: Connection, id: string, asOf: Da
     if (order) await follow(tx, wallet, sale, order, compare(tx, sale, asOf));
   }
 
-  const { orders, changedAt } = await loadSale(ctx, id);
+  const orders = await ctx.db
+    .selectFrom('orderLinks')
+    .innerJoin('orders', 'orders.id', 'orderId')
+    .select(['id', 'status'])
+    .where('platformOrderId', '=', id)
+    .orderBy('id', 'desc')
+    .execute();
   // Cancelled units come off what is still here before a parcel that has left is flagged for them.
   for (const order of orders.toSorted((a, b) => Number(isInWarehouse(b)) - Number(isInWarehouse(a)))) {
     await step((tx, wallet, sale) => followOrder(tx, wallet, sale, order.id));
@@ -69,14 +80,14 @@ async function settle(ctx: Context, connection: Connection, id: string, asOf: Da
 export async function settleOrders(ctx: Context, connection: Connection, read: { upTo: Date; isWhole: boolean }) {
   const changedBefore = new Date(Date.now() - (read.isWhole ? 0 : scaled(ctx.config, BROKEN_READ_WAIT_MS)));
   const due = await ordersOfShop(ctx, connection)
-    .select(['id', 'number'])
+    .select(['id', 'number', 'changedAt'])
     .where(sql<boolean>`(changed_at <= ${changedBefore} or recheck_at <= ${read.upTo})`)
     .orderBy('placedAt')
     .limit(MOST_AT_ONCE)
     .execute();
-  for (const { id, number } of due) {
+  for (const { id, number, changedAt } of due) {
     try {
-      await settle(ctx, connection, id, read.upTo);
+      await settle(ctx, connection, { id, changedAt }, read.upTo);
     } catch (err) {
       if (isDatabaseAway(err)) throw err;
       const isNew = await noteUnreadable(ctx, connection, {
