@@ -1,10 +1,11 @@
 import { Command, CommanderError, Option } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
 import { explain } from './commands/failures.ts';
 
 const program = new Command('reseller').description(
   'A closed dropshipping platform. Settings come from the environment.',
 );
-program.exitOverride().showHelpAfterError();
+program.version(manifest.version).exitOverride().showHelpAfterError();
 
 // Each command loads only when it is run, so that `serve` never holds the simulators and `--help` is quick.
 program
@@ -51,7 +52,8 @@ program
 program
   .command('rotate-key')
   .description('reseal every secret under a new master key; safe to interrupt and run again')
-  .action(async () => (await import('./commands/rotate-key.ts')).rotateKey());
+  .option('--sign-out', 'also end every session, as is needed after a leak')
+  .action(async (options) => (await import('./commands/rotate-key.ts')).rotateKey(options));
 
 // The launcher's channel only tells us when it has gone, and must not keep us running.
 process.channel?.unref();

@@ -4,14 +4,18 @@ import type { Keyring } from './keyring.ts';
 
 const ROWS_AT_ONCE = 500;
 
-/** Every `bytea` column named `sealed…` is bound to its table's primary key, so none can be forgotten here. */
+/**
+ * Every `bytea` column named `sealed…` is bound to its table's primary key, so none can be forgotten here. What a
+ * start opens comes last, so that the new key alone is refused while any row still needs the old one.
+ */
 const sealedColumns = sql<{ table: string; column: string; key: string }>`
   select t.relname as table, sealed.attname as column, id.attname as key
   from pg_class t
   join pg_attribute sealed on sealed.attrelid = t.oid and sealed.attname like 'sealed%' and sealed.atttypid = 'bytea'::regtype
   join pg_index i on i.indrelid = t.oid and i.indisprimary
   join pg_attribute id on id.attrelid = t.oid and id.attnum = i.indkey[0]
-  where t.relnamespace = 'public'::regnamespace`;
+  where t.relnamespace = 'public'::regnamespace
+  order by t.relname = 'server_secrets', t.relname`;
 
 /** Seals again, under the newest key, whatever an older one sealed. Each row commits by itself. Answers how many. */
 export async function resealAll(ctx: Context, keyring: Keyring): Promise<number> {

@@ -23,7 +23,7 @@ export async function newFolder() {
 }
 
 /** Starts `reseller` as a process of its own, with only these settings. It is stopped when the test file ends. */
-function startProgram(args, settings, input = '') {
+export function startProgram(args, settings, input = '') {
   const { PATH, POSTGRES_BIN, WEB_DIR, ADMIN_DIR } = process.env;
   const env = { PATH, POSTGRES_BIN, WEB_DIR, ADMIN_DIR, PORT: '0', ...settings };
   const child = spawn(process.execPath, [packagePath('server/src/main.ts'), ...args], { env });

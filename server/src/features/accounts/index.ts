@@ -1,4 +1,4 @@
 export { createAuthenticator, idleLimit } from './authenticator.ts';
 export { hashPassword } from './passwords.ts';
 export { removeSecondFactor } from './second-factor.ts';
-export { endSessions, setPassword } from './sessions.ts';
+export { endEverySession, endSessions, setPassword } from './sessions.ts';

@@ -83,6 +83,12 @@ export async function endSessions(ctx: Context, userId: string, which: { only?: 
   return Number(numUpdatedRows);
 }
 
+/** Whoever holds a leaked backup can sign tokens for the sessions in it. Open sockets close at their next heartbeat. */
+export async function endEverySession(ctx: Context): Promise<number> {
+  const open = ctx.db.updateTable('sessions').where(sql<boolean>`not revoked`);
+  return Number((await open.set({ revoked: true, pushToken: null }).executeTakeFirst()).numUpdatedRows);
+}
+
 export async function setPassword(
   ctx: Context,
   userId: string,
