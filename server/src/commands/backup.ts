@@ -4,6 +4,7 @@ import { join, relative, resolve } from 'node:path';
 import pg from 'pg';
 import { SettingError } from '../infra/config.ts';
 import { runPostgresProgram } from '../infra/postgres-programs.ts';
+import { masterKeyFile } from '../infra/secrets.ts';
 import { reachDatabase } from '../installation.ts';
 import { audit } from './audit.ts';
 import { openExisting, prepareConfig } from './data-folder.ts';
@@ -42,9 +43,11 @@ export async function backup(folder: string): Promise<void> {
     '--exclude-schema=bullmq',
     `--file=${unfinished}`,
   ]);
+  // MASTER_KEY is often the same key as the file that it replaced, and is set to keep it out of backups.
+  const isRetiredKey = (path: string) => masterKey && path.startsWith(masterKeyFile(installation.ctx.config));
   await cp(dataDir, join(target, FILES), {
     recursive: true,
-    filter: (path) => !isCluster(relative(dataDir, path)) && existsSync(path),
+    filter: (path) => !isCluster(relative(dataDir, path)) && !isRetiredKey(path) && existsSync(path),
   });
   await rename(unfinished, join(target, DUMP));
   console.log(`Backed up to ${target}.`);
