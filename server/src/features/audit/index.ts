@@ -1,5 +1,7 @@
+import { Readable } from 'node:stream';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../infra/context.ts';
+import type { Db } from '../../infra/db.ts';
 
 export interface Finding {
   check: string;
@@ -10,6 +12,7 @@ export interface Finding {
 }
 
 const MOST_FINDINGS_PER_CHECK = 100;
+const CHECKS_AT_ONCE = 3;
 
 const entriesOf = (type: string) =>
   sql`(select order_id, sum(amount) as total from ledger_entries where type = ${sql.lit(type)} group by order_id)`;
@@ -55,18 +58,20 @@ const CHECKS: Record<string, RawBuilder<unknown>> = {
     ) held on held.variant_id = v.id`,
 };
 
-/** Recomputes the books from one snapshot, so it can run beside a busy server. Amounts are in minor units. */
-export function auditBooks(ctx: Context): Promise<Finding[]> {
-  const snapshot = ctx.db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
-  return snapshot.execute(async (db) => {
-    const findings: Finding[] = [];
-    for (const [check, rows] of Object.entries(CHECKS)) {
-      const differences = await sql<Omit<Finding, 'check'>>`
-        select subject::text, stored::text, coalesce(recomputed::text, 'nothing') as recomputed
-        from (${rows}) as checked (subject, stored, recomputed)
-        where stored is distinct from recomputed limit ${sql.lit(MOST_FINDINGS_PER_CHECK)}`.execute(db);
-      findings.push(...differences.rows.map((difference) => ({ check, ...difference })));
-    }
-    return findings;
-  });
+async function runCheck(db: Db, check: string, rows: RawBuilder<unknown>): Promise<Finding[]> {
+  // Without the order, the planner would count on the limit to end the query early, which sound books never do.
+  const differences = await sql<Omit<Finding, 'check'>>`
+    select subject::text, stored::text, coalesce(recomputed::text, 'nothing') as recomputed
+    from (${rows}) as checked (subject, stored, recomputed)
+    where stored is distinct from recomputed order by 1 limit ${sql.lit(MOST_FINDINGS_PER_CHECK)}`.execute(db);
+  return differences.rows.map((difference) => ({ check, ...difference }));
 }
+
+/**
+ * Recomputes the books. Each check is one statement, which sees one moment, so it can run beside a busy server.
+ * Amounts are in minor units.
+ */
+export const auditBooks = ({ db }: Context): Promise<Finding[]> =>
+  Readable.from(Object.entries(CHECKS))
+    .flatMap(([check, rows]) => runCheck(db, check, rows), { concurrency: CHECKS_AT_ONCE })
+    .toArray();
