@@ -4,7 +4,8 @@ import { openApiDocument } from '../../http/openapi.ts';
 import { metricsPage } from './metrics.ts';
 import { countToday } from './today.ts';
 
-const document = JSON.stringify(openApiDocument());
+/** Made at its first request, which most processes never get. */
+let document: string | undefined;
 
 export const operations: Feature = {
   routes: {
@@ -12,7 +13,10 @@ export const operations: Feature = {
       await sql`select`.execute(ctx.db);
       return { status: 'ok' as const };
     },
-    'GET /openapi.json': () => ({ contentType: 'application/json', content: document }),
+    'GET /openapi.json': () => {
+      document ??= JSON.stringify(openApiDocument());
+      return { contentType: 'application/json', content: document };
+    },
     'GET /admin/today': countToday,
   },
   pages: metricsPage,

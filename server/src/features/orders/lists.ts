@@ -1,9 +1,9 @@
-import { fold, ORDER_STATUSES, type OrderStatus, toDecimal } from '@reseller/core';
+import { ORDER_STATUSES, type OrderStatus, toDecimal } from '@reseller/core';
 import type { QueryOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import { type Context, rowOf } from '../../infra/context.ts';
 import { HIGHEST_INTEGER, integerCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
-import { thumbnailUrlOf } from '../catalog/index.ts';
+import { thumbnailUrlOf, wordsOf } from '../catalog/index.ts';
 import { amountOf, type OrderRow } from './order.ts';
 
 interface FirstLine {
@@ -48,7 +48,7 @@ const COMMON_FROM_MATCHES = 5;
  */
 async function matching(ctx: Context, typed: string | undefined) {
   if (!typed) return sql<boolean>`true`;
-  const words = fold(typed).match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words = wordsOf(typed);
   const query = sql`${words.map((word) => `'${word}':*`).join(' & ')}::tsquery`;
   const unindexed = sql<boolean>`ts_match_vq(o.words, ${query})`;
   const { matches } = await rowOf(
