@@ -1,8 +1,10 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { cp, mkdir, rename } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join, relative, resolve } from 'node:path';
 import pg from 'pg';
 import { SettingError } from '../infra/config.ts';
+import { UNFINISHED_RESTORE } from '../infra/migrate.ts';
 import { runPostgresProgram } from '../infra/postgres-programs.ts';
 import { masterKeyFile } from '../infra/secrets.ts';
 import { reachDatabase } from '../installation.ts';
@@ -11,17 +13,17 @@ import { openExisting, prepareConfig } from './data-folder.ts';
 
 const DUMP = 'database.dump';
 const FILES = 'files';
+const MOST_JOBS = 4;
 
 /** The password goes by the environment, since any user can read a command's arguments. */
 function runOn(databaseUrl: string, program: string, args: string[]) {
   const url = new URL(databaseUrl);
   const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
   url.password = '';
-  return runPostgresProgram(program, ['--no-owner', '--no-privileges', `--dbname=${url}`, ...args], { env }).catch(
-    (error) => {
-      throw new SettingError(error.stderr || error.message);
-    },
-  );
+  const common = ['--no-owner', '--no-privileges', `--jobs=${Math.min(availableParallelism(), MOST_JOBS)}`];
+  return runPostgresProgram(program, [...common, `--dbname=${url}`, ...args], { env }).catch((error) => {
+    throw new SettingError(error.stderr || error.message);
+  });
 }
 
 const isEmpty = (dir: string, isIgnored = (_name: string) => false) =>
@@ -39,7 +41,8 @@ export async function backup(folder: string): Promise<void> {
   // The queue holds nothing that the rows do not. Files come second, so that every row's file is there.
   const unfinished = join(target, `${DUMP}.unfinished`);
   await runOn(installation.databaseUrl, 'pg_dump', [
-    '--format=custom',
+    '--format=directory',
+    '--compress=1',
     '--exclude-schema=bullmq',
     `--file=${unfinished}`,
   ]);
@@ -58,13 +61,21 @@ export async function backup(folder: string): Promise<void> {
   );
 }
 
-async function assertNoTables(databaseUrl: string): Promise<void> {
-  const client = new pg.Client(databaseUrl);
+/** Tables load side by side, and so not in one transaction. A mark keeps the database from opening until `fill` is done. */
+async function whileMarkedUnfinished(databaseUrl: string, fill: (isRetry: boolean) => Promise<void>): Promise<void> {
+  const client = new pg.Client(databaseUrl).on('error', () => {});
   await client.connect();
-  const { rowCount } = await client
-    .query("select from pg_tables where schemaname = 'public'")
-    .finally(() => client.end());
-  if (rowCount) throw new SettingError('The database is not empty. Restore into a new one.');
+  await using _client = { [Symbol.asyncDispose]: () => client.end() };
+  await client.query("select pg_advisory_lock(hashtext('restore'))");
+  const { rows } = await client.query<{ name: string }>(
+    "select tablename as name from pg_tables where schemaname = 'public'",
+  );
+  const isRetry = rows.some(({ name }) => name === UNFINISHED_RESTORE);
+  if (rows.length > 0 && !isRetry) throw new SettingError('The database is not empty. Restore into a new one.');
+  await client.query(`create table if not exists ${UNFINISHED_RESTORE} ()`);
+  await fill(isRetry);
+  // A dump holds no statistics, without which the first queries would be planned blind.
+  await client.query(`analyze; drop table ${UNFINISHED_RESTORE}`);
 }
 
 export async function restore(folder: string): Promise<void> {
@@ -74,11 +85,13 @@ export async function restore(folder: string): Promise<void> {
   if (!isEmpty(config.dataDir, isCluster))
     throw new SettingError(`${config.dataDir} is not empty. Set "DATA_DIR" to a new folder.`);
   await using database = await reachDatabase(config);
-  await assertNoTables(database.url);
-  await runOn(database.url, 'pg_restore', ['--single-transaction', join(source, DUMP)]);
-  for (const name of readdirSync(join(source, FILES))) {
-    await cp(join(source, FILES, name), join(config.dataDir, name), { recursive: true });
-  }
+  await whileMarkedUnfinished(database.url, async (isRetry) => {
+    const clearing = isRetry ? ['--clean', '--if-exists'] : [];
+    await runOn(database.url, 'pg_restore', ['--exit-on-error', ...clearing, join(source, DUMP)]);
+    for (const name of readdirSync(join(source, FILES))) {
+      await cp(join(source, FILES, name), join(config.dataDir, name), { recursive: true });
+    }
+  });
   console.log(`Restored into ${config.dataDir}.`);
   await audit();
 }

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
 import { expect, test } from 'vitest';
@@ -90,6 +90,14 @@ test('a backup of a busy server restores whole, and its audit can fail', async (
   });
   while (!outcome) await reseller.order(busy);
   expect(outcome.code).toBe(0);
+
+  // A restore that fails part-way leaves a database that nothing opens, and that a second run fills.
+  const dump = join(backup, 'database.dump');
+  const table = join(dump, (await readdir(dump)).filter((name) => name.endsWith('.gz')).sort()[20]);
+  await rename(table, `${table}.away`);
+  expect((await runProgram(['restore', backup], copy)).code).toBe(1);
+  expect((await runProgram(['audit'], { ...copy, DATA_DIR: await newFolder() })).output).toContain('not finished');
+  await rename(`${table}.away`, table);
   expect(await runProgram(['restore', backup], copy)).toEqual({ code: 0, output: expect.stringContaining('in order') });
   expect((await runProgram(['restore', backup], { ...copy, DATA_DIR: await newFolder() })).output).toContain(
     'not empty',

@@ -17,7 +17,7 @@ const sealedColumns = sql<{ table: string; column: string; key: string }>`
   where t.relnamespace = 'public'::regnamespace
   order by t.relname = 'server_secrets', t.relname`;
 
-/** Seals again, under the newest key, whatever an older one sealed. Each row commits by itself. Answers how many. */
+/** Seals again, under the newest key, whatever an older one sealed. Each batch commits by itself. Answers how many. */
 export async function resealAll(ctx: Context, keyring: Keyring): Promise<number> {
   let resealed = 0;
   for (const names of await rowsOf(ctx, sealedColumns)) {
@@ -26,13 +26,13 @@ export async function resealAll(ctx: Context, keyring: Keyring): Promise<number>
       select ${key} as id, ${column} as sealed from ${table}
       where position(${keyring.version} in ${column}) <> 1 limit ${ROWS_AT_ONCE}`;
     for (let rows = await rowsOf(ctx, stale); rows.length > 0; rows = await rowsOf(ctx, stale)) {
-      for (const { id, sealed } of rows) {
-        const fresh = keyring.seal(keyring.open(sealed, id), id);
-        // A value that was saved again meanwhile is left as it is.
-        await sql`update ${table} set ${column} = ${fresh} where ${key} = ${id} and ${column} = ${sealed}`.execute(
-          ctx.db,
-        );
-      }
+      const fresh = rows.map(({ id, sealed }) => keyring.seal(keyring.open(sealed, id), id));
+      // A value that was saved again meanwhile is left as it is.
+      await sql`
+        update ${table} set ${column} = fresh
+        from unnest(${rows.map(({ id }) => id)}::text[], ${rows.map(({ sealed }) => sealed)}::bytea[], ${fresh}::bytea[])
+          as resealed (row_id, was, fresh)
+        where ${key}::text = row_id and ${column} = was`.execute(ctx.db);
       resealed += rows.length;
     }
   }
