@@ -4,6 +4,7 @@ import { createCategory, listCategories, renameCategory } from './categories.ts'
 import { addPicture, createProduct, editProduct, editVariant } from './editing.ts';
 import { addFavorite, removeFavorite } from './favorites.ts';
 import { pictureFile } from './images.ts';
+import { prunePictures } from './loose-pictures.ts';
 import { getProduct } from './product.ts';
 import { listProducts, listProductsForStaff } from './shelves.ts';
 
@@ -23,4 +24,5 @@ export const catalog: Feature = {
     'POST /admin/categories': (ctx, { body }) => createCategory(ctx, body),
     'PATCH /admin/categories/{id}': (ctx, { params, body }) => renameCategory(ctx, params.id, body.name),
   },
+  jobs: [prunePictures],
 };

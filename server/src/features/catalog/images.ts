@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { notFound } from '@reseller/core';
+import { sql } from 'kysely';
 import { v4 as uuidOf } from 'uuid';
 import type { FileReply } from '../../http/handlers.ts';
 import type { Context } from '../../infra/context.ts';
@@ -20,10 +21,13 @@ const pathOf = (ctx: Context, id: string, size: string) =>
 
 /**
  * Checks a picture, makes its sizes and answers its id. The id comes from the bytes, so a picture met again costs
- * nothing. Files outlive their products, because a platform's listing may still point at them.
+ * nothing. It is loose until a product shows it, and `prunePictures` deletes it if none ever does.
  */
 export async function storePicture(ctx: Context, bytes: Buffer): Promise<string> {
   const id = uuidOf({ random: createHash('sha256').update(bytes).digest() });
+  await sql`insert into loose_pictures (id) values (${id}) on conflict (id) do update set since = now()`.execute(
+    ctx.db,
+  );
   for (const [size, rendition] of Object.entries(SIZES)) {
     const path = pathOf(ctx, id, size);
     if (existsSync(path)) continue;
@@ -33,6 +37,10 @@ export async function storePicture(ctx: Context, bytes: Buffer): Promise<string>
     await rename(draft, path);
   }
   return id;
+}
+
+export async function removePicture(ctx: Context, id: string): Promise<void> {
+  await Promise.all(Object.keys(SIZES).map((size) => rm(pathOf(ctx, id, size), { force: true })));
 }
 
 export function pictureFile(ctx: Context, id: string, size: string): FileReply {
