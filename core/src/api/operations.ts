@@ -54,6 +54,8 @@ export const operationRoutes = {
         action: s.string,
         /** Its parameters and body as JSON, without passwords. */
         input: s.string,
+        /** What it acted on, as that is called today: a username, a name, a SKU or up to ten order numbers. */
+        subjects: s.list(s.string),
         outcome: s.nullable(s.string),
         at: s.moment,
       }),

@@ -29,13 +29,14 @@ function valueInWords(name: string, value: unknown): string {
   return name === 'status' || name === 'role' ? inWords(String(value)) : String(value);
 }
 
-function What({ action, input }: Entry) {
+function What({ action, input, subjects }: Entry) {
   const parts = parsed(input);
   const details = Object.entries({ ...parts?.params, ...parts?.query, ...parts?.body })
     .filter(([name]) => !/^id$|Id$/.test(name))
     .map(([name, value]) => `${inWords(name)}: ${valueInWords(name, value)}`);
   const page = PAGES[action.split('/')[2] ?? ''];
   const id = parts?.params?.id;
+  const title = subjects.length > 0 ? `${inWords(action)}: ${subjects.join(', ')}` : inWords(action);
   return (
     <TwoLines
       below={
@@ -44,7 +45,7 @@ function What({ action, input }: Entry) {
         </Text>
       }
     >
-      {page && id ? <TextLink to={`/${page}/${id}`}>{inWords(action)}</TextLink> : inWords(action)}
+      {page && id ? <TextLink to={`/${page}/${id}`}>{title}</TextLink> : title}
     </TwoLines>
   );
 }
