@@ -132,6 +132,10 @@ export function actOnOrder(visit: Visit, order: Order, action: OrderAction, line
     if (order.returns.length > 0) throw new ControlError(409, 'A return is already under way');
     const units = unitsOf(order, ({ qty }) => qty, lines);
     order.returns.push({ id: newId(visit.shop, 'Return'), createdAt: now, units });
+    for (const { line, qty } of visit.shop.switches.refundsReturns ? units : []) {
+      line.qty -= qty;
+      line.shippedQty -= qty;
+    }
   }
   touch(visit, order);
 }

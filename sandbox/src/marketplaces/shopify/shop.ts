@@ -16,6 +16,8 @@ export const switchChanges = type({
   'blockedWith?': '402 | 403 | 423 | null',
   'brokenImages?': 'boolean',
   'testOrders?': 'boolean',
+  /** The merchant refunds a return at once, which takes its units off the order. */
+  'refundsReturns?': 'boolean',
 });
 
 export interface Product {
@@ -183,6 +185,7 @@ export function newShop(serial: number): Shop {
       blockedWith: null,
       brokenImages: false,
       testOrders: false,
+      refundsReturns: false,
     },
     bucket: { spent: 0, at: 0 },
     lastId: serial * 1_000_000_000,

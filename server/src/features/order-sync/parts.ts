@@ -81,6 +81,8 @@ export function findGoods<Goods extends GoodsRef>(candidates: Goods[], wanted: G
 /** Where the platform's times cannot tell, a copy is stale if it goes backwards or brings units back. */
 function isStale(copy: OrderPart, known: KnownPart): boolean {
   if (copy.status === 'unpaid' && known.status !== 'unpaid') return true;
+  // Shopify cannot say which of an order's refunded lines came back, and which never left.
+  if (copy.status === 'returned' && known.status === 'cancelled') return true;
   const newerByMs = Number(copy.changedAt) - Number(known.changedAt);
   if (newerByMs) return newerByMs < 0;
   const bringsUnitsBack = isPaidFor(copy) && isPaidFor(known) && unitCount(copy.lines) > unitCount(known.lines);
@@ -97,13 +99,15 @@ export function withCopy(parts: KnownPart[], copy: OrderPart, identify: Identify
     // A store names a line by its product as that is now, which may have been renamed or deleted since.
     if (known?.lines.length === 1 && copy.lines.length === 1) return known.lines[0];
     // Two variants of a store may share a sku, so a line with ids is never taken for its neighbour.
-    const knownLines = line.ids ? [] : parts.flatMap(({ lines }) => lines);
+    const knownLines = line.ids ? [] : parts.flatMap((part) => part.lines);
     return findGoods(knownLines, line);
   }
+  // A return changes nothing of what was sold. Its units are counted by its claim.
+  const { lines } = known && copy.status === 'returned' ? known : copy;
   const part: KnownPart = {
     ...copy,
     replaces: [...new Set([...(known?.replaces ?? []), ...copy.replaces])],
-    lines: copy.lines.map((line) => {
+    lines: lines.map((line) => {
       const { variantId, commissionBps } = seenBefore(line) ?? identify(line);
       return { ...line, variantId, commissionBps: line.commissionBps ?? commissionBps };
     }),

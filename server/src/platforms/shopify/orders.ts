@@ -1,6 +1,6 @@
 import { CURRENCY, fold } from '@reseller/core';
 import { type } from 'arktype';
-import type { GoodsRef, OrderPart, OrderQuery } from '../orders.ts';
+import { type GoodsRef, isUnshipped, type OrderPart, type OrderQuery } from '../orders.ts';
 import { amount, read, readOrder } from '../replies.ts';
 import { allPagesOf, graphql, PageInfo, pagesOf, type ShopifyShop } from './client.ts';
 
@@ -71,7 +71,8 @@ export const goodsOf = ({ sku, variant }: typeof Goods.infer): GoodsRef => ({
 
 export const changedSince = (since: Date): string => `updated_at:>='${since.toISOString().slice(0, 19)}Z'`;
 
-export async function* readOrders(shop: ShopifyShop, { since }: OrderQuery) {
+export async function* readOrders(shop: ShopifyShop, { since, open }: OrderQuery) {
+  const unshipped = new Set(open.filter(isUnshipped).map(({ id }) => id));
   const search = changedSince(since);
   const pages = pagesOf(async (after) => {
     const { orders } = await graphql(shop, Orders, { query: ORDERS, variables: { search, after } });
@@ -84,7 +85,9 @@ export async function* readOrders(shop: ShopifyShop, { since }: OrderQuery) {
         HasMoreLines.allows(order) ? { ...order, lineItems: { nodes: await rawLinesOf(shop, order.id) } } : order,
       );
     }
-    yield orders.flatMap((order) => readOrder(numberOf(String(order.name)), () => toParts(read(Order, order))));
+    yield orders.flatMap((order) =>
+      readOrder(numberOf(String(order.name)), () => toParts(read(Order, order), unshipped)),
+    );
   }
 }
 
@@ -98,13 +101,13 @@ export const linesOf = async (shop: ShopifyShop, orderId: string): Promise<Line[
   read(Line.array(), await rawLinesOf(shop, orderId));
 
 /** A part for each line, since the store's own goods may share the order and ship on their own. */
-function toParts(order: Order): OrderPart[] {
+function toParts(order: Order, unshipped: Set<string>): OrderPart[] {
   const parcels = order.fulfillments.filter(({ status }) => status === 'SUCCESS');
   const isDelivered = parcels.length > 0 && parcels.every(({ displayStatus }) => displayStatus === 'DELIVERED');
   // With several parcels, this reply does not say which one holds a line.
   const tracking = parcels.length === 1 ? parcels[0]?.trackingInfo[0] : undefined;
   return order.lineItems.nodes.map((line) => {
-    const status = statusOf(order, line, isDelivered);
+    const status = statusOf(order, line, { isDelivered, wasUnshipped: unshipped.has(line.id) });
     const qty = line.currentQuantity || line.quantity;
     const revenue = line.discountedUnitPriceAfterAllDiscountsSet.shopMoney.amount * BigInt(qty);
     return {
@@ -127,12 +130,20 @@ function toParts(order: Order): OrderPart[] {
   });
 }
 
-function statusOf(order: Order, line: Line, isDelivered: boolean): OrderPart['status'] {
+function statusOf(
+  order: Order,
+  line: Line,
+  { isDelivered, wasUnshipped }: Record<'isDelivered' | 'wasUnshipped', boolean>,
+): OrderPart['status'] {
   const payment = order.displayFinancialStatus ?? '';
   if (order.cancelledAt) return 'cancelled';
+  // The order's return may be of other goods, and is so for a line that was never seen to leave.
+  const hasReturn = order.returnStatus !== 'NO_RETURN' && !wasUnshipped;
   if (line.currentQuantity === 0 || ['REFUNDED', 'VOIDED', 'EXPIRED'].includes(payment)) {
-    return order.returnStatus === 'NO_RETURN' ? 'cancelled' : 'returned';
+    return hasReturn ? 'returned' : 'cancelled';
   }
+  // Refunding a return lowers the line's quantity just as cancelling does.
+  if (hasReturn && line.unfulfilledQuantity === 0 && line.currentQuantity < line.quantity) return 'returned';
   if (line.unfulfilledQuantity === 0) return isDelivered ? 'delivered' : 'shipped';
   const paysAtDoor = order.paymentGatewayNames.some((name) => /cash.on.delivery|kapida/.test(fold(name)));
   const isPaid = ['PAID', 'PARTIALLY_REFUNDED'].includes(payment) || (payment === 'PENDING' && paysAtDoor);

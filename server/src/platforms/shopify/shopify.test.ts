@@ -92,3 +92,13 @@ test("shipping and cancelling leave the store's own goods alone, and may be repe
   for (const _ of [1, 2]) await shopify.cancel(shop, parts);
   expect(await partsOf(unwanted)).toMatchObject([{ status: 'cancelled' }]);
 });
+
+test('a refunded line of an order with a return has come back only if it was seen to leave', async () => {
+  const { seller, publish, partsOf } = await rig.open({ refundsReturns: true });
+  const [{ barcode }] = await publish();
+  const number = await seller.buy([{ barcode, qty: 1 }]);
+  const [part] = await partsOf(number);
+  await seller.act(number, 'return');
+  expect(await partsOf(number, { open: [part] })).toMatchObject([{ status: 'cancelled' }]);
+  expect(await partsOf(number, { open: [{ ...part, status: 'shipped' }] })).toMatchObject([{ status: 'returned' }]);
+});
