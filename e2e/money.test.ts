@@ -202,21 +202,23 @@ test.each(['the socket', 'polling, when the socket drops'])(
   'an order and an announcement arrive by %s',
   async (way) => {
     const reseller = await world.reseller({ balance: '500.00' });
-    const page = await openPhone(world.url, { as: reseller });
+    const page = await openPhone(world.url, { as: reseller, path: 'about:blank' });
     let connected = false;
+    let isDown = false;
     let drop: (() => Promise<void>) | undefined;
     await page.routeWebSocket(/live/, (socket) => {
-      if (drop) return socket.close();
+      if (isDown) return socket.close();
       drop = () => socket.close();
       socket.connectToServer().onMessage((message) => {
         connected = true;
         socket.send(message);
       });
     });
-    await page.reload();
+    await page.goto('/');
     await see(page, 'Recent transactions');
     await eventually(() => expect(connected).toBe(true));
-    if (way !== 'the socket') await drop();
+    isDown = way !== 'the socket';
+    if (isDown) await drop();
 
     const { number } = await reseller.order(await world.product());
     await see(page, `Order · ${number}`);

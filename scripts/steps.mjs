@@ -74,7 +74,13 @@ export function buildClients(tools) {
       () => run(tools, ['npm', 'run', '--silent', script], { cwd, stdout: 2 }),
     );
   return Promise.all([
-    build('app', 'export:web', 'Building the app for the browser', ['src', 'assets', 'index.ts', 'app.config.ts']),
+    build('app', 'export:web', 'Building the app for the browser', [
+      'src',
+      'assets',
+      'index.ts',
+      'app.config.ts',
+      'metro.config.js',
+    ]),
     build('backoffice', 'build', 'Building the back office', ['src', 'index.html', 'vite.config.ts']),
   ]);
 }

@@ -1,18 +1,18 @@
-import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
-import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { loadAsync as loadFonts } from 'expo-font';
 import * as Splash from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient, restoreSession, useAccount, useLiveUpdates, watchConnection } from './api/index.ts';
 import { AppFrame } from './device/AppFrame';
+import { loadFonts } from './device/fonts';
 import { coverInAppSwitcher } from './device/privacy-cover';
 import { useAccountSync } from './features/account/useAccountSync.ts';
 import { LockGate, lockIfEnabled } from './features/lock/index.ts';
 import { usePush } from './features/push/index.ts';
 import { loadWords } from './i18n/index.ts';
+import { LaterScreen } from './navigation/LaterScreen.tsx';
 import { Navigation } from './navigation/Navigation.tsx';
+import { ScreensAhead } from './navigation/useScreens';
 import { loadPreferences } from './state/preferences.ts';
 import { ConfirmHost, ToastHost } from './ui/index.ts';
 
@@ -22,12 +22,7 @@ void Splash.preventAutoHideAsync();
 async function start(): Promise<void> {
   watchConnection();
   // The app opens whichever of these fails: with the system's font, say, or at the sign-in screen.
-  await Promise.allSettled([
-    loadFonts({ SourceSans3_400Regular, SourceSans3_600SemiBold }),
-    loadWords(),
-    loadPreferences().then(restoreSession),
-    coverInAppSwitcher(),
-  ]);
+  await Promise.allSettled([loadFonts(), loadWords(), loadPreferences().then(restoreSession), coverInAppSwitcher()]);
   lockIfEnabled();
 }
 
@@ -52,11 +47,12 @@ export function App() {
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <AppFrame>
-          <LockGate>
+          <LockGate screen={<LaterScreen route={{ name: 'Lock' }} />}>
             <Navigation onReady={reveal} />
             <ToastHost />
           </LockGate>
           {stage === 'navigable' && account && account.role !== 'staff' && <MemberServices />}
+          {stage === 'navigable' && <ScreensAhead />}
           <ConfirmHost />
         </AppFrame>
       </QueryClientProvider>

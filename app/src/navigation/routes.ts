@@ -48,6 +48,40 @@ export type StackParams = {
   Password: undefined;
 };
 
+type Audience = 'visitor' | 'staff' | 'member' | 'reseller';
+
+/** Who has each screen. A customer's app does not have a reseller's, so no link can open them. */
+export const AUDIENCES: Record<keyof StackParams, Audience> = {
+  SignIn: 'visitor',
+  StaffOnly: 'staff',
+  Tabs: 'member',
+  Product: 'member',
+  NewOrder: 'member',
+  Order: 'member',
+  Statement: 'member',
+  TopUp: 'member',
+  TopUps: 'member',
+  TopUpResult: 'member',
+  Announcements: 'member',
+  Announcement: 'member',
+  Notifications: 'member',
+  Settings: 'member',
+  Sessions: 'member',
+  Password: 'member',
+  BulkPrice: 'reseller',
+  Publish: 'reseller',
+  Jobs: 'reseller',
+  Job: 'reseller',
+  Integrations: 'reseller',
+  Integration: 'reseller',
+  Listings: 'reseller',
+  PriceRules: 'reseller',
+  PriceRule: 'reseller',
+  Buybox: 'reseller',
+  BuyboxChecks: 'reseller',
+  Reports: 'reseller',
+};
+
 type AllParams = StackParams & TabParams;
 
 export type ScreenProps<Name extends keyof AllParams> = NativeStackScreenProps<AllParams, Name>;

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { locked } from '../../state/locked.ts';
 import { useLockAfterAbsence } from './biometric-unlock.ts';
-import { LockScreen } from './LockScreen.tsx';
 
 /** The app stays mounted under the lock, so a half-filled form is still there after unlocking. */
-export function LockGate({ children }: { children: ReactNode }) {
+export function LockGate({ screen, children }: { screen: ReactNode; children: ReactNode }) {
   const isLocked = locked.use();
   useLockAfterAbsence();
   return (
@@ -13,11 +12,7 @@ export function LockGate({ children }: { children: ReactNode }) {
       <View aria-hidden={isLocked} collapsable={false} style={{ flex: 1 }}>
         {children}
       </View>
-      {isLocked && (
-        <View style={StyleSheet.absoluteFill}>
-          <LockScreen />
-        </View>
-      )}
+      {isLocked && <View style={StyleSheet.absoluteFill}>{screen}</View>}
     </>
   );
 }
