@@ -1,5 +1,5 @@
 import type { LookupAddress } from 'node:dns';
-import type { LookupFunction } from 'node:net';
+import { isIP, type LookupFunction } from 'node:net';
 import ipaddr from 'ipaddr.js';
 
 export type Resolver = (hostname: string) => Promise<LookupAddress[]>;
@@ -15,7 +15,7 @@ export function assertPublicUrl(url: URL): void {
   if (url.protocol !== 'https:') throw new ForbiddenAddressError(`${url.host} must be reached over https`);
   if (url.username || url.password) throw new ForbiddenAddressError('The address must not hold a name or password');
   const host = url.hostname.replace(/^\[|\]$/g, '');
-  if (ipaddr.isValid(host) && !isPublic(host)) throw new ForbiddenAddressError(`${host} is not a public address`);
+  if (isIP(host) && !isPublic(host)) throw new ForbiddenAddressError(`${host} is not a public address`);
 }
 
 /** The socket connects to the very addresses that were checked, so a second DNS answer cannot differ. */
