@@ -51,6 +51,7 @@ export async function sortChanges(tx: Tx, stockBuffer: number): Promise<void> {
 
 interface Stale {
   id: string;
+  integrationId: string;
   isUrgent: boolean;
   forgetsStock: boolean;
 }
@@ -69,8 +70,9 @@ export const takeBacklog = (tx: Tx): Promise<Stale[]> =>
         delete from offer_backlog
         where id = any(array(select id from ranked where is_foremost and listings_before < ${LISTINGS_PER_STEP}))
         returning *)
-      select l.id, bool_or(is_urgent) as is_urgent, bool_or(forgets_stock) as forgets_stock
-      from c cross join lateral (select id from listings l where ${MATCHES} offset 0) l group by l.id`,
+      select l.id, l.integration_id, bool_or(is_urgent) as is_urgent, bool_or(forgets_stock) as forgets_stock
+      from c cross join lateral (select id, integration_id from listings l where ${MATCHES} offset 0) l
+      group by l.id, l.integration_id`,
   );
 
 interface Rescanned {

@@ -6,6 +6,7 @@ import { wakeJob } from './connection.ts';
 import { gatherNotices, type PriceNotice } from './notices.ts';
 import { lockOffers, type OfferColumns, offersOfListings } from './offers.ts';
 import { AT_ONCE } from './pace.ts';
+import { makeWay } from './right-of-way.ts';
 import { changeListings, lockListings, withIds } from './rows.ts';
 import type { Change, Listing } from './tables.ts';
 
@@ -51,6 +52,7 @@ async function step(tx: Tx): Promise<void> {
   if (rescan?.isLast) tx.enqueue(wakeJob, rescan.integrationId, { onceBy: rescan.integrationId });
   const ids = new Set([...stale.map(({ id }) => id), ...(rescan?.ids ?? [])]);
   const unknownStock = new Set(stale.filter(({ forgetsStock }) => forgetsStock).map(({ id }) => id));
+  makeWay(new Set(stale.flatMap(({ isUrgent, integrationId }) => (isUrgent ? integrationId : []))).size);
   if (ids.size > 0) await recompute(tx, [...ids], unknownStock);
 }
 

@@ -1,6 +1,6 @@
 import type { Feature } from '../../http/handlers.ts';
+import { coalesced } from '../../infra/coalesced.ts';
 import type { Job, Lane } from '../../infra/context.ts';
-import { coalesced } from './coalesced.ts';
 import { wakeJob } from './connection.ts';
 import { fanOut } from './fan-out.ts';
 import { listListings } from './list.ts';

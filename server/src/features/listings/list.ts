@@ -4,11 +4,11 @@ import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
 import { HIGHEST_ID, idCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
 import { thumbnailUrlOf } from '../catalog/index.ts';
-import type { Listing } from './tables.ts';
+import type { ListingRow } from './tables.ts';
 
 type Item = ItemOf<'GET /listings'>;
 type Row = Omit<Item, 'price' | 'syncedAt' | 'thumbnailUrl'> &
-  Pick<Listing, 'price' | 'syncedAt'> & { imageId: string | null };
+  Pick<ListingRow, 'price' | 'syncedAt'> & { imageId: string | null };
 
 const STATES: Item['state'][] = ['in_review', 'live', 'rejected', 'paused'];
 

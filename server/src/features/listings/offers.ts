@@ -10,11 +10,11 @@ import { type RawBuilder, sql } from 'kysely';
 import { type Context, rowsOf, type Tx } from '../../infra/context.ts';
 import { loadPricing, type Pricing, sellingTermsOf } from '../pricing/index.ts';
 import { getSettings } from '../settings/index.ts';
-import type { Listing } from './tables.ts';
+import type { ListingRow } from './tables.ts';
 
 export const OFFER_COLUMNS = ['price', 'stock', 'pricedBy', 'withheld', 'breakEven', 'isLosing', 'goods'] as const;
 
-export type OfferColumns = Pick<Listing, (typeof OFFER_COLUMNS)[number]>;
+export type OfferColumns = Pick<ListingRow, (typeof OFFER_COLUMNS)[number]>;
 
 /** Every fact of variant `v` and product `p` that an offer depends on, other than stock. */
 export const GOODS = sql`concat_ws(' ', v.reseller_price, p.shipping_cost, p.desi, v.active and p.active)`;
@@ -30,7 +30,7 @@ export async function lockOffers(tx: Tx, which: 'all' | 'new'): Promise<void> {
 
 type OwnTerms = Parameters<typeof loadPricing>[1];
 
-type InputRow = Pick<Listing, 'id' | 'integrationId' | 'variantId' | 'productId' | 'sku' | 'barcode' | 'goods'> &
+type InputRow = Pick<ListingRow, 'id' | 'integrationId' | 'variantId' | 'productId' | 'sku' | 'barcode' | 'goods'> &
   Pick<OfferInputs, 'salePrice' | 'undercutPrice' | 'stock' | 'isActive' | 'hasWrongPrice'> &
   Parameters<typeof sellingTermsOf>[1] & { lastPrice: bigint | null; stored: string };
 

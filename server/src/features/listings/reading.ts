@@ -9,14 +9,15 @@ import { recomputeSoon } from './backlog.ts';
 import { ask, type Link } from './link.ts';
 import { gatherNotices } from './notices.ts';
 import { paceOf } from './pace.ts';
+import { giveWay } from './right-of-way.ts';
 import { changeListings, lockListings, refOf, withIds } from './rows.ts';
-import type { Change, Listing } from './tables.ts';
+import type { Change, Listing, ListingRow } from './tables.ts';
 import type { DutyPlan } from './turns.ts';
 
 /** A long read is applied in pieces, so that its locks never hold up a zero. */
 const LISTINGS_PER_COMMIT = 500;
 
-type Asked = ListingRef & Pick<Listing, 'id' | 'variantId' | 'revision'>;
+type Asked = ListingRef & Pick<ListingRow, 'id' | 'variantId' | 'revision'>;
 
 const listingsToRead = (ctx: Context, { connection, connector }: Link, which: RawBuilder<unknown>) =>
   rowsOf(
@@ -57,7 +58,10 @@ async function readBack(ctx: Context, link: Link, asked: Asked[]): Promise<void>
   const { connector, shop } = link;
   const remotes = await ask(link, connector.readListings(shop, asked.map(refOf)));
   const found = remotes instanceof PlatformError ? undefined : new Map(remotes.map((remote) => [remote.sku, remote]));
-  for (const some of chunked(asked, LISTINGS_PER_COMMIT)) await apply(ctx, some, found);
+  for (const some of chunked(asked, LISTINGS_PER_COMMIT)) {
+    await giveWay();
+    await apply(ctx, some, found);
+  }
   if (remotes instanceof PlatformError) throw remotes;
   const matched = asked.flatMap((listing) => {
     const remote = found?.get(listing.sku);

@@ -3,7 +3,7 @@ import { rowsOf, type Tx } from '../../infra/context.ts';
 import { newId } from '../../infra/db.ts';
 import { lockOffers, offersOfUnlisted } from './offers.ts';
 import { AT_ONCE } from './pace.ts';
-import { changeListings, lockListings, tellListingsChanged } from './rows.ts';
+import { changeListings, lockListings, recordOf, tellListingsChanged } from './rows.ts';
 import type { Change, Listing } from './tables.ts';
 
 type Mode = NonNullable<Listing['awaited']>;
@@ -26,10 +26,9 @@ function requestOf(listing: Listing, mode: Mode): Change {
 
 async function insertListings(tx: Tx, target: Target, productIds: string[]): Promise<void> {
   const offers = await offersOfUnlisted(tx, target.integrationId, productIds);
-  const rows = offers.map(({ variantId, productId, sku, barcode, offer }) => ({
-    ...{ id: newId(), variantId, productId, sku, barcode, ...offer },
-    ...{ price: String(offer.price), breakEven: String(offer.breakEven) },
-  }));
+  const rows = offers.map(({ variantId, productId, sku, barcode, offer }) =>
+    recordOf(newId(), { variantId, productId, sku, barcode, ...offer }),
+  );
   await sql`
     insert into listings (integration_id, user_id, platform, awaited,
       id, variant_id, product_id, sku, barcode, price, stock, priced_by, withheld, break_even, is_losing, goods)
@@ -43,7 +42,7 @@ async function insertListings(tx: Tx, target: Target, productIds: string[]): Pro
 
 /**
  * Asks for these products' listings to be created, or their offers sent again. Each is `awaited` until the platform
- * answers. Call `wakeConnection` after the last request, so that the writer finds full batches.
+ * answers.
  */
 export async function requestListings(tx: Tx, target: Target, mode: Mode, productIds: string[]): Promise<void> {
   await lockOffers(tx, 'new');
@@ -54,9 +53,6 @@ export async function requestListings(tx: Tx, target: Target, mode: Mode, produc
     and variant_id = any(array(select id from variants where product_id = any(${productIds}::uuid[])))`;
   const existing = await lockListings(tx, ofProducts);
   if (mode === 'create') await insertListings(tx, target, productIds);
-  await changeListings(tx, existing, (listing) => ({
-    ...requestOf(listing, mode),
-    failure: null,
-    failureDetail: null,
-  }));
+  const changeOf = (listing: Listing) => ({ ...requestOf(listing, mode), failure: null, failureDetail: null });
+  await changeListings(tx, existing, changeOf, [{ integrationId: target.integrationId, write: AT_ONCE }]);
 }

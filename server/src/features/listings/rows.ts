@@ -1,12 +1,12 @@
 import { type RawBuilder, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { type Context, rowsOf, type Tx, tell } from '../../infra/context.ts';
 import type { ListingRef } from '../../platforms/connector.ts';
-import type { Change, Listing } from './tables.ts';
+import type { Change, Listing, ListingRow } from './tables.ts';
 import { type DueWork, wake } from './wake.ts';
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-/** The columns that change, with their types. */
 const COLUMN_TYPES = {
   ids: 'jsonb',
   state: 'text',
@@ -40,15 +40,14 @@ const COLUMN_TYPES = {
   awaited: 'text',
   failure: 'text',
   failureDetail: 'text',
-  sku: 'text',
-  barcode: 'text',
-} satisfies Partial<Record<keyof Listing, string>>;
+} satisfies Record<keyof Change, string>;
 
-const COLUMNS = Object.keys(COLUMN_TYPES) as (keyof typeof COLUMN_TYPES)[];
-const FIXED_COLUMNS = ['id', 'integrationId', 'variantId', 'userId', 'platform', 'productId'];
+type Column = keyof typeof COLUMN_TYPES;
 
-const columnList = (names: readonly string[]) => sql.raw(names.map(snakeCase).join(', '));
-const LISTING_COLUMNS = columnList([...FIXED_COLUMNS, ...COLUMNS]);
+const LISTING_COLUMNS = sql`
+  id, integration_id, user_id, platform, product_id, sku, ids, state, submitted_at, commission_bps, has_wrong_price,
+  price, stock, withheld, break_even, is_losing, sent_price, sent_stock, held_price,
+  batch_id, is_sending_stock, zero_batch_id, is_overtaken, revision, attempts, doubt, awaited`;
 
 export const refOf = ({ sku, barcode, ids }: ListingRef): ListingRef => ({ sku, barcode, ids });
 
@@ -58,50 +57,66 @@ export const withIds = (ids: string[]) => sql`id = any(${ids}::uuid[])`;
 export const lockListings = (tx: Tx, where: RawBuilder<unknown>): Promise<Listing[]> =>
   rowsOf(tx, sql<Listing>`select ${LISTING_COLUMNS} from listings where ${where} order by id for no key update`);
 
-/**
- * Writes a change to each of these locked listings in one statement, and wakes whatever work that makes due.
- * A listing whose change is undefined is left alone. Answers the changed listings.
- */
-export async function changeListings(
-  tx: Tx,
-  locked: Listing[],
-  changeOf: (listing: Listing) => Change | undefined,
-  otherWork: DueWork[] = [],
-): Promise<Listing[]> {
-  const changed: Listing[] = [];
-  const answered = new Set<string>();
-  const named = new Set<string>(['revision']);
-  for (const listing of locked) {
-    const change = changeOf(listing);
-    if (!change) continue;
-    changed.push({ ...listing, ...change });
-    for (const name in change) named.add(name);
-    if (listing.awaited && change.awaited === null) answered.add(listing.integrationId);
-  }
-  if (changed.length === 0) {
-    await wake(tx, otherWork);
-    return changed;
-  }
+/** The listings of one write share a few times, and formatting them is most of what it costs to make their JSON. */
+const timeTexts = new LRUCache<number, string>({ max: 100, memoMethod: (ms) => new Date(ms).toISOString() });
 
-  // Only the columns that some change names are sent. `revision` keeps the list from being empty.
-  const columns = COLUMNS.filter((name) => named.has(name));
-  const values = columns.map((name) => sql`${changed.map((row) => row[name])}::${sql.raw(COLUMN_TYPES[name])}[]`);
-  const due = await rowsOf(
+/** A listing's id and some of its columns, as JSON can hold them. */
+export function recordOf(id: string, columns: Partial<ListingRow>): Record<string, unknown> {
+  const record: Record<string, unknown> = { id, ...columns };
+  for (const name in record) {
+    const value = record[name];
+    // A platform's words may have been cut in the middle of a character, which Postgres refuses in JSON.
+    if (typeof value === 'string') record[name] = value.toWellFormed();
+    else if (typeof value === 'bigint') record[name] = String(value);
+    else if (value instanceof Date) record[name] = timeTexts.memo(value.getTime());
+  }
+  return record;
+}
+
+type Written = DueWork & Pick<Listing, 'userId' | 'platform'>;
+
+/** These changes all name the same columns. Answers when each connection's changed listings next have work. */
+function write(tx: Tx, changes: { listing: Listing; change: Change }[]): Promise<Written[]> {
+  const columns = Object.keys(changes[0]?.change ?? {}) as Column[];
+  const list = (textOf: (name: Column) => string) => sql.raw(columns.map(textOf).join(', '));
+  return rowsOf(
     tx,
-    sql<DueWork & Pick<Listing, 'userId' | 'platform'>>`
+    sql<Written>`
       with written as (
-        update listings l set (${columnList(columns)}) = row(${columnList(columns.map((name) => `changed.${name}`))})
-        from unnest(${changed.map(({ id }) => id)}::uuid[], ${sql.join(values)}) as changed (id, ${columnList(columns)})
+        update listings l set ${list((name) => `${snakeCase(name)} = changed."${name}"`)}
+        from json_to_recordset(${JSON.stringify(changes.map(({ listing, change }) => recordOf(listing.id, change)))})
+          as changed (id uuid, ${list((name) => `"${name}" ${COLUMN_TYPES[name]}`)})
         where l.id = changed.id
         returning integration_id, user_id, platform, zero_due_at, write_due_at, read_due_at)
       select integration_id, user_id, platform,
         min(zero_due_at) as zero, min(write_due_at) as write, min(read_due_at) as read
       from written group by integration_id, user_id, platform`,
   );
-  await wake(tx, [...due, ...otherWork]);
-  for (const { userId, platform } of due) tellListingsChanged(tx, { userId, platform });
-  for (const integrationId of answered) tx.publish('listingsAnswered', { integrationId });
-  return changed;
+}
+
+/**
+ * Writes a change to each of these locked listings, and wakes whatever work that makes due, with `otherWork`.
+ * A listing whose change is undefined is left alone.
+ */
+export async function changeListings(
+  tx: Tx,
+  locked: Listing[],
+  changeOf: (listing: Listing) => Change | undefined,
+  otherWork: DueWork[] = [],
+): Promise<void> {
+  const changes = locked.flatMap((listing) => {
+    const change = changeOf(listing);
+    return change ? { listing, change } : [];
+  });
+  const alike = Map.groupBy(changes, ({ change }) => Object.keys(change).join());
+  alike.delete('');
+  const written = (await Array.fromAsync(alike.values(), (some) => write(tx, some))).flat();
+  await wake(tx, [...written, ...otherWork]);
+  for (const connection of written) tellListingsChanged(tx, connection);
+  const answered = changes.filter(({ listing, change }) => listing.awaited && change.awaited === null);
+  for (const integrationId of new Set(answered.map(({ listing }) => listing.integrationId))) {
+    tx.publish('listingsAnswered', { integrationId });
+  }
 }
 
 export const tellListingsChanged = (ctx: Context, { userId, platform }: Pick<Listing, 'userId' | 'platform'>): void =>

@@ -7,39 +7,30 @@ export type Reason = NonNullable<ItemOf<'GET /listings'>['reason']>;
 /** `unsent` waits to be created, `unconfirmed` may have been, and `gone` is not on the platform. */
 type State = 'unsent' | 'unconfirmed' | 'in_review' | 'live' | 'paused' | 'rejected' | 'gone';
 
+/** What the reconciler decides by. */
 export interface Listing {
   id: string;
   integrationId: string;
-  variantId: string;
   userId: string;
   platform: PlatformId;
   productId: string;
   sku: string;
-  barcode: string;
   ids: Handle;
 
   state: State;
-  reason: Reason | null;
-  detail: string | null;
   submittedAt: Date | null;
-
   commissionBps: Bps | null;
-  undercutPrice: Minor | null;
   hasWrongPrice: boolean;
 
   price: Minor;
   stock: number;
-  pricedBy: PricedBy;
   withheld: Withheld | null;
   breakEven: Minor;
   isLosing: boolean;
-  /** The catalog's facts, other than stock, that the offer was worked out from. */
-  goods: string;
 
   sentPrice: Minor | null;
   sentStock: number | null;
   heldPrice: Minor | null;
-  syncedAt: Date | null;
 
   batchId: string | null;
   isSendingStock: boolean;
@@ -51,16 +42,30 @@ export interface Listing {
   attempts: number;
   /** What the next read-back must settle: a price that was answered or put off, or a write that may still arrive. */
   doubt: 'price' | 'put_off' | 'arrival' | null;
+  awaited: 'create' | 'update' | null;
+}
+
+/** With the columns that only queries read. */
+export interface ListingRow extends Listing {
+  variantId: string;
+  barcode: string;
+  reason: Reason | null;
+  detail: string | null;
+  undercutPrice: Minor | null;
+  pricedBy: PricedBy;
+  /** The catalog's facts, other than stock, that the offer was worked out from. */
+  goods: string;
+  syncedAt: Date | null;
   retryAt: Date;
   zeroRetryAt: Date;
   readAt: Date;
-
-  awaited: 'create' | 'update' | null;
   failure: Reason | null;
   failureDetail: string | null;
 }
 
-export type Change = Partial<Listing>;
+type Identity = 'id' | 'integrationId' | 'variantId' | 'userId' | 'platform' | 'productId' | 'sku' | 'barcode';
+
+export type Change = Partial<Omit<ListingRow, Identity>>;
 
 export interface Batch {
   id: string;
@@ -71,7 +76,7 @@ export interface Batch {
 
 declare module '../../infra/db.ts' {
   interface Tables {
-    listings: Listing & { shownState: ItemOf<'GET /listings'>['state'] };
+    listings: ListingRow & { shownState: ItemOf<'GET /listings'>['state'] };
   }
 }
 

@@ -7,6 +7,7 @@ import { reportFailure, reportSuccess } from '../integrations/index.ts';
 import { answer, FAILURE_REASONS } from './after-write.ts';
 import { type Link, linkTo } from './link.ts';
 import { AT_ONCE, MINUTE, paceOf, SECOND } from './pace.ts';
+import { giveWay } from './right-of-way.ts';
 import { changeListings, lockListings } from './rows.ts';
 import { type Duty, enqueueTurn } from './wake.ts';
 
@@ -27,6 +28,7 @@ export interface DutyPlan {
 
 /** Takes the connection's lease for this duty if work is due, and works for a bounded time. */
 export async function takeTurn(ctx: Context, plan: DutyPlan, integrationId: string, stopping: AbortSignal) {
+  await giveWay();
   const lease = newId();
   const turn = sql`integration_id = ${integrationId} and duty = ${plan.duty}`;
   const [taken] = await rowsOf(
@@ -66,7 +68,10 @@ async function work(ctx: Context, plan: DutyPlan, link: Link, stopping: AbortSig
   const endsAt = Date.now() + TURN_MS;
   try {
     let steps = 0;
-    while (!stopping.aborted && Date.now() < endsAt && (await plan.step(ctx, link))) steps++;
+    while (!stopping.aborted && Date.now() < endsAt && (await plan.step(ctx, link))) {
+      steps++;
+      await giveWay();
+    }
     if (steps > 0) await reportSuccess(ctx, link.connection);
     return undefined;
   } catch (error) {

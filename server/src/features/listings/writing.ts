@@ -1,12 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
-import { type Context, rowOf, rowsOf, transaction } from '../../infra/context.ts';
+import { type Context, rowOf, rowsOf } from '../../infra/context.ts';
 import type { Handle, ListingRef } from '../../platforms/connector.ts';
 import { PlatformError } from '../../platforms/errors.ts';
-import { LOST, newBatch, offerUpdateOf, openBatches, send, settle } from './batches.ts';
-import { createSome } from './creating.ts';
+import { LOST, send, settle } from './batches.ts';
+import { claim, offerUpdatesOf } from './claims.ts';
+import { createSome, createsDueAt } from './creating.ts';
 import { ask, type Link } from './link.ts';
 import { HOUR, paceOf } from './pace.ts';
-import { changeListings, lockListings, withIds } from './rows.ts';
+import { withIds } from './rows.ts';
 import type { Batch } from './tables.ts';
 import type { DutyPlan } from './turns.ts';
 
@@ -22,10 +24,9 @@ const hasRoom = (link: Link) =>
   sql`(select count(*) from ${ticketsOf(link)}) < ${link.connector.maxOpenBatches ?? Number.MAX_SAFE_INTEGER}`;
 
 const updatesOf = ({ connection }: Link) => sql`integration_id = ${connection.id} and state <> 'unsent'`;
-const createsOf = ({ connection }: Link) => sql`integration_id = ${connection.id} and state = 'unsent'`;
 
-const earliest = (which: ReturnType<typeof updatesOf>) =>
-  sql`(select min(write_due_at) from listings where ${which} and write_due_at is not null)`;
+const updatesDueAt = (link: Link) =>
+  sql`(select min(write_due_at) from listings where ${updatesOf(link)} and write_due_at is not null)`;
 
 async function checkOneBatch(ctx: Context, link: Link): Promise<void> {
   const pace = paceOf(ctx.config);
@@ -44,34 +45,23 @@ async function checkOneBatch(ctx: Context, link: Link): Promise<void> {
       select sku, barcode, ids from listings
       where ${withIds(batch.listingIds)} and ${batch.id} in (batch_id, zero_batch_id)`,
   );
+  if (waiting.length === 0) return settle(ctx, [{ batch, outcome: LOST }]);
   const answer = await ask(link, link.connector.checkBatch?.(link.shop, batch.ticket, waiting));
   const isExpired = pace.isOlderThan(batch.sentAt, BATCH_EXPIRES_MS);
   if (answer instanceof PlatformError && answer.kind !== 'refused' && !isExpired) throw answer;
-  const outcome = !answer || answer instanceof PlatformError ? LOST : answer;
-  await settle(ctx, [{ batch, outcome: isExpired ? { results: outcome.results } : outcome }]);
+  const { results, ticket } = !answer || answer instanceof PlatformError ? LOST : answer;
+  const hasNoNews = results.length === 0 && isDeepStrictEqual(ticket, batch.ticket);
+  if (hasNoNews && !isExpired) return;
+  const outcome = isExpired ? { results } : { results, ticket };
+  await settle(ctx, [{ batch, outcome, pollMs: link.connector.pollMs.batch }]);
 }
 
 async function updateSome(ctx: Context, link: Link): Promise<void> {
   const { connection, connector, shop } = link;
-  const { batch, offers } = await transaction(ctx, async (tx) => {
-    const isDue = sql`${updatesOf(link)} and write_due_at <= now()`;
-    const first = sql`select id from listings where ${isDue} order by write_due_at limit ${connector.batchSizes.update}`;
-    const due = await lockListings(tx, sql`id = any(array(${first})) and ${isDue}`);
-    const batch = newBatch('update', connection.id, due);
-    const offers = due.map((listing) =>
-      offerUpdateOf(listing, {
-        price: listing.price !== listing.sentPrice,
-        stock: listing.stock !== listing.sentStock,
-      }),
-    );
-    if (due.length > 0) await openBatches(tx, [batch]);
-    await changeListings(tx, due, ({ price, stock, sentStock, revision, doubt }) => ({
-      ...{ batchId: batch.id, sentPrice: price, sentStock: stock, isSendingStock: stock !== sentStock },
-      ...{ revision: revision + 1, doubt: doubt === 'arrival' ? doubt : null },
-    }));
-    return { batch, offers };
-  });
-  if (offers.length > 0) await send(ctx, link, batch, () => connector.updateOffers(shop, offers));
+  const isDue = sql`${updatesOf(link)} and write_due_at <= now()`;
+  const first = sql`select id from listings where ${isDue} order by write_due_at limit ${connector.batchSizes.update}`;
+  const [claimed] = await claim(ctx, 'update', [connection.id], sql`id = any(array(${first})) and ${isDue}`);
+  if (claimed) await send(ctx, link, claimed.batch, () => connector.updateOffers(shop, offerUpdatesOf(claimed)));
 }
 
 /** Each step takes one piece of each kind of work, so that a large publish job starves neither of the others. */
@@ -83,8 +73,8 @@ export const writing: DutyPlan = {
       ctx,
       sql<Record<'check' | 'update' | 'create', boolean | null>>`
         select (select min(check_at) from ${ticketsOf(link)}) <= now() + interval '5 ms' as check,
-          has_room and ${earliest(updatesOf(link))} <= now() as update,
-          has_room and ${earliest(createsOf(link))} <= now() as create
+          has_room and ${updatesDueAt(link)} <= now() as update,
+          has_room and ${createsDueAt(link)} <= now() as create
         from (select ${hasRoom(link)} as has_room) room`,
     );
     // An update may take the last room for an open batch, so the create then waits for the next step.
@@ -96,5 +86,5 @@ export const writing: DutyPlan = {
   },
   nextDueAt: (link) => sql`least(
     (select min(check_at) from ${ticketsOf(link)}),
-    case when ${hasRoom(link)} then least(${earliest(updatesOf(link))}, ${earliest(createsOf(link))}) end)`,
+    case when ${hasRoom(link)} then least(${updatesDueAt(link)}, ${createsDueAt(link)}) end)`,
 };

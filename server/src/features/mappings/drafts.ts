@@ -14,6 +14,19 @@ export interface PreparedProduct {
 /** The simulators want a public HTTPS address as the real platforms do, and never fetch it. */
 const SANDBOX_ORIGIN = 'https://shop.example';
 
+const withIds = (productIds: string[]) => sql<boolean>`p.id = any(${productIds})`;
+
+/** What `prepareDrafts` would find in each product's way, at a fraction of its cost. */
+export async function findObstacles(
+  ctx: Context,
+  platform: PlatformId,
+  productIds: string[],
+): Promise<Map<string, Obstacle[]>> {
+  const products = await candidatesOf(ctx, await selectCandidates(ctx).where(withIds(productIds)).execute());
+  const { obstaclesOf } = await loadFitting(ctx, platform, products);
+  return new Map(products.map((product) => [product.id, obstaclesOf(product)]));
+}
+
 /** By product id; an unknown id is left out. It costs four queries and no call to the platform. */
 export async function prepareDrafts(
   ctx: Context,
@@ -22,7 +35,7 @@ export async function prepareDrafts(
 ): Promise<Map<string, PreparedProduct>> {
   const rows = await selectCandidates(ctx)
     .select(['p.name', 'description', 'descriptionHtml', 'vatPct', 'desi', 'weightKg'])
-    .where('p.id', '=', sql<string>`any(${productIds})`)
+    .where(withIds(productIds))
     .execute();
   const products = await candidatesOf(ctx, rows);
   const { categories, brands, obstaclesOf } = await loadFitting(ctx, platform, products);

@@ -1,2 +1,2 @@
 export { mapByName } from './by-name.ts';
-export { prepareDrafts } from './drafts.ts';
+export { findObstacles, prepareDrafts } from './drafts.ts';

@@ -1,11 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Feature } from '../../http/handlers.ts';
+import { gathered } from '../../infra/coalesced.ts';
 import { CHORES } from '../../infra/context.ts';
 import { listJobs, listProblems, pruneJobs, readJob, retryJob, startJob } from './jobs.ts';
 import { advanceJob, advanceSoon, PUBLISHING, sweepJobs } from './progress.ts';
 import { checkReadiness } from './readiness.ts';
 
-/** Answers that come within this long of each other are counted together. */
-const TALLY_AFTER_MS = 200;
+/** A tally reads every pending item, so answers that keep coming are counted this far apart. */
+const BETWEEN_TALLIES_MS = 500;
 
 export const publishing: Feature = {
   routes: {
@@ -22,6 +24,11 @@ export const publishing: Feature = {
     { name: 'sweep-publish-jobs', lane: PUBLISHING, everyMs: () => 5000, run: sweepJobs },
     { name: 'prune-publish-jobs', lane: CHORES, everyMs: () => 3_600_000, run: pruneJobs },
   ],
-  startWorker: (ctx) =>
-    ctx.subscribe('listingsAnswered', ({ integrationId }) => advanceSoon(ctx, integrationId, TALLY_AFTER_MS)),
+  startWorker(ctx) {
+    const tallySoon = gathered((integrationIds: string[]) => {
+      for (const integrationId of new Set(integrationIds)) advanceSoon(ctx, integrationId);
+      return sleep(BETWEEN_TALLIES_MS, undefined, { ref: false });
+    });
+    return ctx.subscribe('listingsAnswered', ({ integrationId }) => void tallySoon(integrationId));
+  },
 };

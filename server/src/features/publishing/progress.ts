@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { type Context, type Job, type Lane, rowsOf, tell, transaction } from '../../infra/context.ts';
-import { requestListings, wakeConnection } from '../listings/index.ts';
+import { giveWay, requestListings, wakeConnection } from '../listings/index.ts';
 import { assess, PRODUCTS_PER_STEP, SKIPPING } from './readiness.ts';
 import type { Mode, Part } from './tables.ts';
 import { IS_UNFINISHED, tally } from './tally.ts';
@@ -30,6 +30,7 @@ async function stageSome(ctx: Context, integrationId: string): Promise<void> {
   }));
   const idsOf = (outcome: string) => items.filter((item) => item.outcome === outcome).map(({ productId }) => productId);
 
+  await giveWay();
   await transaction(ctx, async (tx) => {
     const { numAffectedRows } = await sql`
       update publish_parts set staged = staged + ${productIds.length},
@@ -52,13 +53,14 @@ export const advanceJob: Job<string> = {
   name: 'advance-publish-jobs',
   lane: PUBLISHING,
   async run(ctx, integrationId) {
+    await giveWay();
     await stageSome(ctx, integrationId);
     await tally(ctx, integrationId);
   },
 };
 
-export function advanceSoon(ctx: Context, integrationId: string, delayMs?: number): void {
-  ctx.enqueue(advanceJob, integrationId, { onceBy: integrationId, delayMs });
+export function advanceSoon(ctx: Context, integrationId: string): void {
+  ctx.enqueue(advanceJob, integrationId, { onceBy: integrationId });
 }
 
 export async function sweepJobs(ctx: Context): Promise<void> {

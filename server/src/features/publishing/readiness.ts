@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
 import { chunked } from '../../platforms/replies.ts';
 import { LISTED_STATES } from '../listings/index.ts';
-import { prepareDrafts } from '../mappings/index.ts';
+import { findObstacles } from '../mappings/index.ts';
 import { getSettings } from '../settings/index.ts';
 import { partsOf } from './selection.ts';
 import type { Mode, Part, Selection } from './tables.ts';
@@ -45,10 +45,10 @@ export async function assess(ctx: Context, userId: string, mode: Mode, part: Par
       where id = any(${part.productIds}::uuid[]) order by id`,
   );
   const candidates = rows.flatMap(({ productId, obstacle }) => (obstacle ? [] : productId));
-  const prepared = mode === 'create' ? await prepareDrafts(ctx, part.platform, candidates) : undefined;
+  const operators = mode === 'create' ? await findObstacles(ctx, part.platform, candidates) : undefined;
   return rows.map(({ obstacle, ...product }) => ({
     ...product,
-    obstacles: obstacle ? [{ obstacle }] : (prepared?.get(product.productId)?.obstacles ?? []),
+    obstacles: obstacle ? [{ obstacle }] : (operators?.get(product.productId) ?? []),
   }));
 }
 
