@@ -9,5 +9,5 @@ export {
 export { reportFailure, reportSuccess, tryKeys, verifyKeys } from './health.ts';
 export { mergeKeys } from './keys.ts';
 export { assertShopIsFree, forgetConnection, saveConnection } from './save.ts';
-export { anyWorkingShop, hasWorkingShop, shopOf, withoutKeys } from './shops.ts';
+export { anyWorkingShop, platformsWithWorkingShop, shopOf, withoutKeys } from './shops.ts';
 export { describeConnection } from './view.ts';

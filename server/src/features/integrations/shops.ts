@@ -1,7 +1,7 @@
-import type { PlatformId } from '@reseller/core';
-import { sql } from 'kysely';
+import { PLATFORM_IDS, type PlatformId } from '@reseller/core';
+import { type RawBuilder, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Context } from '../../infra/context.ts';
+import { type Context, rowsOf } from '../../infra/context.ts';
 import type { Shop } from '../../platforms/connector.ts';
 import { PlatformError } from '../../platforms/errors.ts';
 import { blanked, PLATFORM_TIMEOUT_MS } from '../../platforms/http.ts';
@@ -27,11 +27,17 @@ export function shopOf(ctx: Context, connection: Connection, { urgent = false } 
   return { ...shop, http: { ...shop.http, send: () => Promise.reject(new PlatformError('auth', SHOP_TAKEN)) } };
 }
 
-const selectWorking = (ctx: Context, platform: PlatformId) =>
+const selectWorking = (ctx: Context, platform: PlatformId | RawBuilder<PlatformId>) =>
   selectConnections(ctx).where('platform', '=', platform).where('status', '!=', 'failed').limit(1);
 
-export const hasWorkingShop = async (ctx: Context, platform: PlatformId): Promise<boolean> =>
-  (await selectWorking(ctx, platform).execute()).length > 0;
+export async function platformsWithWorkingShop(ctx: Context): Promise<PlatformId[]> {
+  const rows = await rowsOf(
+    ctx,
+    sql<{ asked: PlatformId }>`
+      select asked from unnest(${PLATFORM_IDS}::text[]) asked, lateral ${selectWorking(ctx, sql`asked`)} as working`,
+  );
+  return rows.map(({ asked }) => asked);
+}
 
 /** Any member's shop will do for reading a platform's categories. Chance spreads the calls over their quotas. */
 export async function anyWorkingShop(ctx: Context, platform: PlatformId): Promise<Shop | undefined> {

@@ -1,20 +1,29 @@
 import { invalidField, notFound, type PlatformId } from '@reseller/core';
 import type { BodyOf, QueryOf } from '@reseller/core/api';
+import { sql } from 'kysely';
 import type { Context } from '../../infra/context.ts';
 import type { RemoteCategory } from '../../platforms/connector.ts';
 import { categoryPaths, wordsOf } from '../catalog/index.ts';
-import { BRAND_SOURCE, keyOf, rulesOf } from './attribute-rules.ts';
+import { type AttributeChoice, BRAND_SOURCE, keyOf, rulesOf } from './attribute-rules.ts';
 import { settleCensus } from './census.ts';
 import { best, likenessTo } from './likeness.ts';
 import { remoteCategories, remoteCategory } from './platform-lists.ts';
-import { productsIn, readCensus, readyOn } from './readiness.ts';
+import { productsIn, readCensus, readyCounter } from './readiness.ts';
 
 const written = (path: string[]) => path.join(' > ');
 
+/** A mapping's rules without the platform's values, which can run to thousands. */
+const choices = sql<AttributeChoice[] | null>`(
+  select json_agg(rule) from jsonb_to_recordset(rules) as rule (id text, source text, fallback text))`;
+
 export async function listCategoryMappings(ctx: Context, platform: PlatformId) {
   const groups = await readCensus(ctx);
-  const isReady = await readyOn(ctx, platform);
-  const rows = await ctx.db.selectFrom('categoryMappings').selectAll().where('platform', '=', platform).execute();
+  const countReady = await readyCounter(ctx, [platform]);
+  const rows = await ctx.db
+    .selectFrom('categoryMappings')
+    .select(['categoryId', 'remoteId', 'remoteName', choices.as('choices')])
+    .where('platform', '=', platform)
+    .execute();
   const mappings = new Map(rows.map((row) => [row.categoryId, row]));
   const paths = await categoryPaths(ctx);
   return [...Map.groupBy(groups, ({ categoryId }) => categoryId)]
@@ -24,9 +33,9 @@ export async function listCategoryMappings(ctx: Context, platform: PlatformId) {
         categoryId,
         path: written(paths.get(categoryId) ?? []),
         products: productsIn(inCategory),
-        ready: productsIn(inCategory.filter(isReady)),
+        ready: countReady(platform, inCategory),
         remote: mapping ? { id: mapping.remoteId, name: mapping.remoteName } : null,
-        attributes: mapping?.rules.map(({ id, source, fallback }) => ({ id, source, fallback })) ?? [],
+        attributes: mapping?.choices ?? [],
       };
     })
     .sort((a, b) => a.path.localeCompare(b.path, 'tr'));

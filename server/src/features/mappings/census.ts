@@ -64,12 +64,8 @@ async function recount(tx: Tx, categoryId: string, defaultBrand: string): Promis
       sourceUses.set(name, (sourceUses.get(name) ?? 0) + barcodes.length);
   }
   const commonest = [...sourceUses].sort(([a, usesOfA], [b, usesOfB]) => usesOfB - usesOfA || (a < b ? -1 : 1));
-  await replaceCounts(
-    tx,
-    categoryId,
-    [...groups.values()],
-    commonest.slice(0, MOST_SOURCES).map(([name]) => name),
-  );
+  const sources = commonest.slice(0, MOST_SOURCES).map(([name]) => name);
+  await replaceCounts(tx, categoryId, [...groups.values()], sources);
 }
 
 async function replaceCounts(tx: Tx, categoryId: string, groups: Group[], sources: string[]): Promise<void> {

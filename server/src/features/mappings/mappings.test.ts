@@ -42,6 +42,7 @@ test('each thing that a product lacks is named, until it is ready', async () => 
   await mapCategory(world, 'trendyol', clothes.id, {});
   expect((await prepare(shirt)).obstacles).toEqual([{ obstacle: 'attribute_missing', detail: 'Menşei, Beden' }]);
   expect((await readiness())[0]).toMatchObject({ platform: 'trendyol', hasConnection: true, ready: 0, total: 1 });
+  expect((await readiness()).filter(({ hasConnection }) => hasConnection)).toHaveLength(1);
 
   await mapCategory(world, 'trendyol', clothes.id);
   const drafts = (await prepare(shirt)).variants.map(({ draft }) => draft);
@@ -59,6 +60,11 @@ test('each thing that a product lacks is named, until it is ready', async () => 
     ['"Vişne"', 'TR', 'Standart'],
   ]);
   expect((await read('categories')).items).toMatchObject([{ products: 1, ready: 1, remote: { name: 'Moda > Giyim' } }]);
+  expect((await read('categories')).items[0].attributes[0]).toEqual({
+    id: expect.any(String),
+    source: 'Renk',
+    fallback: 'Beyaz',
+  });
   expect((await read('brands')).items).toMatchObject([
     { brand: 'Markasız', products: 1, remote: { name: 'Markasız' } },
   ]);
