@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { ApiError, invalidField, LIMITS } from '@reseller/core';
 import type { Access, Route } from '@reseller/core/api';
-import express, { type Request, type Response, type Router } from 'express';
+import express, { type Request, type RequestHandler, type Response, type Router } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Context } from '../infra/context.ts';
 import { sendFile } from './files.ts';
@@ -97,20 +97,30 @@ function serve(ctx: Context, spec: ListedRoute, handle: (ctx: Context, call: nev
     const act = async () => handle(ctx, call as never);
     const reply = await (isLogged && user ? gates.logStaffAction(user, spec.route, input, act) : act());
     if (isFile) return sendFile(res, reply as FileReply);
+    const json = Buffer.from(isEmpty ? '{}' : JSON.stringify(reply));
     res.writeHead(spec.status ?? 200, {
       'content-type': 'application/json; charset=utf-8',
+      'content-length': json.length,
       'cache-control': 'no-store',
     });
-    res.end(isEmpty ? '{}' : JSON.stringify(reply));
+    res.end(json);
   };
 }
 
-export function apiRouter(ctx: Context, handlers: Handlers, gates: Gatekeepers): Router {
-  const router = express.Router();
+const firstSegment = (path: string) => path.split('/', 2)[1]?.toLowerCase();
+
+/** Express tries routes one by one, so each resource gets a short router of its own. */
+export function apiRouter(ctx: Context, handlers: Handlers, gates: Gatekeepers): RequestHandler {
+  const routers = new Map<string | undefined, Router>();
   // `/orders/counts` must be tried before `/orders/{id}`, and `{` sorts after every letter.
   for (const spec of routeList.toSorted((a, b) => (a.path < b.path ? -1 : 1))) {
     const handle = handlers[spec.route];
+    const router = routers.get(firstSegment(spec.path)) ?? express.Router();
+    routers.set(firstSegment(spec.path), router);
     if (handle) router[spec.method](spec.path.replace(/\{(\w+)\}/g, ':$1'), serve(ctx, spec, handle, gates));
   }
-  return router;
+  return (req, res, next) => {
+    const router = routers.get(firstSegment(req.path));
+    return router ? router(req, res, next) : next();
+  };
 }
