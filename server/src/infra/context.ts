@@ -8,6 +8,7 @@ import type { Config } from './config.ts';
 import type { Db } from './db.ts';
 import type { Keyring } from './keyring.ts';
 import type { Outbound } from './outbound.ts';
+import { pipelinedTransaction, type Send } from './pipelined-transaction.ts';
 
 /** What every feature's functions are handed first. */
 export interface Context {
@@ -30,7 +31,7 @@ export interface Context {
 
 /** A context whose `db` is an open transaction. */
 export interface Tx extends Context {
-  isTransaction: true;
+  send: Send;
 }
 
 /** Background work. Its data only says which row to look at, and a sweep finds what a lost job would have done. */
@@ -54,13 +55,14 @@ export const CHORES: Lane = { name: 'chores', concurrency: 8 };
 /** While a job with this `onceBy` key waits, another is not added; while one runs, one more is kept to follow it. */
 export type Enqueue = <Data>(job: Job<Data>, data: Data, options?: { onceBy?: string; delayMs?: number }) => void;
 
-export async function transaction<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
+export async function transaction<T>(ctx: Context, work: (tx: Tx) => T | Promise<T>): Promise<T> {
+  if ('send' in ctx) throw new Error('A transaction cannot hold another');
   const afterCommit: (() => void)[] = [];
-  const result = await ctx.db.transaction().execute((db) =>
+  const result = await pipelinedTransaction(ctx.pool, async (db, send) =>
     work({
       ...ctx,
       db,
-      isTransaction: true,
+      send,
       publish: (kind, message) => void afterCommit.push(() => ctx.publish(kind, message)),
       enqueue: (job, data, options) => void afterCommit.push(() => ctx.enqueue(job, data, options)),
     }),

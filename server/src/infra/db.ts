@@ -1,6 +1,7 @@
-import { CamelCasePlugin, type ColumnType, Kysely, PostgresDialect, sql } from 'kysely';
+import { CamelCasePlugin, type ColumnType, Kysely, PostgresDialect, type PostgresPool, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { runStatement } from './statements.ts';
 
 export { v7 as newId } from 'uuid';
 
@@ -19,47 +20,44 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, BigInt);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-const MOST_PREPARED = 1000;
-const MOST_PREPARED_PARAMETERS = 40;
-const statementNames = new Map<string, string>();
-
-/** Planning costs more than running for most of our queries, so each connection prepares what it has seen. */
-function prepared(text: string, values: unknown[]): pg.QueryConfig {
-  const isWorthIt =
-    values.length > 0 && values.length <= MOST_PREPARED_PARAMETERS && statementNames.size < MOST_PREPARED;
-  if (isWorthIt && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return { name: statementNames.get(text), text, values };
-}
-
 /**
  * A list of a few ids, as an array whose length the planner cannot see. Given the length, Postgres finds a one-off plan
  * cheaper than the prepared one, and plans again at every call.
  */
 export const fewIds = (ids: string[]) => sql`(select ${ids}::uuid[])::uuid[]`;
 
+const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+
+interface Connection {
+  query(text: string, values: unknown[]): Promise<pg.QueryResult>;
+  release(isBroken?: boolean): void;
+}
+
+/** A query builder that takes its connections from `connect`. */
+export function dbOver(connect: () => Promise<Connection>, end = async () => {}): Db {
+  const pool = { connect, end } as unknown as PostgresPool;
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins });
+}
+
 export function openDb(connectionString: string, log: Logger): { db: Db; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString,
     types,
+    pipeline: true,
     max: 16,
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,
     options: '-c jit=off',
   });
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
-  pool.on('connect', (client) => {
-    // A connection that dies while checked out fails its next query; unheard, the event would end the process.
-    client.on('error', () => {});
-    const query = client.query.bind(client) as (...args: unknown[]) => unknown;
-    Object.assign(client, {
-      query: (text: unknown, values: unknown, ...rest: unknown[]) =>
-        typeof text === 'string' && Array.isArray(values) && rest.length === 0
-          ? query(prepared(text, values))
-          : query(text, values, ...rest),
-    });
-  });
-  const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
-  return { db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins }), pool };
+  // A connection that dies while checked out fails its next query; unheard, the event would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  async function connect(): Promise<Connection> {
+    const client = await pool.connect();
+    return { query: (text, values) => runStatement(client, text, values), release: client.release };
+  }
+  return { db: dbOver(connect, () => pool.end()), pool };
 }
 
 /** The constraint's name, when the error is a unique violation. */

@@ -120,6 +120,6 @@ export async function updateProducts(tx: Tx, changes: ProductChange[]): Promise<
   if (renamedIds.length > 0) await sql`with ${renamed} insert into product_words ${wordRows('renamed')}`.execute(tx.db);
 
   const productIds = changed.filter(({ movesOffers }) => movesOffers).map(({ id }) => id);
-  if (productIds.length > 0) await noteOfferChange(tx, { productIds });
+  if (productIds.length > 0) noteOfferChange(tx, { productIds });
   return changed.map(({ id }) => id);
 }

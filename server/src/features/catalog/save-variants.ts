@@ -73,6 +73,6 @@ export async function updateVariants(tx: Tx, changes: VariantChange[]): Promise<
       returning v.id, (v.reseller_price, v.active) <> (was.reseller_price, was.active) as moves_offers`,
   );
   const variantIds = changed.filter(({ movesOffers }) => movesOffers).map(({ id }) => id);
-  if (variantIds.length > 0) await noteOfferChange(tx, { variantIds });
+  if (variantIds.length > 0) noteOfferChange(tx, { variantIds });
   return changed.map(({ id }) => id);
 }

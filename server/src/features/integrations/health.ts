@@ -36,7 +36,7 @@ function record(
     if (!before) return;
     await tx.db.updateTable('integrations').set(verdict).where('id', '=', id).execute();
     tell(tx, userId, { type: 'integration', id: platform });
-    if (before.status === 'failed' && verdict.status === 'ok') await noteOfferChange(tx, { userId, platform });
+    if (before.status === 'failed' && verdict.status === 'ok') noteOfferChange(tx, { userId, platform });
     if (warnsMember && before.claimed && before.status !== 'failed') {
       await notify(tx, userId, {
         kind: 'keys_failed',

@@ -83,7 +83,7 @@ export function saveConnection(
       })
       .where('id', '=', id)
       .execute();
-    await noteOfferChange(tx, { userId, platform });
+    noteOfferChange(tx, { userId, platform });
     tell(tx, userId, { type: 'integration', id: platform });
   });
 }

@@ -34,15 +34,15 @@ const MOVES = {
 };
 
 /** The caller has locked these variants, and names each once. */
-export async function moveStock(tx: Tx, move: keyof typeof MOVES, units: Units[]): Promise<void> {
+export function moveStock(tx: Tx, move: keyof typeof MOVES, units: Units[]): void {
   const variantIds = units.map(({ variantId }) => variantId);
   const { onHand, reserved } = MOVES[move];
-  await sql`
+  tx.send(sql`
     update variants v
     set on_hand = greatest(on_hand + qty * ${onHand}, 0), reserved = reserved + qty * ${reserved}
     from unnest(${fewIds(variantIds)}, ${units.map(({ qty }) => qty)}::integer[]) as moved (id, qty)
-    where v.id = moved.id`.execute(tx.db);
-  if (move !== 'dispatch') await noteOfferChange(tx, { variantIds });
+    where v.id = moved.id`);
+  if (move !== 'dispatch') noteOfferChange(tx, { variantIds });
 }
 
 /**
@@ -62,6 +62,6 @@ export async function countStock(tx: Tx, kind: 'shelf' | 'sellable', counts: Uni
       returning v.id`,
   );
   const variantIds = changed.map(({ id }) => id);
-  if (variantIds.length > 0) await noteOfferChange(tx, { variantIds });
+  if (variantIds.length > 0) noteOfferChange(tx, { variantIds });
   return variantIds;
 }

@@ -107,7 +107,7 @@ test.concurrent('a connection that is being removed counts its listings as on sa
   expect(await countListingsOnSale(ctx, integrationId)).toBe(1);
   await transaction(ctx, async (tx) => {
     await sql`update integrations set removing_since = now() where id = ${integrationId}`.execute(tx.db);
-    await noteOfferChange(tx, { userId: reseller.id });
+    noteOfferChange(tx, { userId: reseller.id });
   });
   await eventually(async () => expect(await countListingsOnSale(ctx, integrationId)).toBe(0));
   expect(await seller.listings()).toMatchObject([{ stock: 0 }]);

@@ -21,7 +21,7 @@ export function adjustBalance(
       .where('cause', '=', cause)
       .executeTakeFirst();
     if (earlier) assertSameRequest(earlier.amount === amount && earlier.ref === input.reason);
-    const id = earlier?.id ?? (await moveMoney(tx, wallet, { type: 'adjustment', amount, cause, ref: input.reason }));
+    const id = earlier?.id ?? moveMoney(tx, wallet, { type: 'adjustment', amount, cause, ref: input.reason });
     if (amount > 0n) await releaseWaitingOrders(tx, wallet);
     return { id, balance: toDecimal(wallet.balance) };
   });

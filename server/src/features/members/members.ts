@@ -86,7 +86,7 @@ export async function updateMember(
     await transaction(ctx, async (tx) => {
       await tx.db.updateTable('users').set({ status }).where('id', '=', id).execute();
       if (status === 'disabled') await endSessions(tx, id);
-      await noteOfferChange(tx, { userId: id });
+      noteOfferChange(tx, { userId: id });
     });
   }
   return getMember(ctx, id);

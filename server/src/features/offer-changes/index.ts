@@ -31,15 +31,12 @@ export interface ChangeScope {
  * Whatever changes an input of an offer calls this in the same transaction. It only leaves a note: the listings
  * feature finds the listings later, so a sale costs the same however many resellers list the product.
  */
-export async function noteOfferChange(
-  tx: Tx,
-  { variantIds, productIds, userId, platform }: ChangeScope,
-): Promise<void> {
+export function noteOfferChange(tx: Tx, { variantIds, productIds, userId, platform }: ChangeScope): void {
   const variants = productIds
     ? sql`(select id from variants where product_id = any(${productIds}))`
     : sql`unnest(${variantIds ?? [null]}::uuid[])`;
-  await sql`
+  tx.send(sql`
     insert into offer_changes (variant_id, user_id, platform)
-    select id, ${userId ?? null}::uuid, ${platform ?? null}::text from ${variants} as changed (id)`.execute(tx.db);
+    select id, ${userId ?? null}::uuid, ${platform ?? null}::text from ${variants} as changed (id)`);
   tx.publish('offersChanged', null);
 }

@@ -27,7 +27,7 @@ export async function follow(tx: Tx, wallet: Wallet, sale: Sale, order: LinkedOr
   await followProgress(tx, order, parts);
   // A split makes new parts, which want accepting in their turn.
   const duty = dutyOf(sale, order);
-  if (duty && !order.unsentToPlatform) await changeOrder(tx, order, { unsentToPlatform: true });
+  if (duty && !order.unsentToPlatform) changeOrder(tx, order, { unsentToPlatform: true });
 }
 
 async function followCancellations(tx: Tx, wallet: Wallet, order: LinkedOrder, { excess, inDoubt }: Difference) {
@@ -41,7 +41,7 @@ async function followCancellations(tx: Tx, wallet: Wallet, order: LinkedOrder, {
   const mustWait = inDoubt.some(holds);
   const isChanging = mustWait ? !order.cancelling : order.link.isHeld;
   if (!isChanging) return;
-  await changeOrder(tx, order, { cancelling: mustWait });
+  changeOrder(tx, order, { cancelling: mustWait });
   await changeLink(tx, order, { isHeld: mustWait });
   await releaseWaitingOrders(tx, wallet);
   // The release worked on its own copy of this order, and may have paid it.
@@ -56,7 +56,7 @@ async function followDetails(tx: Tx, sale: Sale, order: LinkedOrder, parts: Know
     shipBy: earliestShipBy(parts) ?? order.shipBy,
   };
   if (!isDeepStrictEqual(details, { recipient: order.recipient, shipBy: order.shipBy })) {
-    await changeOrder(tx, order, details);
+    changeOrder(tx, order, details);
   }
 }
 
@@ -83,5 +83,5 @@ async function followProgress(tx: Tx, order: LinkedOrder, parts: KnownPart[]) {
   if (order.status === 'shipped' && parts.every(({ status }) => status === 'delivered')) {
     await moveForward(tx, order, 'delivered', 'platform');
   }
-  if (order.flag === 'ship_by_hand' || order.flag === 'cancel_by_hand') await changeOrder(tx, order, { flag: null });
+  if (order.flag === 'ship_by_hand' || order.flag === 'cancel_by_hand') changeOrder(tx, order, { flag: null });
 }

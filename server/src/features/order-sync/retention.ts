@@ -23,7 +23,7 @@ async function eraseOn(ctx: Context, platform: PlatformId, endedBefore: Date): P
   );
   for (const { id } of due) {
     await withOrder(ctx, { id }, async (tx, _wallet, order) => {
-      await changeOrder(tx, order, { recipient: NO_RECIPIENT });
+      changeOrder(tx, order, { recipient: NO_RECIPIENT });
       await tx.db.updateTable('orderLinks').set({ awaitsErasure: false }).where('orderId', '=', id).execute();
     });
   }

@@ -44,7 +44,7 @@ async function recordOutcome(tx: Tx, order: LinkedOrder, { key, flag }: Duty, ou
   await changeLink(tx, order, { told: key, attempts: 0 });
   if (!flag) return;
   if (outcome === 'by_hand') await flagOrder(tx, order, flag);
-  else if (order.flag === flag) await changeOrder(tx, order, { flag: null });
+  else if (order.flag === flag) changeOrder(tx, order, { flag: null });
 }
 
 /** The call is made under no lock, so the mark comes off only if the order has not moved meanwhile. */
@@ -56,7 +56,7 @@ async function tellAbout(ctx: Context, connection: Connection | undefined, order
   await withWallet(ctx, before.order.userId, async (tx) => {
     const { sale, order } = (await loadLinkedOrder(tx, orderId)) ?? before;
     if (duty && outcome) await recordOutcome(tx, order, duty, outcome);
-    if (!dutyOf(sale, order)) await changeOrder(tx, order, { unsentToPlatform: false });
+    if (!dutyOf(sale, order)) changeOrder(tx, order, { unsentToPlatform: false });
   });
   return outcome;
 }

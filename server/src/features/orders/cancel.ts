@@ -20,8 +20,8 @@ export async function cancelOrder(
   assertCanMove(order, 'cancelled', actor);
   const isExpiry = actor === 'system';
   async function work() {
-    if (holdsStock(order)) await moveStock(tx, 'release', order.lines);
-    await refund(tx, wallet, order, order.debited - order.refunded, `cancel:${order.id}`);
+    if (holdsStock(order)) moveStock(tx, 'release', order.lines);
+    refund(tx, wallet, order, order.debited - order.refunded, `cancel:${order.id}`);
     const also = { cancelling: false, flag: null };
     await recordMove(tx, order, 'cancelled', actor, { kind: isExpiry ? 'expired' : 'status', note, also });
     if (actor !== 'member') await notifyOwner(tx, order, isExpiry ? 'order_expired' : 'order_cancelled');
@@ -34,8 +34,8 @@ export async function askToCancel(tx: Tx, wallet: Wallet, order: Order, actor: '
   if (!order.platform) return cancelOrder(tx, wallet, order, actor, note);
   if (order.status === 'cancelled' || order.cancelling) return;
   assertCanMove(order, 'cancelled', actor);
-  await changeOrder(tx, order, { cancelling: true, unsentToPlatform: true });
-  await addEvent(tx, order, 'cancel_requested', note);
+  changeOrder(tx, order, { cancelling: true, unsentToPlatform: true });
+  addEvent(tx, order, 'cancel_requested', note);
   await releaseWaitingOrders(tx, wallet);
 }
 
@@ -52,10 +52,10 @@ export async function cancelUnits(tx: Tx, wallet: Wallet, order: Order, units: U
 
   async function work() {
     for (const { line, qty } of cuts) await cutLine(tx, line, qty);
-    if (holdsStock(order)) await moveStock(tx, 'release', cuts);
-    await changeOrder(tx, order, { goods: order.goods - cost });
-    if (order.debited > 0n) await refund(tx, wallet, order, cost, `cancel:${order.id}:down-to-${order.goods}`);
-    await addEvent(tx, order, 'partly_cancelled');
+    if (holdsStock(order)) moveStock(tx, 'release', cuts);
+    changeOrder(tx, order, { goods: order.goods - cost });
+    if (order.debited > 0n) refund(tx, wallet, order, cost, `cancel:${order.id}:down-to-${order.goods}`);
+    addEvent(tx, order, 'partly_cancelled');
     await notifyOwner(tx, order, 'order_partly_cancelled');
   }
   await releaseWaitingOrders(tx, wallet, { order, work });

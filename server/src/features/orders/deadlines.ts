@@ -25,7 +25,7 @@ async function settleOverdueOrders(ctx: Context): Promise<void> {
     await withOrder(ctx, { id }, async (tx, wallet, order) => {
       if (order.status !== 'awaiting_balance' || order.wasOverdue) return;
       if (!order.platform) return cancelOrder(tx, wallet, order, 'system');
-      await changeOrder(tx, order, { wasOverdue: true, flag: order.flag ?? 'overdue' });
+      changeOrder(tx, order, { wasOverdue: true, flag: order.flag ?? 'overdue' });
       await notifyOwner(tx, order, 'order_overdue');
     });
   }

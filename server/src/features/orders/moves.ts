@@ -21,8 +21,8 @@ interface MoveDetails {
 export async function recordMove(tx: Tx, order: Order, to: OrderStatus, actor: OrderActor, details: MoveDetails = {}) {
   assertCanMove(order, to, actor);
   const unsentToPlatform = order.unsentToPlatform || (order.platform !== null && actor !== 'platform');
-  await changeOrder(tx, order, { status: to, movedAt: tx.now(), unsentToPlatform, ...details.also });
-  await addEvent(tx, order, details.kind ?? 'status', details.note);
+  changeOrder(tx, order, { status: to, movedAt: tx.now(), unsentToPlatform, ...details.also });
+  addEvent(tx, order, details.kind ?? 'status', details.note);
 }
 
 export type ForwardStatus = 'preparing' | 'shipped' | 'delivered';
@@ -39,7 +39,7 @@ export async function moveForward(tx: Tx, order: Order, to: ForwardStatus, actor
       tx,
       order.lines.map(({ variantId }) => variantId),
     );
-    await moveStock(tx, 'dispatch', order.lines);
+    moveStock(tx, 'dispatch', order.lines);
   }
   await notifyOwner(tx, order, `order_${to}`);
 }
@@ -57,7 +57,7 @@ export async function setTracking(tx: Tx, order: Order, given: Tracking): Promis
   const keptUrl = trackingNo === order.trackingNo ? order.trackingUrl : null;
   const trackingUrl = given.trackingUrl?.match(/^https?:\/\/.*/)?.[0] ?? keptUrl;
   if (carrier === order.carrier && trackingNo === order.trackingNo && trackingUrl === order.trackingUrl) return;
-  await changeOrder(tx, order, { carrier, trackingNo, trackingUrl });
+  changeOrder(tx, order, { carrier, trackingNo, trackingUrl });
 }
 
 /** Events that the order has already are left out. */
@@ -73,6 +73,6 @@ export async function addTrackingEvents(tx: Tx, order: Order, events: { at: Date
 
 export async function flagOrder(tx: Tx, order: Order, flag: OrderFlag): Promise<void> {
   if (order.flag === flag) return;
-  await changeOrder(tx, order, { flag });
+  changeOrder(tx, order, { flag });
   await notifyOwner(tx, order, 'order_flagged');
 }

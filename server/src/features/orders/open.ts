@@ -63,8 +63,8 @@ export async function openOrder(
       )
       select number from placed`,
   );
-  if (isPaid) await debit(tx, wallet, { id, number }, goods + shipping);
-  if (holdsStock({ status, platform })) await moveStock(tx, 'reserve', lines);
+  if (isPaid) debit(tx, wallet, { id, number }, goods + shipping);
+  if (holdsStock({ status, platform })) moveStock(tx, 'reserve', lines);
   tell(tx, wallet.userId, { type: 'order', id });
   return { id, number, status } as const;
 }

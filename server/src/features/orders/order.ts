@@ -43,29 +43,29 @@ export async function loadOrder(ctx: Context, id: string): Promise<Order> {
 export async function withOrder<T>(
   ctx: Context,
   { id, ownerId }: { id: string; ownerId?: string },
-  work: (tx: Tx, wallet: Wallet, order: Order) => Promise<T>,
+  work: (tx: Tx, wallet: Wallet, order: Order) => T | Promise<T>,
 ): Promise<T> {
   const found = await ctx.db.selectFrom('orders').select('userId').where('id', '=', id).executeTakeFirst();
   if (!found || (ownerId && ownerId !== found.userId)) throw notFound('order');
   return withWallet(ctx, found.userId, async (tx, wallet) => work(tx, wallet, await loadOrder(tx, id)));
 }
 
-export async function changeOrder(tx: Tx, order: Order, changes: Partial<OrderRow>): Promise<void> {
+export function changeOrder(tx: Tx, order: Order, changes: Partial<OrderRow>): void {
   const { recipient, ...plain } = changes;
-  await tx.db
-    .updateTable('orders')
-    .set({ ...plain, recipient: recipient && JSON.stringify(recipient) })
-    .where('id', '=', order.id)
-    .execute();
+  tx.send(
+    tx.db
+      .updateTable('orders')
+      .set({ ...plain, recipient: recipient && JSON.stringify(recipient) })
+      .where('id', '=', order.id),
+  );
   Object.assign(order, changes);
   tell(tx, order.userId, { type: 'order', id: order.id });
 }
 
-export async function addEvent(tx: Tx, order: Order, kind: OrderEventKind, note?: string): Promise<void> {
-  await tx.db
-    .insertInto('orderEvents')
-    .values({ orderId: order.id, kind, status: order.status, note, at: tx.now() })
-    .execute();
+export function addEvent(tx: Tx, order: Order, kind: OrderEventKind, note?: string): void {
+  tx.send(
+    tx.db.insertInto('orderEvents').values({ orderId: order.id, kind, status: order.status, note, at: tx.now() }),
+  );
   tell(tx, order.userId, { type: 'order', id: order.id });
 }
 

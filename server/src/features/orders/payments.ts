@@ -4,8 +4,8 @@ import { moveMoney, type Wallet } from '../wallet/index.ts';
 import { changeOrder, type Order, type OrderRow } from './order.ts';
 
 /** An order has one debit. The caller records it in `debited`. */
-export async function debit(tx: Tx, wallet: Wallet, { id, number }: Pick<OrderRow, 'id' | 'number'>, amount: Minor) {
-  await moveMoney(tx, wallet, {
+export function debit(tx: Tx, wallet: Wallet, { id, number }: Pick<OrderRow, 'id' | 'number'>, amount: Minor) {
+  moveMoney(tx, wallet, {
     type: 'order_debit',
     amount: -amount,
     cause: `order:${id}`,
@@ -15,8 +15,8 @@ export async function debit(tx: Tx, wallet: Wallet, { id, number }: Pick<OrderRo
 }
 
 /** The database refuses refunds that add up to more than the order's debit. */
-export async function refund(tx: Tx, wallet: Wallet, order: Order, amount: Minor, cause: string): Promise<void> {
+export function refund(tx: Tx, wallet: Wallet, order: Order, amount: Minor, cause: string): void {
   if (amount === 0n) return;
-  await moveMoney(tx, wallet, { type: 'refund', amount, cause, ref: String(order.number), orderId: order.id });
-  await changeOrder(tx, order, { refunded: order.refunded + amount });
+  moveMoney(tx, wallet, { type: 'refund', amount, cause, ref: String(order.number), orderId: order.id });
+  changeOrder(tx, order, { refunded: order.refunded + amount });
 }

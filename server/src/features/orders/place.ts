@@ -2,10 +2,10 @@ import { ApiError, invalidField, LIMITS, salePriceProblem, toDecimal, toMinor } 
 import type { BodyOf, ReplyOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import type { SignedInUser } from '../../http/handlers.ts';
-import { type Context, rowsOf } from '../../infra/context.ts';
+import { type Context, rowsOf, transaction } from '../../infra/context.ts';
 import { violatedUnique } from '../../infra/db.ts';
 import { assertSameRequest, hashRequest } from '../../infra/idempotency.ts';
-import { withWallet } from '../wallet/index.ts';
+import { lockWallet } from '../wallet/index.ts';
 import { type Goods, lockGoods, shippingFor } from './goods.ts';
 import { type DraftLine, goodsCostOf, openOrder } from './open.ts';
 import type { OrderRow } from './order.ts';
@@ -37,12 +37,10 @@ export async function placeOrder(
 }
 
 function placeNew(ctx: Context, user: SignedInUser, input: OrderInput, request: Request): Promise<Placed> {
-  return withWallet(ctx, user.id, async (tx, wallet) => {
-    const goods = await lockGoods(
-      tx,
-      user.id,
-      input.lines.map(({ variantId }) => variantId),
-    );
+  const variantIds = input.lines.map(({ variantId }) => variantId);
+  return transaction(ctx, async (tx) => {
+    // One round trip, which takes the locks in the order written.
+    const [wallet, goods] = await Promise.all([lockWallet(tx, user.id), lockGoods(tx, user.id, variantIds)]);
     const lines = draftLines(input, goods, user);
     const shipping = shippingFor(lines);
     const amount = goodsCostOf(lines) + shipping;

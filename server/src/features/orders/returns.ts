@@ -43,7 +43,7 @@ export async function requestReturn(tx: Tx, order: Order, request: ReturnRequest
     await tx.db.insertInto('returnLines').values({ returnId: id, lineId, qty }).execute();
     await claim(tx, line, qty);
   }
-  await addEvent(tx, order, 'return_requested', reason);
+  addEvent(tx, order, 'return_requested', reason);
   if (platformId) await notifyOwner(tx, order, 'return_requested');
   return id;
 }
@@ -63,7 +63,7 @@ async function decide(tx: Tx, order: Order, id: string, status: 'confirmed' | 'r
   if (before === status) return undefined;
   if (before !== 'requested') throw new ApiError('already_decided', `This return was ${before} already`);
   await tx.db.updateTable('orderReturns').set({ status, note, decidedAt: tx.now() }).where('id', '=', id).execute();
-  await addEvent(tx, order, `return_${status}`, note);
+  addEvent(tx, order, `return_${status}`, note);
   await notifyOwner(tx, order, `return_${status}`);
   const rows = await tx.db.selectFrom('returnLines').select(['lineId', 'qty']).where('returnId', '=', id).execute();
   return order.lines.flatMap((line) =>
@@ -88,10 +88,10 @@ export async function confirmReturn(
   const units = returned.map(({ line, qty }) => ({ ...line, qty }));
   const work = async () => {
     for (const { line, qty } of returned) await reverseEarnings(tx, id, line, qty);
-    if (choice.restock) await moveStock(tx, 'restock', units);
-    await refund(tx, wallet, order, goodsCostOf(units), `return:${id}`);
+    if (choice.restock) moveStock(tx, 'restock', units);
+    refund(tx, wallet, order, goodsCostOf(units), `return:${id}`);
     if (order.debited - order.refunded === order.shipping) await recordMove(tx, order, 'returned', 'staff');
-    else if (order.platform) await changeOrder(tx, order, { unsentToPlatform: true });
+    else if (order.platform) changeOrder(tx, order, { unsentToPlatform: true });
   };
   await releaseWaitingOrders(tx, wallet, { order, work });
 }

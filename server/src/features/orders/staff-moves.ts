@@ -18,10 +18,10 @@ export function moveAsStaff(ctx: Context, id: string, move: BodyOf<'POST /admin/
       case 'awaiting_balance':
         return assertCanMove(order, status, 'staff');
       default:
-        if (force && order.cancelling) await changeOrder(tx, order, { cancelling: false, flag: null });
+        if (force && order.cancelling) changeOrder(tx, order, { cancelling: false, flag: null });
         await setTracking(tx, order, move);
         // A tracking number entered after the move has still to reach the platform.
-        if (order.platform && order.status === 'shipped') await changeOrder(tx, order, { unsentToPlatform: true });
+        if (order.platform && order.status === 'shipped') changeOrder(tx, order, { unsentToPlatform: true });
         return moveForward(tx, order, status, 'staff', note);
     }
   });

@@ -74,13 +74,13 @@ function isInStock({ lines }: Order, goodsById: Map<string, Goods>): boolean {
 
 async function release(tx: Tx, wallet: Wallet, order: Order, goodsById: Map<string, Goods>): Promise<void> {
   if (!order.platform) {
-    await moveStock(tx, 'reserve', order.lines);
+    moveStock(tx, 'reserve', order.lines);
     for (const { variantId, qty } of order.lines) {
       const goods = goodsById.get(variantId);
       if (goods) goods.stock -= qty;
     }
   }
-  await debit(tx, wallet, order, amountOf(order));
+  debit(tx, wallet, order, amountOf(order));
   const flag = order.flag === 'overdue' ? null : order.flag;
   await recordMove(tx, order, 'new', 'system', { also: { debited: amountOf(order), flag } });
   await notifyOwner(tx, order, 'order_new');

@@ -43,7 +43,7 @@ async function repriceForDueSchedules(tx: Tx): Promise<void> {
     .where('validFrom', '<=', dayOf(tx.now()))
     .returning('platform')
     .execute();
-  for (const { platform } of due) await noteOfferChange(tx, { platform });
+  for (const { platform } of due) noteOfferChange(tx, { platform });
 }
 
 export function saveFeeSchedule(ctx: Context, platform: PlatformId, schedule: FeeSchedule): Promise<void> {

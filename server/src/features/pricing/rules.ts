@@ -48,7 +48,7 @@ export function savePriceRule(ctx: Context, userId: string, platform: PlatformId
       .where((is) => is.and({ userId, platform, removedAt: null }))
       .returning('id')
       .executeTakeFirstOrThrow(() => notConnected(platform));
-    await noteOfferChange(tx, { userId, platform });
+    noteOfferChange(tx, { userId, platform });
     tell(tx, userId, { type: 'integration', id: platform });
     return rule;
   });

@@ -25,7 +25,7 @@ export function updateSettings(ctx: Context, typed: Partial<Settings>): Promise<
         .execute();
     }
     const after = await getSettings(tx);
-    if (after.stockBuffer !== before.stockBuffer) await noteOfferChange(tx, {});
+    if (after.stockBuffer !== before.stockBuffer) noteOfferChange(tx, {});
     return after;
   });
 }

@@ -107,7 +107,7 @@ test('a long statement comes whole, in pages and in the CSV', async () => {
   const member = await world.reseller();
   await withWallet(world.ctx, member.id, async (tx, wallet) => {
     for (let at = 0; at < 1010; at++)
-      await moveMoney(tx, wallet, { type: 'adjustment', amount: 100n, cause: `bulk:${at}`, ref: 'Bonus' });
+      moveMoney(tx, wallet, { type: 'adjustment', amount: 100n, cause: `bulk:${at}`, ref: 'Bonus' });
   });
   const query = { from: '2000-01-01', to: '2999-12-31' };
   const balances = Array.from({ length: 1010 }, (_, at) => `${at + 1}.00`);

@@ -41,7 +41,7 @@ export async function savePrices(tx: Tx, userId: string, prices: ProductPrice[])
       ${singles.map(({ productId }) => productId)}::uuid[],
       ${singles.map(({ variantId }) => variantId)}::uuid[],
       ${singles.map(({ salePrice }) => salePrice)}::bigint[])`.execute(tx.db);
-  await noteOfferChange(tx, { userId, productIds });
+  noteOfferChange(tx, { userId, productIds });
 }
 
 function checkPrice(field: string, salePrice: Minor, resellerPrice: Minor): void {
@@ -91,6 +91,6 @@ export function removeFromStore(ctx: Context, userId: string, productId: string)
       .deleteFrom('storeItems')
       .where((is) => is.and({ userId, productId }))
       .execute();
-    await noteOfferChange(tx, { userId, productIds: [productId] });
+    noteOfferChange(tx, { userId, productIds: [productId] });
   });
 }

@@ -89,7 +89,7 @@ export async function creditTopUp(
 ): Promise<void> {
   const status = topUp.method === 'card' ? 'paid' : 'approved';
   await changeTopUp(tx, topUp, { status, credited: amount, paymentId, reason: null, nextCheckAt: null });
-  await moveMoney(tx, wallet, { type: 'topup', amount, cause: `topup:${topUp.id}`, ref });
+  moveMoney(tx, wallet, { type: 'topup', amount, cause: `topup:${topUp.id}`, ref });
   await notify(tx, topUp.userId, { kind: 'topup_credited', params: { amount: toDecimal(amount) }, targetId: topUp.id });
   await releaseWaitingOrders(tx, wallet);
 }

@@ -26,29 +26,30 @@ export async function openWallet(tx: Tx, userId: string): Promise<void> {
 }
 
 /**
- * Every change to a member's money or orders runs in here, so they happen one at a time and a repeated request finds
- * its twin finished. Other locks come after this one: the member's orders, then variants by id.
+ * Every change to a member's money or orders takes this lock first, so they happen one at a time and a repeated request
+ * finds its twin finished. Other locks come after it: the member's orders, then variants by id.
  */
-export function withWallet<T>(ctx: Context, userId: string, work: (tx: Tx, wallet: Wallet) => Promise<T>): Promise<T> {
-  return transaction(ctx, async (tx) => {
-    const [wallet] = await rowsOf(
-      tx,
-      sql<Wallet>`select user_id, balance from wallets where user_id = ${userId} for no key update`,
-    );
-    if (!wallet) throw notFound('member');
-    return work(tx, wallet);
-  });
+export async function lockWallet(tx: Tx, userId: string): Promise<Wallet> {
+  const [wallet] = await rowsOf(
+    tx,
+    sql<Wallet>`select user_id, balance from wallets where user_id = ${userId} for no key update`,
+  );
+  if (!wallet) throw notFound('member');
+  return wallet;
 }
 
+export const withWallet = <T>(ctx: Context, userId: string, work: (tx: Tx, wallet: Wallet) => T | Promise<T>) =>
+  transaction(ctx, async (tx) => work(tx, await lockWallet(tx, userId)));
+
 /** The only code that changes a balance. Answers the entry's id. */
-export async function moveMoney(tx: Tx, wallet: Wallet, { type, amount, cause, ref, orderId }: Move): Promise<string> {
+export function moveMoney(tx: Tx, wallet: Wallet, { type, amount, cause, ref, orderId }: Move): string {
   if (wallet.balance + amount < 0n) {
     throw new ApiError('insufficient_balance', `The balance is only ${toDecimal(wallet.balance)}`, {
       amount: 'too_large',
     });
   }
   const id = newId();
-  await sql`
+  tx.send(sql`
     with moved as (
       update wallets
       set balance = balance + ${amount}, last_position = last_position + 1, last_entry_at = greatest(last_entry_at, ${tx.now()})
@@ -57,7 +58,7 @@ export async function moveMoney(tx: Tx, wallet: Wallet, { type, amount, cause, r
     )
     insert into ledger_entries (user_id, position, balance_after, at, id, type, amount, cause, ref, order_id)
     select user_id, last_position, balance, last_entry_at, ${id}, ${type}, ${amount}, ${cause}, ${ref}, ${orderId ?? null}
-    from moved`.execute(tx.db);
+    from moved`);
   wallet.balance += amount;
   tell(tx, wallet.userId, { type: 'wallet' });
   return id;
