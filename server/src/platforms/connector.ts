@@ -17,7 +17,7 @@ export interface Connector<Keys = Record<string, string>> extends ReplyHooks {
   batchSizes: { create: number; update: number; read: number; buybox?: number };
   /** How soon to ask again about an open batch, and how often to read orders, within the quotas. */
   pollMs: { batch: number; orders: number };
-  /** How many batches the platform lets a seller have unfinished. Unlimited when absent. */
+  /** How many batches of offers the platform lets a seller have unfinished. Unlimited when absent. */
   maxOpenBatches?: number;
   /** What a product must have before it can be created here. */
   needs: Need[];

@@ -21,12 +21,14 @@ const ticketsOf = ({ connection }: Link) =>
   sql`listing_batches where integration_id = ${connection.id} and ticket is not null`;
 
 const hasRoom = (link: Link) =>
-  sql`(select count(*) from ${ticketsOf(link)}) < ${link.connector.maxOpenBatches ?? Number.MAX_SAFE_INTEGER}`;
+  sql`(select count(*) from ${ticketsOf(link)} and kind <> 'create') < ${link.connector.maxOpenBatches ?? Number.MAX_SAFE_INTEGER}`;
 
 const updatesOf = ({ connection }: Link) => sql`integration_id = ${connection.id} and state <> 'unsent'`;
 
+const checksDueAt = (link: Link) => sql`(select min(check_at) from ${ticketsOf(link)})`;
+
 const updatesDueAt = (link: Link) =>
-  sql`(select min(write_due_at) from listings where ${updatesOf(link)} and write_due_at is not null)`;
+  sql`(select min(write_due_at) from listings where ${updatesOf(link)} and write_due_at is not null and ${hasRoom(link)})`;
 
 async function checkOneBatch(ctx: Context, link: Link): Promise<void> {
   const pace = paceOf(ctx.config);
@@ -67,24 +69,19 @@ async function updateSome(ctx: Context, link: Link): Promise<void> {
 /** Each step takes one piece of each kind of work, so that a large publish job starves neither of the others. */
 export const writing: DutyPlan = {
   duty: 'write',
+  slots: 64,
   holdsUp: sql`(write_due_at is not null or batch_id is not null)`,
   async step(ctx, link) {
     const due = await rowOf(
       ctx,
       sql<Record<'check' | 'update' | 'create', boolean | null>>`
-        select (select min(check_at) from ${ticketsOf(link)}) <= now() + interval '5 ms' as check,
-          has_room and ${updatesDueAt(link)} <= now() as update,
-          has_room and ${createsDueAt(link)} <= now() as create
-        from (select ${hasRoom(link)} as has_room) room`,
+        select ${checksDueAt(link)} <= now() as check,
+          ${updatesDueAt(link)} <= now() as update, ${createsDueAt(link)} <= now() as create`,
     );
-    // An update may take the last room for an open batch, so the create then waits for the next step.
-    const mayCreate = due.create && !(due.update && link.connector.maxOpenBatches);
     if (due.update) await updateSome(ctx, link);
-    if (mayCreate) await createSome(ctx, link);
+    if (due.create) await createSome(ctx, link);
     if (due.check) await checkOneBatch(ctx, link);
     return Boolean(due.check || due.update || due.create);
   },
-  nextDueAt: (link) => sql`least(
-    (select min(check_at) from ${ticketsOf(link)}),
-    case when ${hasRoom(link)} then least(${updatesDueAt(link)}, ${createsDueAt(link)}) end)`,
+  nextDueAt: (link) => sql`least(${checksDueAt(link)}, ${updatesDueAt(link)}, ${createsDueAt(link)})`,
 };

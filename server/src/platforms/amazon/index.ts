@@ -15,7 +15,7 @@ export const amazon: Connector<Keys> = {
     { name: 'refreshToken', secret: true },
   ],
   quotas: QUOTAS,
-  batchSizes: { create: 500, update: 10_000, read: IDENTIFIERS_PER_SEARCH },
+  batchSizes: { create: 500, update: 10_000, read: 10 * IDENTIFIERS_PER_SEARCH },
   // One order search is earned every three minutes; the rest are kept for further pages and Sync.
   pollMs: { batch: 30_000, orders: 300_000 },
   needs: ['ean13'],
