@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError, PLATFORM_NAMES } from '@reseller/core';
 import { CHORES, type Context, type Job, type Tx, tell, transaction } from '../../infra/context.ts';
 import { type Connection, forgetConnection, loadConnection, tryKeys } from '../integrations/index.ts';
-import { countListingsOnSale, unlinkListings, wakeConnection } from '../listings/index.ts';
+import { countListingsOnSale, unlinkListings, wakeConnections } from '../listings/index.ts';
 import { noteOfferChange } from '../offer-changes/index.ts';
 import { importOrdersNow } from '../order-sync/index.ts';
 
@@ -36,10 +36,10 @@ export async function closeShop(ctx: Context, connection: Connection, { force = 
   }
   await transaction(ctx, async (tx) => {
     await tx.db.updateTable('integrations').set({ removingSince: tx.now() }).where('id', '=', id).execute();
-    await noteOfferChange(tx, { userId, platform });
+    noteOfferChange(tx, { userId, platform });
     tell(tx, userId, { type: 'integration', id: platform });
   });
-  await wakeConnection(ctx, id);
+  await wakeConnections(ctx, [id]);
   for (const endsAt = Date.now() + WAIT_MS; Date.now() < endsAt; await sleep(CHECK_EVERY_MS)) {
     if (await hasClosed(ctx, connection)) return true;
   }

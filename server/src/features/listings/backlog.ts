@@ -6,6 +6,7 @@ import { GOODS } from './offers.ts';
 const CHANGES_PER_STEP = 5000;
 /** What bounds how long a sell-out can wait behind other changes. */
 const LISTINGS_PER_STEP = 2000;
+const RESCANS_PER_STEP = 100;
 
 /** Listings `l` of the change `c`. The range lets one index serve a change with a user and one without. */
 const MATCHES = sql`l.variant_id = c.variant_id
@@ -75,30 +76,30 @@ export const takeBacklog = (tx: Tx): Promise<Stale[]> =>
       group by l.id, l.integration_id`,
   );
 
-interface Rescanned {
-  integrationId: string;
-  ids: string[];
-  isLast: boolean;
-}
-
-/** The next listings of a connection that is being gone over whole. */
-export async function takeRescan(tx: Tx): Promise<Rescanned | undefined> {
-  const [rescan] = await rowsOf(
+/** The next listings of the connections that are being gone over whole, and the connections that this finishes. */
+export async function takeRescans(tx: Tx): Promise<{ ids: string[]; finished: string[] }> {
+  const rows = await rowsOf(
     tx,
-    sql<Rescanned>`
-      with r as (select * from offer_rescans order by queued_at limit 1),
-      next as (
+    sql<{ integrationId: string; id: string | null; variantId: string | null }>`
+      select r.integration_id, l.id, coalesce(l.variant_id, r.after_variant_id) as variant_id
+      from (select * from offer_rescans order by queued_at limit ${RESCANS_PER_STEP}) r left join lateral (
         select id, variant_id from listings
-        where integration_id = (select integration_id from r)
-          and variant_id > (select coalesce(after_variant_id, ${LOWEST_ID}) from r)
-        order by variant_id limit ${LISTINGS_PER_STEP}),
-      last as (select variant_id from next order by variant_id offset ${LISTINGS_PER_STEP - 1}),
-      ended as (
-        delete from offer_rescans where integration_id = (select integration_id from r) and not exists (table last)),
-      paused as (
-        update offer_rescans set after_variant_id = last.variant_id, queued_at = clock_timestamp()
-        from last where integration_id = (select integration_id from r))
-      select integration_id, array(select id from next) as ids, not exists (table last) as is_last from r`,
+        where integration_id = r.integration_id and variant_id > coalesce(r.after_variant_id, ${LOWEST_ID})
+        order by variant_id limit ${LISTINGS_PER_STEP}) l on true
+      limit ${LISTINGS_PER_STEP}`,
   );
-  return rescan;
+  if (rows.length === 0) return { ids: [], finished: [] };
+  // The rows come a connection at a time, so only the last can have been cut short. It goes to the back.
+  const cut = rows[LISTINGS_PER_STEP - 1];
+  const ended = rows.filter(({ integrationId }) => integrationId !== cut?.integrationId);
+  const connectionsOf = (some: typeof rows) => [...new Set(some.map(({ integrationId }) => integrationId))];
+  await sql`
+    with ended as (delete from offer_rescans where integration_id = any(${connectionsOf(ended)}::uuid[]))
+    update offer_rescans set after_variant_id = ${cut?.variantId ?? null}, queued_at = clock_timestamp()
+    where integration_id = ${cut?.integrationId ?? null}`.execute(tx.db);
+  // A connection that has no listings has nothing to wake.
+  return {
+    ids: rows.flatMap(({ id }) => id ?? []),
+    finished: connectionsOf(ended.filter(({ variantId }) => variantId)),
+  };
 }

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { CHORES, type Context, type Job, rowOf, type Tx, transaction } from '../../infra/context.ts';
+import { loadConnection } from '../integrations/index.ts';
 import { noteOfferChange } from '../offer-changes/index.ts';
 import { recomputeSoon } from './backlog.ts';
-import { linkTo } from './link.ts';
+import { linkOf } from './link.ts';
 import { AT_ONCE } from './pace.ts';
 import { readEverything } from './reading.ts';
 import { changeListings, lockListings, tellListingsChanged } from './rows.ts';
-import { enqueueTurn } from './wake.ts';
 
 /**
  * The platform changed its own count of these variants, as after a sale or a cancellation. Their stock is sent again,
@@ -17,33 +17,27 @@ export async function markOffersUnknown(tx: Tx, integrationId: string, variantId
   await recomputeSoon(tx, which, { isUrgent: true, forgetsStock: true });
 }
 
-/** Ends every backoff of a connection and starts whatever work it has. */
-export function wakeConnection(ctx: Context, integrationId: string): Promise<void> {
+/** Ends every backoff of these connections and starts whatever work they have. */
+export function wakeConnections(ctx: Context, integrationIds: string[]): Promise<void> {
   return transaction(ctx, async (tx) => {
-    const waiting = sql`integration_id = ${integrationId} and (write_due_at > now() or zero_due_at > now())`;
-    const turns = [{ integrationId, write: AT_ONCE, read: AT_ONCE }];
-    await changeListings(
-      tx,
-      await lockListings(tx, waiting),
-      () => ({ retryAt: AT_ONCE, zeroRetryAt: AT_ONCE }),
-      turns,
-    );
-    await sql`update listing_turns set resting_until = 'epoch', failures = 0 where integration_id = ${integrationId}`.execute(
-      tx.db,
-    );
-    enqueueTurn(tx, integrationId, 'write', AT_ONCE);
-    enqueueTurn(tx, integrationId, 'read', AT_ONCE);
+    const ours = sql`integration_id = any(${integrationIds}::uuid[])`;
+    const waiting = await lockListings(tx, sql`${ours} and (write_due_at > now() or zero_due_at > now())`);
+    const turns = integrationIds.map((integrationId) => ({ integrationId, write: AT_ONCE, read: AT_ONCE }));
+    await changeListings(tx, waiting, () => ({ retryAt: AT_ONCE, zeroRetryAt: AT_ONCE }), turns);
+    await sql`update listing_turns set resting_until = 'epoch', failures = 0 where ${ours}`.execute(tx.db);
+    tx.publish('listingWorkDue', 'write');
+    tx.publish('listingWorkDue', 'read');
   });
 }
 
-export const wakeJob: Job<string> = { name: 'wake-connection', lane: CHORES, run: wakeConnection };
+export const wakeJob: Job<string[]> = { name: 'wake-connections', lane: CHORES, run: wakeConnections };
 
 /** Reads every listing back and has the differences sent. Throws a `PlatformError` when the platform fails. */
 export async function syncListings(ctx: Context, integrationId: string): Promise<void> {
-  const link = await linkTo(ctx, integrationId);
-  if (!link) return;
-  await readEverything(ctx, link);
-  const { userId, platform } = link.connection;
+  const connection = await loadConnection(ctx, integrationId);
+  if (!connection) return;
+  await readEverything(ctx, linkOf(ctx, connection));
+  const { userId, platform } = connection;
   await transaction(ctx, (tx) => noteOfferChange(tx, { userId, platform }));
 }
 

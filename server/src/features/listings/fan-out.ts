@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { type Context, rowOf, type Tx, transaction } from '../../infra/context.ts';
 import { getSettings } from '../settings/index.ts';
-import { sortChanges, takeBacklog, takeRescan } from './backlog.ts';
+import { sortChanges, takeBacklog, takeRescans } from './backlog.ts';
 import { wakeJob } from './connection.ts';
+import type { Look } from './loop.ts';
 import { gatherNotices, type PriceNotice } from './notices.ts';
 import { lockOffers, type OfferColumns, offersOfListings } from './offers.ts';
 import { AT_ONCE } from './pace.ts';
@@ -47,12 +48,13 @@ async function step(tx: Tx): Promise<void> {
   await lockOffers(tx, 'all');
   await sortChanges(tx, (await getSettings(tx)).stockBuffer);
   const stale = await takeBacklog(tx);
-  const rescan = stale.some(({ isUrgent }) => isUrgent) ? undefined : await takeRescan(tx);
+  const urgent = new Set(stale.filter(({ isUrgent }) => isUrgent).map(({ integrationId }) => integrationId));
+  makeWay(urgent.size);
+  const rescanned = urgent.size > 0 ? undefined : await takeRescans(tx);
   // New keys or terms may be what a connection's writes were waiting for.
-  if (rescan?.isLast) tx.enqueue(wakeJob, rescan.integrationId, { onceBy: rescan.integrationId });
-  const ids = new Set([...stale.map(({ id }) => id), ...(rescan?.ids ?? [])]);
+  if (rescanned?.finished.length) tx.enqueue(wakeJob, rescanned.finished);
+  const ids = new Set([...stale.map(({ id }) => id), ...(rescanned?.ids ?? [])]);
   const unknownStock = new Set(stale.filter(({ forgetsStock }) => forgetsStock).map(({ id }) => id));
-  makeWay(new Set(stale.flatMap(({ isUrgent, integrationId }) => (isUrgent ? integrationId : []))).size);
   if (ids.size > 0) await recompute(tx, [...ids], unknownStock);
 }
 
@@ -60,6 +62,9 @@ const HAS_WORK = sql<{ hasWork: boolean }>`
   select exists (table offer_changes) or exists (table offer_backlog) or exists (table offer_rescans) as has_work`;
 
 /** Carries every recorded change to the listings that it concerns, in short steps that each put sell-outs first. */
-export async function fanOut(ctx: Context, stopping: AbortSignal): Promise<void> {
-  while (!stopping.aborted && (await rowOf(ctx, HAS_WORK)).hasWork) await transaction(ctx, step);
-}
+export const startFanOut =
+  (ctx: Context): Look =>
+  async ({ stopping }) => {
+    while (!stopping.aborted && (await rowOf(ctx, HAS_WORK)).hasWork) await transaction(ctx, step);
+    return undefined;
+  };

@@ -1,48 +1,40 @@
 import type { Feature } from '../../http/handlers.ts';
-import { coalesced } from '../../infra/coalesced.ts';
-import type { Job, Lane } from '../../infra/context.ts';
+import type { Lane } from '../../infra/context.ts';
 import { wakeJob } from './connection.ts';
-import { fanOut } from './fan-out.ts';
+import { startFanOut } from './fan-out.ts';
 import { listListings } from './list.ts';
+import { startLoop } from './loop.ts';
 import { sendNotices } from './notices.ts';
 import { SECOND } from './pace.ts';
 import { reading } from './reading.ts';
 import { sweep } from './sweep.ts';
-import { type DutyPlan, takeTurn } from './turns.ts';
-import { TURNS, ZEROS } from './wake.ts';
+import { startTurns } from './turns.ts';
 import { writing } from './writing.ts';
-import { sendZeros } from './zeros.ts';
+import { startZeros } from './zeros.ts';
 
 const SWEEPS: Lane = { name: 'listing-sweeps', concurrency: 3 };
-
-const turnJob = (plan: DutyPlan): Job<string> => ({
-  ...TURNS[plan.duty],
-  run: (ctx, integrationId, stopping) => takeTurn(ctx, plan, integrationId, stopping),
-});
 
 export const listings: Feature = {
   routes: { 'GET /listings': (ctx, { user, query }) => listListings(ctx, user.id, query) },
   jobs: [
-    turnJob(writing),
-    turnJob(reading),
     wakeJob,
-    { ...ZEROS, run: sendZeros },
     { name: 'sweep-listings', lane: SWEEPS, everyMs: () => SECOND, run: sweep },
     { name: 'send-price-notices', lane: SWEEPS, everyMs: () => 3 * SECOND, run: sendNotices },
   ],
-  // The fan-out goes through no queue, so that it starts within milliseconds. Its timer finds what no message told of.
   startWorker(ctx) {
-    const stopping = new AbortController();
-    const run = coalesced(() =>
-      fanOut(ctx, stopping.signal).catch((err) => ctx.log.error({ err }, 'could not fan out offer changes')),
-    );
-    const unsubscribe = ctx.subscribe('offersChanged', run);
-    const timer = setInterval(run, 2 * SECOND);
-    return () => {
-      unsubscribe();
-      clearInterval(timer);
-      stopping.abort();
-      return run();
+    const loops = {
+      fanOut: startLoop(ctx, 'fan-out', startFanOut(ctx)),
+      zero: startLoop(ctx, 'zeros', startZeros(ctx)),
+      write: startLoop(ctx, 'writing', startTurns(ctx, writing)),
+      read: startLoop(ctx, 'reading', startTurns(ctx, reading)),
+    };
+    const subscriptions = [
+      ctx.subscribe('offersChanged', loops.fanOut.nudge),
+      ctx.subscribe('listingWorkDue', (kind) => loops[kind].nudge()),
+    ];
+    return async () => {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      await Promise.all(Object.values(loops).map((loop) => loop.stop()));
     };
   },
 };

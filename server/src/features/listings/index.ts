@@ -1,4 +1,4 @@
-export { countListingsOnSale, markOffersUnknown, syncListings, unlinkListings, wakeConnection } from './connection.ts';
+export { countListingsOnSale, markOffersUnknown, syncListings, unlinkListings, wakeConnections } from './connection.ts';
 export { offersOfListings } from './offers.ts';
 export { LISTED_STATES, requestListings } from './requests.ts';
 export { giveWay } from './right-of-way.ts';

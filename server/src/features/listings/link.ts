@@ -1,7 +1,7 @@
 import type { Context } from '../../infra/context.ts';
 import type { Connector, Shop } from '../../platforms/connector.ts';
 import { PlatformError } from '../../platforms/errors.ts';
-import { type Connection, loadConnection, shopOf, withoutKeys } from '../integrations/index.ts';
+import { type Connection, loadConnections, shopOf, withoutKeys } from '../integrations/index.ts';
 
 /** All that a call to a connection's platform needs. */
 export interface Link {
@@ -16,11 +16,9 @@ export const linkOf = (ctx: Context, connection: Connection, { urgent = false } 
   shop: shopOf(ctx, connection, { urgent }),
 });
 
-/** Undefined once the connection has been removed. */
-export async function linkTo(ctx: Context, integrationId: string): Promise<Link | undefined> {
-  const connection = await loadConnection(ctx, integrationId);
-  return connection && linkOf(ctx, connection);
-}
+/** Those that have been removed are left out. */
+export const loadConnectionsById = async (ctx: Context, ids: string[]): Promise<Map<string, Connection>> =>
+  new Map((await loadConnections(ctx, ids)).map((connection) => [connection.id, connection]));
 
 /** A call's answer, or its failure as a value whose words are fit to store. */
 export async function ask<T>({ connection }: Link, call: T): Promise<Awaited<T> | PlatformError> {

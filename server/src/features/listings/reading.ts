@@ -72,9 +72,10 @@ async function readBack(ctx: Context, link: Link, asked: Asked[]): Promise<void>
 
 export const reading: DutyPlan = {
   duty: 'read',
+  slots: 32,
   holdsUp: sql`read_due_at is not null and write_due_at is null`,
   async step(ctx, link) {
-    const asked = await listingsToRead(ctx, link, sql`read_due_at <= now() + interval '5 ms' order by read_due_at`);
+    const asked = await listingsToRead(ctx, link, sql`read_due_at <= now() order by read_due_at`);
     if (asked.length > 0) await readBack(ctx, link, asked);
     return asked.length > 0;
   },

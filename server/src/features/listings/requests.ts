@@ -45,12 +45,12 @@ async function insertListings(tx: Tx, target: Target, productIds: string[]): Pro
  * answers.
  */
 export async function requestListings(tx: Tx, target: Target, mode: Mode, productIds: string[]): Promise<void> {
-  await lockOffers(tx, 'new');
   // Held until the commit, so that a removal cannot miss the new listings.
   const connected = sql`select from integrations where id = ${target.integrationId} and removed_at is null for share`;
   if ((await rowsOf(tx, connected)).length === 0) return;
   const ofProducts = sql`integration_id = ${target.integrationId}
     and variant_id = any(array(select id from variants where product_id = any(${productIds}::uuid[])))`;
+  await lockOffers(tx, 'new');
   const existing = await lockListings(tx, ofProducts);
   if (mode === 'create') await insertListings(tx, target, productIds);
   const changeOf = (listing: Listing) => ({ ...requestOf(listing, mode), failure: null, failureDetail: null });

@@ -67,6 +67,9 @@ type Identity = 'id' | 'integrationId' | 'variantId' | 'userId' | 'platform' | '
 
 export type Change = Partial<Omit<ListingRow, Identity>>;
 
+/** What a connection takes turns at. Zeros need no turn. */
+export type Duty = 'write' | 'read';
+
 export interface Batch {
   id: string;
   integrationId: string;
@@ -82,6 +85,7 @@ declare module '../../infra/db.ts' {
 
 declare module '../../infra/bus.ts' {
   interface Messages {
+    listingWorkDue: Duty | 'zero';
     /** Listings of this connection that a publish job waited for have their answer. */
     listingsAnswered: { integrationId: string };
   }

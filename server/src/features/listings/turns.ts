@@ -1,15 +1,16 @@
 import { type RawBuilder, sql } from 'kysely';
-import { type Context, rowsOf, transaction } from '../../infra/context.ts';
+import { type Context, rowOf, transaction } from '../../infra/context.ts';
 import { newId } from '../../infra/db.ts';
 import { LEASE, whileRenewing } from '../../infra/lease.ts';
 import { PlatformError } from '../../platforms/errors.ts';
-import { reportFailure, reportSuccess } from '../integrations/index.ts';
+import { type Connection, reportFailure, reportSuccess } from '../integrations/index.ts';
 import { answer, FAILURE_REASONS } from './after-write.ts';
-import { type Link, linkTo } from './link.ts';
+import { type Link, linkOf, loadConnectionsById } from './link.ts';
+import type { Look } from './loop.ts';
 import { AT_ONCE, MINUTE, paceOf, SECOND } from './pace.ts';
 import { giveWay } from './right-of-way.ts';
 import { changeListings, lockListings } from './rows.ts';
-import { type Duty, enqueueTurn } from './wake.ts';
+import type { Duty } from './tables.ts';
 
 /** No new step starts after this long, and the connection goes to the back of the queue. */
 const TURN_MS = 3 * SECOND;
@@ -19,6 +20,8 @@ const FAILURES_BEFORE_GIVING_UP = 3;
 
 export interface DutyPlan {
   duty: Duty;
+  /** How many connections one process works on at once. */
+  slots: number;
   /** Does a bounded piece of work, and says whether there was any. */
   step(ctx: Context, link: Link): Promise<boolean>;
   nextDueAt(link: Link): RawBuilder<unknown>;
@@ -26,43 +29,70 @@ export interface DutyPlan {
   holdsUp: RawBuilder<unknown>;
 }
 
-/** Takes the connection's lease for this duty if work is due, and works for a bounded time. */
-export async function takeTurn(ctx: Context, plan: DutyPlan, integrationId: string, stopping: AbortSignal) {
-  await giveWay();
-  const lease = newId();
-  const turn = sql`integration_id = ${integrationId} and duty = ${plan.duty}`;
-  const [taken] = await rowsOf(
-    ctx,
-    sql<{ failures: number }>`
-      update listing_turns set lease = ${lease}, leased_until = now() + ${LEASE}, due_at = null
-      where ${turn} and ${IS_DUE} returning failures`,
-  );
-  if (!taken) return;
-  const ours = sql`${turn} and lease = ${lease}`;
-  const link = await linkTo(ctx, integrationId);
-  if (!link) return void (await sql`delete from listing_turns where ${ours}`.execute(ctx.db));
-
-  const renewal = sql`update listing_turns set leased_until = now() + ${LEASE} where ${ours}`;
-  const failure = await whileRenewing(ctx, renewal, () => work(ctx, plan, link, stopping));
-  const failures = failure ? taken.failures + (failure.kind === 'throttled' ? 0 : 1) : 0;
-  if (failure && failure.kind !== 'throttled') await answerFailure(ctx, plan, link, failure, failures);
-
-  const [next] = await rowsOf(
-    ctx,
-    sql<{ dueAt: Date | null; restingUntil: Date }>`
-      update listing_turns
-      set lease = null, leased_until = null, failures = ${failures}, due_at = least(due_at, ${plan.nextDueAt(link)}),
-        resting_until = ${restAfter(ctx, failure, taken.failures)}
-      where ${ours} returning due_at, resting_until`,
-  );
-  if (!next?.dueAt) return;
-  enqueueTurn(ctx, integrationId, plan.duty, next.dueAt > next.restingUntil ? next.dueAt : next.restingUntil);
+interface Turn {
+  integrationId: string;
+  lease: string;
+  /** How many turns before this one failed in a row. */
+  failures: number;
 }
 
-/** A delayed job may start a moment early by the database's clock. A lease that ran out may hide unfinished work. */
-export const IS_DUE = sql`(
-  lease is null and due_at is not null and greatest(due_at, resting_until) <= now() + interval '5 ms'
-  or leased_until < now())`;
+/** Leases the connections that have waited longest, and says when the next one is due. */
+function leaseTurns(ctx: Context, duty: Duty, most: number) {
+  return rowOf(
+    ctx,
+    sql<{ turns: Turn[]; nextInMs: number | null }>`
+      with leased as (
+        update listing_turns set lease = ${newId()}, leased_until = now() + ${LEASE}, due_at = null
+        where duty = ${duty} and integration_id = any(array(
+          select integration_id from listing_turns where duty = ${duty} and ready_at <= now()
+          order by ready_at limit ${most} for update skip locked))
+        returning integration_id as "integrationId", lease, failures)
+      select to_json(array(select leased from leased)) as turns, (
+        select ceil(extract(epoch from min(ready_at) - now()) * 1000)::float8
+        from listing_turns where duty = ${duty} and ready_at > now()) as next_in_ms`,
+  );
+}
+
+/** Fills this process's free slots with turns at one duty. */
+export const startTurns =
+  (ctx: Context, plan: DutyPlan): Look =>
+  async (loop) => {
+    await giveWay();
+    const free = plan.slots - loop.runningCount();
+    if (free === 0) return undefined;
+    const { turns, nextInMs } = await leaseTurns(ctx, plan.duty, free);
+    if (turns.length > 0) {
+      const ids = turns.map(({ integrationId }) => integrationId);
+      const connections = await loadConnectionsById(ctx, ids);
+      for (const turn of turns)
+        loop.start(takeTurn(ctx, plan, turn, connections.get(turn.integrationId), loop.stopping));
+    }
+    return nextInMs ?? undefined;
+  };
+
+/** Works for a bounded time, then gives the lease back with the time at which there is more to do. */
+async function takeTurn(
+  ctx: Context,
+  plan: DutyPlan,
+  turn: Turn,
+  connection: Connection | undefined,
+  stopping: AbortSignal,
+) {
+  const ours = sql`integration_id = ${turn.integrationId} and duty = ${plan.duty} and lease = ${turn.lease}`;
+  if (!connection) return void (await sql`delete from listing_turns where ${ours}`.execute(ctx.db));
+
+  const link = linkOf(ctx, connection);
+  const renewal = sql`update listing_turns set leased_until = now() + ${LEASE} where ${ours}`;
+  const failure = await whileRenewing(ctx, renewal, () => work(ctx, plan, link, stopping));
+  const failures = failure ? turn.failures + (failure.kind === 'throttled' ? 0 : 1) : 0;
+  if (failure && failure.kind !== 'throttled') await answerFailure(ctx, plan, link, failure, failures);
+
+  await sql`
+    update listing_turns
+    set lease = null, leased_until = null, failures = ${failures}, resting_until = ${restAfter(ctx, failure, turn.failures)},
+      due_at = least(due_at, (select greatest(at, now()) from (select ${plan.nextDueAt(link)} as at offset 0) next where at is not null))
+    where ${ours}`.execute(ctx.db);
+}
 
 async function work(ctx: Context, plan: DutyPlan, link: Link, stopping: AbortSignal) {
   const endsAt = Date.now() + TURN_MS;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { type Context, type Job, type Lane, rowsOf, tell, transaction } from '../../infra/context.ts';
-import { giveWay, requestListings, wakeConnection } from '../listings/index.ts';
+import { giveWay, requestListings, wakeConnections } from '../listings/index.ts';
 import { assess, PRODUCTS_PER_STEP, SKIPPING } from './readiness.ts';
 import type { Mode, Part } from './tables.ts';
 import { IS_UNFINISHED, tally } from './tally.ts';
@@ -44,7 +44,7 @@ async function stageSome(ctx: Context, integrationId: string): Promise<void> {
     await requestListings(tx, { integrationId, userId, platform }, mode, idsOf('pending'));
     tell(tx, userId, { type: 'job', id: jobId });
   });
-  if (staged + productIds.length === next.total) await wakeConnection(ctx, integrationId);
+  if (staged + productIds.length === next.total) await wakeConnections(ctx, [integrationId]);
   advanceSoon(ctx, integrationId);
 }
 
