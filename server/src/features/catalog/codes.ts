@@ -17,6 +17,7 @@ export async function variantsByCode(
   kind: 'sku' | 'barcode',
   codes: string[],
 ): Promise<Map<string, CodeOwner>> {
+  if (codes.length === 0) return new Map();
   const rows = await rowsOf(
     ctx,
     sql<CodeOwner & { key: string }>`

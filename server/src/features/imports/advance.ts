@@ -5,9 +5,10 @@ import { type Context, type Job, rowOf, rowsOf, type Tx, transaction } from '../
 import { applyImport } from './apply.ts';
 import { compare, unusualShare } from './compare.ts';
 import { download } from './download.ts';
-import { type Layout, surveyFile } from './layout.ts';
+import { type Layout, survey } from './layout.ts';
+import { openFile } from './records.ts';
 import { stage } from './stage.ts';
-import { unreadable } from './text.ts';
+import { type FileRecord, unreadable } from './text.ts';
 import { fileOf, removeFile, saveFile } from './uploads.ts';
 
 interface Run {
@@ -21,6 +22,9 @@ interface Run {
 export const OPEN = sql`status in ('reading', 'applying')`;
 const FEED_LIMITS = { timeoutMs: 10 * 60_000, maxReplyBytes: LIMITS.importBytes };
 const MOST_READ_ATTEMPTS = 5;
+/** The share of the reading step that is over once the file is in the database. */
+const STAGED_PCT = 80;
+const PROGRESS_EVERY_MS = 500;
 
 async function fetchFeed(ctx: Context, id: string, feedId: string, stopping?: AbortSignal): Promise<void> {
   const feed = await rowOf(ctx, sql<{ sealedUrl: Buffer }>`select sealed_url from feeds where id = ${feedId}`);
@@ -34,8 +38,8 @@ async function fetchFeed(ctx: Context, id: string, feedId: string, stopping?: Ab
 }
 
 /** A feed keeps its own mapping whatever columns come and go. An upload takes the last one used for its columns. */
-async function firstLayout(ctx: Context, { id, feedId }: Run) {
-  const { shapeKey, layout } = await surveyFile(fileOf(ctx, id));
+async function firstLayout(ctx: Context, { feedId }: Run, sample: FileRecord[]) {
+  const { shapeKey, layout } = survey(sample);
   const [saved] = await rowsOf(
     ctx,
     sql<Pick<Layout, 'mapping'>>`
@@ -48,14 +52,18 @@ async function firstLayout(ctx: Context, { id, feedId }: Run) {
 }
 
 /** All in one transaction, which locks nothing of the catalog: a reading that is cut off leaves no trace. */
-async function read(tx: Tx, id: string, onProgress: (pct: number) => Promise<void>): Promise<void> {
+async function read(tx: Tx, id: string, onProgress: (share: number) => Promise<void>): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext(${id}))`.execute(tx.db);
   const [run] = await rowsOf(tx, sql<Run>`select * from imports where id = ${id} and status = 'reading'`);
   if (!run) return;
+  let share = 0;
+  await using file = await openFile(fileOf(tx, id), (now) => {
+    share = now;
+  });
   const { shapeKey, layout, unattended } = run.layout
     ? { shapeKey: run.shapeKey, layout: run.layout, unattended: false }
-    : await firstLayout(tx, run);
-  await stage(tx, fileOf(tx, id), layout, { isFull: run.isFull, onProgress });
+    : await firstLayout(tx, run, file.sample);
+  await stage(tx, file, layout, { isFull: run.isFull, onBatch: () => onProgress(share) });
   const { source, counts } = await compare(tx, run);
   const heldFor = unattended ? await unusualShare(tx, id, source) : null;
   const isRoutine = unattended && !heldFor && counts.skipped < counts.variants;
@@ -81,9 +89,14 @@ export async function readFile(ctx: Context, id: string, stopping?: AbortSignal)
   try {
     if (run.readAttempts > MOST_READ_ATTEMPTS) throw unreadable("Reading kept breaking off. See the server's log.");
     if (run.feedId && !existsSync(fileOf(ctx, id))) await fetchFeed(ctx, id, run.feedId, stopping);
-    const onProgress = async (pct: number) => {
+    let toldAtMs = performance.now();
+    const onProgress = async (share: number) => {
       stopping?.throwIfAborted();
-      await sql`update imports set progress_pct = ${pct} where ${stillReading}`.execute(ctx.db);
+      if (performance.now() - toldAtMs < PROGRESS_EVERY_MS) return;
+      toldAtMs = performance.now();
+      await sql`update imports set progress_pct = ${Math.floor(share * STAGED_PCT)} where ${stillReading}`.execute(
+        ctx.db,
+      );
     };
     await transaction(ctx, (tx) => read(tx, id, onProgress));
   } catch (error) {

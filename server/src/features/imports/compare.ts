@@ -8,11 +8,14 @@ type Counts = Pick<
   'products' | 'variants' | 'units' | 'images' | 'added' | 'changed' | 'unchanged' | 'zeroed' | 'skipped'
 >;
 
+type Sql = RawBuilder<unknown>;
+
 const PRODUCTS_IN_BATCH = 1000;
+const OUTCOMES = ['added', 'changed', 'zeroed', 'skipped'];
 /** A run that nobody watches is held when it goes beyond one of these. */
 const USUAL = { zeroedShare: 0.2, repricedShare: 0.2, fewItems: 3, priceStep: 0.1, priceLeap: 3 };
 
-const amount = (minor: RawBuilder<unknown>) => sql`round((${minor})::numeric / 100, 2)::text`;
+const amount = (minor: Sql) => sql`round((${minor})::numeric / 100, 2)::text`;
 
 /** Into `judged`: each variant row with its match in the catalog, and why it is skipped if it is. */
 async function judgeRows(tx: Tx): Promise<void> {
@@ -55,8 +58,9 @@ async function gatherProducts(tx: Tx): Promise<void> {
   await sql`
     create temporary table heads on commit drop as
     with leads as (
-      select distinct on (product_key) product_key, position, product_id from judged where reason is null
-      order by product_key, product_id is null, position
+      select distinct on (product_key) product_key, position, product_id,
+        bool_or(variant_id is null) over (partition by product_key) as grows
+      from judged where reason is null order by product_key, product_id is null, position
     ), pictures as (
       select product_key, (array_agg(url order by position, place))[:${sql.lit(LIMITS.imagesPerProduct)}] as images
       from (
@@ -64,64 +68,78 @@ async function gatherProducts(tx: Tx): Promise<void> {
         from staged, unnest(images) with ordinality as listed (url, place) order by product_key, 2, position, place) once
       group by product_key
     )
-    select product_key, leads.position, product_id, product, description, images,
+    select product_key, leads.position, product_id, product, described_at, images, grows,
       product_id is null or count(*) over (partition by product_id) = 1 as is_whole,
       (row_number() over (order by leads.position) - 1) / ${PRODUCTS_IN_BATCH} + 1 as batch
     from leads
     left join pictures using (product_key)
     left join (
-      select distinct on (product_key) product_key, product, description from staged where product is not null
-      order by product_key, position) described using (product_key)`.execute(tx.db);
+      select distinct on (product_key) product_key, product, ctid as described_at from staged
+      where product is not null order by product_key, position) described using (product_key)`.execute(tx.db);
   await sql`analyze heads (product_key, position, product_id)`.execute(tx.db);
 }
 
-const isNews = (field: string) =>
-  sql`(h.product ->> ${sql.lit(field)}) is distinct from (s.digests ->> ${sql.lit(field)})`;
+const said = (field: string) => sql`(h.product ->> ${sql.lit(field)})`;
+const isNews = (field: string) => sql`${said(field)} <> coalesce(s.digests ->> ${sql.lit(field)}, '')`;
+const ifNews = (field: string, value = said(field)) => sql`case when ${isNews(field)} then ${value} end`;
+const given = (field: string) => sql`(j.variant ->> ${sql.lit(field)})`;
+/** Descriptions are most of a file, so they are fetched only where they are needed and never sorted or joined. */
+const DESCRIPTION = ifNews('description', sql`(select description from staged where ctid = h.described_at)`);
 
-const differences = (fields: RawBuilder<unknown>) => sql`(
-  select jsonb_agg(jsonb_build_object('field', field, 'old', left(coalesce(was, ''), 300), 'new', left(becomes, 300)))
-  from (values ${fields}) as fields (field, was, becomes) where becomes is not null and was is distinct from becomes)`;
+/** A list of no change or one. What the file leaves empty is no change. */
+const change = (field: string, was: Sql, becomes: Sql, shown = (value: Sql) => sql`left(${value}, 300)`) => sql`
+  case when ${becomes} <> coalesce(${was}::text, '') then array[jsonb_build_object(
+    'field', ${sql.lit(field)}, 'old', coalesce(${shown(sql`${was}::text`)}, ''), 'new', ${shown(becomes)})] end`;
 
-const VARIANT_CHANGES = differences(sql`
-  ('price', ${amount(sql`v.reseller_price`)}, ${amount(sql`j.variant ->> 'price'`)}),
-  ('customerPrice', ${amount(sql`v.customer_price`)}, ${amount(sql`j.variant ->> 'customerPrice'`)}),
-  ('stock', v.on_hand::text, j.variant ->> 'stock'),
-  ('barcode', v.barcode, j.variant ->> 'barcode'),
-  ('options', v.options::text, j.variant ->> 'options')`);
+const VARIANT_CHANGES = [
+  change('price', sql`v.reseller_price`, given('price'), amount),
+  change('customerPrice', sql`v.customer_price`, given('customerPrice'), amount),
+  change('stock', sql`v.on_hand`, given('stock')),
+  change('barcode', sql`v.barcode`, given('barcode')),
+  change('options', sql`v.options`, given('options')),
+];
 
-const PRODUCT_CHANGES = differences(sql`
-  ('name', p.name, case when ${isNews('name')} then h.product ->> 'name' end),
-  ('brand', p.brand, case when ${isNews('brand')} then h.product ->> 'brand' end),
-  ('description', p.description, case when ${isNews('description')} then h.description end),
-  ('vatPct', p.vat_pct::text, h.product ->> 'vatPct'),
-  ('desi', p.desi::text, h.product ->> 'desi'),
-  ('weightKg', p.weight_kg::text, h.product ->> 'weightKg'),
-  ('shippingCost', ${amount(sql`p.shipping_cost`)}, ${amount(sql`h.product ->> 'shippingCost'`)}),
-  ('images', array_to_string(s.image_urls, ' '), array_to_string(h.images, ' '))`);
+const PRODUCT_CHANGES = [
+  change('name', sql`p.name`, ifNews('name')),
+  change('brand', sql`p.brand`, ifNews('brand')),
+  change('description', sql`p.description`, DESCRIPTION),
+  change('vatPct', sql`p.vat_pct`, said('vatPct')),
+  change('desi', sql`p.desi`, said('desi')),
+  change('weightKg', sql`p.weight_kg`, said('weightKg')),
+  change('shippingCost', sql`p.shipping_cost`, said('shippingCost'), amount),
+  change('images', sql`array_to_string(s.image_urls, ' ')`, sql`array_to_string(h.images, ' ')`),
+];
 
-async function recordRows(tx: Tx, id: string): Promise<void> {
+/**
+ * An unchanged row is kept only if applying has a use for it: to note who supplied it or what was said, or to lead a
+ * new variant to its product. So a file that changes little writes little.
+ */
+async function recordRows(tx: Tx, id: string, source: string): Promise<void> {
   await sql`delete from import_rows where import_id = ${id}`.execute(tx.db);
+  const speaksForProduct = sql`h.position = j.position and h.is_whole`;
   await sql`
     insert into import_rows (
       import_id, outcome, position, batch, line, product_key, sku, name, product, variant, changes, reason, detail)
     select ${id},
       case when j.reason is not null then 'skipped' when v.id is null then 'added'
-        when changes = '[]' then 'unchanged' else 'changed' end,
+        when changes is null then 'unchanged' else 'changed' end,
       j.position, case when j.reason is null then h.batch end, j.line, j.product_key, j.sku,
-      coalesce(h.product ->> 'name', p.name, ''),
-      case when h.position = j.position and h.is_whole then json_build_object(
-        'fields', h.product, 'images', h.images,
-        'description', case when ${isNews('description')} then h.description end) end,
-      j.variant, changes, j.reason, j.detail
+      coalesce(${said('name')}, p.name, ''),
+      case when ${speaksForProduct} then
+        json_build_object('fields', h.product, 'images', h.images, 'description', ${DESCRIPTION}) end,
+      j.variant, coalesce(to_jsonb(changes), '[]'), j.reason, j.detail
     from judged j
     left join heads h using (product_key)
     left join variants v on v.id = j.variant_id
     left join products p on p.id = j.product_id
     left join supplied_products s on s.product_id = j.product_id
+    left join supplied_variants supplied on supplied.variant_id = j.variant_id
     cross join lateral (
-      select coalesce(case when v.id is not null and j.reason is null then ${VARIANT_CHANGES} end, '[]')
-        || coalesce(case when v.id is not null and h.position = j.position and h.is_whole then ${PRODUCT_CHANGES} end, '[]')
-        as changes offset 0) compared`.execute(tx.db);
+      select case when v.id is not null and j.reason is null then ${sql.join(VARIANT_CHANGES, sql` || `)}
+        || case when ${speaksForProduct} then ${sql.join(PRODUCT_CHANGES, sql` || `)} end end as changes offset 0) compared
+    where changes is not null or j.reason is not null or supplied.source is distinct from ${source}
+      or h.position = j.position and (h.grows or ${sql.join(['name', 'brand', 'description'].map(isNews), sql` or `)})
+  `.execute(tx.db);
 }
 
 /** An item is missing only when no row, readable or not, can be meant for it. */
@@ -155,27 +173,30 @@ async function sourceOfUpload(tx: Tx, id: string): Promise<string> {
   return likeliest?.source ?? `upload ${id}`;
 }
 
+/** Rows that are unchanged may not be recorded, so they are what is left over. */
+const countRows = (tx: Tx, id: string) =>
+  rowOf(
+    tx,
+    sql<Counts>`
+    select products, variants, units, images, added, changed, zeroed, skipped, usable - added - changed as unchanged
+    from (
+      select count(distinct product_key)::int as products, count(*)::int as variants,
+        count(*) filter (where reason is null)::int as usable, coalesce(sum((variant -> 'stock')::int), 0)::float8 as units
+      from judged where reason is distinct from 'not_shippable') items,
+    (select coalesce(sum(cardinality(images)), 0)::int as images from heads) pictures,
+    (select ${sql.join(OUTCOMES.map((outcome) => sql`count(*) filter (where outcome = ${outcome})::int as ${sql.id(outcome)}`))}
+      from import_rows where import_id = ${id}) recorded`,
+  );
+
 /** Works out what each row of `staged` would do, and keeps it in `import_rows`. */
 export async function compare(tx: Tx, { id, feedId, isFull }: { id: string; feedId: string | null; isFull: boolean }) {
   await sql`set local work_mem = '32MB'`.execute(tx.db);
   await judgeRows(tx);
   await gatherProducts(tx);
-  await recordRows(tx, id);
   const source = feedId ? `feed ${feedId}` : await sourceOfUpload(tx, id);
+  await recordRows(tx, id, source);
   if (isFull) await recordMissing(tx, id, source);
-  const isCounted = sql`outcome <> 'zeroed' and reason is distinct from 'not_shippable'`;
-  const outcomes = ['added', 'changed', 'unchanged', 'zeroed', 'skipped'].map(
-    (outcome) => sql`count(*) filter (where outcome = ${outcome})::int as ${sql.id(outcome)}`,
-  );
-  const counts = await rowOf(
-    tx,
-    sql<Counts>`
-    select count(distinct product_key collate "C") filter (where ${isCounted})::int as products,
-      count(*) filter (where ${isCounted})::int as variants, coalesce(sum((variant ->> 'stock')::int), 0)::float8 as units,
-      (select coalesce(sum(cardinality(images)), 0)::int from heads) as images, ${sql.join(outcomes)}
-    from import_rows where import_id = ${id}`,
-  );
-  return { source, counts };
+  return { source, counts: await countRows(tx, id) };
 }
 
 /** After `compare`. A count that the file itself sets to 0 weighs the same as an item that it leaves out. */

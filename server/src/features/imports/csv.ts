@@ -13,7 +13,7 @@ function delimiterOf(head: string): string | undefined {
   return DELIMITERS.toSorted((a, b) => score(b) - score(a))[0];
 }
 
-export async function* csvRows(text: AsyncIterable<string>, head: string): AsyncGenerator<TableRow> {
+export async function* csvRows(text: AsyncIterable<string>, head: string): AsyncGenerator<TableRow[]> {
   const parser = parse({
     delimiter: delimiterOf(head),
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -25,10 +25,14 @@ export async function* csvRows(text: AsyncIterable<string>, head: string): Async
   });
   let line = 1;
   try {
-    for await (const values of pipeline(text, parser, () => {}) as AsyncIterable<string[]>) {
-      yield { line, values };
-      for (const value of values) line += value.match(LINE_END)?.length ?? 0;
-      line++;
+    for await (const first of pipeline(text, parser, () => {})) {
+      const rows: TableRow[] = [];
+      for (let values: string[] | null = first; values; values = parser.read()) {
+        rows.push({ line, values });
+        for (const value of values) line += value.match(LINE_END)?.length ?? 0;
+        line++;
+      }
+      yield rows;
     }
   } catch (error) {
     throw error instanceof CsvError ? unreadable(`The CSV is broken. ${error.message.slice(0, 200)}`) : error;

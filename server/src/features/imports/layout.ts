@@ -1,14 +1,13 @@
 import { createHash } from 'node:crypto';
+import { fold } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
 import { goesBy, HEADINGS, headingOf } from './headings.ts';
-import { recordsOf } from './records.ts';
 import { type FileRecord, MOST_COLUMNS, unreadable } from './text.ts';
 import { VARIANT_PREFIX } from './xml.ts';
 
 export type Layout = Pick<ReplyOf<'GET /admin/imports/{id}'>, 'shape' | 'mappingFrom' | 'mapping' | 'columns'>;
 export type Mapping = Layout['mapping'];
 
-const SAMPLED_RECORDS = 2000;
 const MOST_COLUMNS_TO_A_FIELD = 40;
 /** These gather all their columns. Stock falls back from a count to "in stock". */
 const TAKES_SEVERAL = ['options', 'images'];
@@ -19,18 +18,10 @@ const SIGNS = [
   ['google', 'imagelink'],
 ] as const;
 
-async function* firstRecords(path: string): AsyncGenerator<FileRecord> {
-  let seen = 0;
-  for await (const record of await recordsOf(path)) {
-    if (!record.uneven) yield record;
-    if (++seen === SAMPLED_RECORDS) return;
-  }
-}
-
 /** The mark that the file's first prices show to be its decimal one, if they all agree. */
-export async function decimalMarkOf(path: string, { fields }: Mapping): Promise<Mapping['decimalMark']> {
+export function decimalMarkOf(sample: FileRecord[], { fields }: Mapping): Mapping['decimalMark'] {
   const marks = new Set<string | undefined>();
-  for await (const { cells, numbers } of firstRecords(path)) {
+  for (const { cells, numbers } of sample) {
     for (const column of fields.price?.filter((name) => !numbers?.has(name)) ?? []) {
       marks.add(/([.,])(\d{1,2}|\d{4,})\D*$/.exec(cells.get(column)?.[0] ?? '')?.[1]);
     }
@@ -39,23 +30,31 @@ export async function decimalMarkOf(path: string, { fields }: Mapping): Promise<
   return marks.has('.') ? '.' : ',';
 }
 
+const isOfVariant = (column: string) => Number(column.startsWith(VARIANT_PREFIX));
+const depthOf = (column: string) => column.split('/').length;
+
+/** Beside an item's own `price`, `shipping/price` is the price of something else. */
+const outermost = (columns: string[]) =>
+  columns.filter((column) =>
+    columns.every((other) => isOfVariant(other) !== isOfVariant(column) || depthOf(other) >= depthOf(column)),
+  );
+
 function suggestFields(columns: string[]): Mapping['fields'] {
-  const isOfVariant = (name: string) => Number(name.startsWith(VARIANT_PREFIX));
   const names = columns.toSorted((a, b) => isOfVariant(b) - isOfVariant(a));
   const fields = Object.entries(HEADINGS).map(([field, headings]): [string, string[]] => {
     const matches = headings.split(/\s+/).map((heading) => names.filter((name) => goesBy(name, heading)));
     const [likeliest = []] = matches.filter(({ length }) => length > 0);
     const wordsForStock = field === 'stock' ? names.filter((name) => headingOf(name) === 'instock') : [];
-    const chosen = TAKES_SEVERAL.includes(field) ? matches.flat() : [...likeliest, ...wordsForStock];
+    const chosen = TAKES_SEVERAL.includes(field) ? matches.flat() : [...outermost(likeliest), ...wordsForStock];
     return [field, [...new Set(chosen)].slice(0, MOST_COLUMNS_TO_A_FIELD)];
   });
   return Object.fromEntries(fields);
 }
 
 /** Looks at the file's first records, and suggests how to read it. */
-export async function surveyFile(path: string): Promise<{ shapeKey: string; layout: Layout }> {
+export function survey(sample: FileRecord[]): { shapeKey: string; layout: Layout } {
   const samples = new Map<string, Set<string>>();
-  for await (const { cells } of firstRecords(path)) {
+  for (const { cells } of sample) {
     for (const [name, [value]] of cells) {
       const values = samples.get(name) ?? new Set();
       samples.set(name, value && values.size < 3 ? values.add(value.slice(0, 100).toWellFormed()) : values);
@@ -78,4 +77,11 @@ export async function surveyFile(path: string): Promise<{ shapeKey: string; layo
       columns: [...samples].map(([name, values]) => ({ name, samples: [...values] })),
     },
   };
+}
+
+/** Which of a file's several prices resellers pay is for staff to say. These are the ones that a guess passed over. */
+export function otherPricesOf({ mappingFrom, mapping, columns }: Layout): string[] {
+  if (mappingFrom !== 'suggested') return [];
+  const mapped = Object.values(mapping.fields).flat();
+  return columns.map(({ name }) => name).filter((name) => /price|fiyat/.test(fold(name)) && !mapped.includes(name));
 }

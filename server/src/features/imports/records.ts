@@ -9,9 +9,18 @@ import { xmlRecords } from './xml.ts';
 
 const HEAD_BYTES = 65_536;
 const SIGNATURES = { zip: '504b0304', oldExcel: 'd0cf11e0' };
+const SAMPLE = { records: 2000, characters: 8_000_000 };
+
+/** A file that is being read, once, from start to end. */
+export interface OpenFile extends AsyncDisposable {
+  /** Those of its first records that fit the header. */
+  sample: FileRecord[];
+  /** All its records, the sample's too, some hundreds at a time. */
+  pieces: AsyncIterable<FileRecord[]>;
+}
 
 /** The format is judged by the content, since feeds' addresses and uploads' names often say nothing. */
-export async function recordsOf(path: string, onRead: OnRead = () => {}): Promise<AsyncIterable<FileRecord>> {
+async function piecesOf(path: string, onRead: OnRead): Promise<AsyncGenerator<FileRecord[]>> {
   const head = await buffer(createReadStream(path, { end: HEAD_BYTES - 1 }));
   const signature = head.toString('hex', 0, 4);
   if (signature === SIGNATURES.zip) return tableRecords(xlsxRows(path, onRead));
@@ -23,4 +32,27 @@ export async function recordsOf(path: string, onRead: OnRead = () => {}): Promis
   const { size } = await stat(path);
   const text = decoded(counted(createReadStream(path), size, onRead), encoding);
   return headText.startsWith('<') ? xmlRecords(text) : tableRecords(csvRows(text, headText));
+}
+
+export async function openFile(path: string, onRead: OnRead): Promise<OpenFile> {
+  const rest = await piecesOf(path, onRead);
+  const first: FileRecord[] = [];
+  let characters = 0;
+  while (first.length < SAMPLE.records && characters < SAMPLE.characters) {
+    const { done, value: records } = await rest.next();
+    if (done) break;
+    for (const record of records) {
+      first.push(record);
+      for (const [name, values] of record.cells) characters += name.length + (values[0]?.length ?? 0);
+    }
+  }
+  async function* pieces() {
+    yield first.splice(0);
+    yield* rest;
+  }
+  return {
+    sample: first.slice(0, SAMPLE.records).filter(({ uneven }) => !uneven),
+    pieces: pieces(),
+    [Symbol.asyncDispose]: async () => void (await rest.return(undefined)),
+  };
 }

@@ -38,7 +38,8 @@ function headerAmong(first: TableRow[]) {
     below.filter(({ values }) => values.length === width).length > below.length / 2;
 
   function recordOf({ line, values, numberPlaces }: TableRow): FileRecord {
-    const cells = new Map(names.map((name, place) => [name, [values[place]?.trim() ?? '']]));
+    const cells: FileRecord['cells'] = new Map();
+    for (const name of names) cells.set(name, [values[cells.size]?.trim() ?? '']);
     if (numberPlaces) return { line, cells, numbers: new Set(numberPlaces.map((place) => names[place] ?? '')) };
     const isEven =
       values.length === names.length ||
@@ -48,21 +49,17 @@ function headerAmong(first: TableRow[]) {
     return { line, cells: cells.set('', values.slice(names.length, MOST_COLUMNS)), uneven };
   }
   const isRepeat = ({ values }: TableRow) => header?.values.every((heading, place) => heading === values[place]);
-  return { below, read: (row: TableRow) => (isRepeat(row) ? [] : [recordOf(row)]) };
+  return (rows: TableRow[]) => rows.filter((row) => header && row.line > header.line && !isRepeat(row)).map(recordOf);
 }
 
-export async function* tableRecords(rows: AsyncIterable<TableRow>): AsyncGenerator<FileRecord> {
-  const first: TableRow[] = [];
-  let table: ReturnType<typeof headerAmong> | undefined;
-  for await (const row of rows) {
-    if (!row.values.some((value) => value.trim())) continue;
-    if (table) yield* table.read(row);
-    else if (first.push(row) === ROWS_BEFORE_HEADER) {
-      table = headerAmong(first);
-      yield* table.below.flatMap(table.read);
-    }
+export async function* tableRecords(pieces: AsyncIterable<TableRow[]>): AsyncGenerator<FileRecord[]> {
+  let rows: TableRow[] = [];
+  let read: ReturnType<typeof headerAmong> | undefined;
+  for await (const piece of pieces) {
+    rows = rows.concat(piece.filter(({ values }) => values.some((value) => value.trim())));
+    if (!read && rows.length < ROWS_BEFORE_HEADER) continue;
+    read ??= headerAmong(rows.slice(0, ROWS_BEFORE_HEADER));
+    yield read(rows.splice(0));
   }
-  if (table) return;
-  const { below, read } = headerAmong(first);
-  yield* below.flatMap(read);
+  if (!read) yield headerAmong(rows)(rows);
 }

@@ -12,7 +12,7 @@ const MOST_SHEETS = 20;
 const BUILT_IN_FORMATS: Record<string, string> = { 9: '0%', 10: '0%', 14: 'd/m/y', 15: 'd/m/y', 16: 'd/m', 17: 'm/y' };
 
 type Attributes = Record<string, string>;
-type ReadPart = <Item>(name: string, most: number, reader: XmlReader<Item>, onRead?: OnRead) => AsyncGenerator<Item>;
+type ReadPart = <Item>(name: string, most: number, reader: XmlReader<Item>, onRead?: OnRead) => AsyncGenerator<Item[]>;
 
 const localName = (name: string) => name.slice(name.indexOf(':') + 1);
 
@@ -33,7 +33,6 @@ async function partsOf(zip: ZipFile): Promise<ReadPart> {
 /** The attributes of each `child` that stands directly in a `parent`. */
 async function listed(readPart: ReadPart, part: string, parent: string, child: string): Promise<Attributes[]> {
   const open: [string, Attributes][] = [];
-  const found: Attributes[] = [];
   const elements = readPart(part, MOST_BYTES.other, {
     open: (name, attributes) => void open.push([localName(name), attributes]),
     close() {
@@ -41,15 +40,14 @@ async function listed(readPart: ReadPart, part: string, parent: string, child: s
       return name === child && open.at(-1)?.[0] === parent ? [attributes] : [];
     },
   });
-  for await (const attributes of elements) found.push(attributes);
-  return found;
+  return (await Array.fromAsync(elements)).flat();
 }
 
 const unescaped = (text: string) =>
   text.replace(/_x(00(?:0[9AD]|5F))_/g, (_, hex) => String.fromCharCode(Number.parseInt(hex, 16)));
 
 async function sharedTexts(readPart: ReadPart): Promise<string[]> {
-  const [texts, runs]: [string[], string[]] = [[], []];
+  const runs: string[] = [];
   const items = readPart('xl/sharedStrings.xml', MOST_BYTES.texts, {
     open() {},
     close(name, text) {
@@ -59,8 +57,7 @@ async function sharedTexts(readPart: ReadPart): Promise<string[]> {
       return localName(name) === 'si' ? [unescaped(runs.splice(0).join(''))] : undefined;
     },
   });
-  for await (const text of items) texts.push(text);
-  return texts;
+  return (await Array.fromAsync(items)).flat();
 }
 
 /** As the sheet shows it, where that matters: a code's leading zeros, a percentage, a currency, a date. */
@@ -109,7 +106,7 @@ function sheetReader(texts: string[], formats: string[]): XmlReader<TableRow> {
   };
 }
 
-async function* workbookRows(readPart: ReadPart, onRead: OnRead): AsyncGenerator<TableRow> {
+async function* workbookRows(readPart: ReadPart, onRead: OnRead): AsyncGenerator<TableRow[]> {
   const sheets = await listed(readPart, 'xl/workbook.xml', 'sheets', 'sheet');
   const links = await listed(readPart, 'xl/_rels/workbook.xml.rels', 'Relationships', 'Relationship');
   const ownFormats = await listed(readPart, 'xl/styles.xml', 'numFmts', 'numFmt');
@@ -123,9 +120,12 @@ async function* workbookRows(readPart: ReadPart, onRead: OnRead): AsyncGenerator
   for (const sheet of sheets.filter(({ state = 'visible' }) => state === 'visible').slice(0, MOST_SHEETS)) {
     const target = links.find(({ Id }) => Id === sheet['r:id'])?.Target ?? '';
     const part = target.startsWith('/') ? target.slice(1) : `xl/${target}`;
-    const scores = [0];
-    for await (const { values } of rowsOf(part)) if (scores.push(headerScore(values)) > ROWS_BEFORE_HEADER) break;
-    scored.push({ part, name: sheet.name, score: Math.max(...scores) });
+    const scores: number[] = [];
+    for await (const rows of rowsOf(part)) {
+      for (const { values } of rows.slice(0, ROWS_BEFORE_HEADER - scores.length)) scores.push(headerScore(values));
+      if (scores.length === ROWS_BEFORE_HEADER) break;
+    }
+    scored.push({ part, name: sheet.name, score: Math.max(0, ...scores) });
   }
   const [best, second] = scored.sort((a, b) => b.score - a.score);
   if (!best) throw unreadable('This zip file is not an XLSX workbook. Unzip it, and import the file inside.');
@@ -136,7 +136,7 @@ async function* workbookRows(readPart: ReadPart, onRead: OnRead): AsyncGenerator
 }
 
 /** The rows of the sheet that looks most like a catalog. */
-export async function* xlsxRows(path: string, onRead: OnRead): AsyncGenerator<TableRow> {
+export async function* xlsxRows(path: string, onRead: OnRead): AsyncGenerator<TableRow[]> {
   let zip: ZipFile | undefined;
   try {
     zip = await openPromise(path, { autoClose: false });

@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities/decode';
 import { SaxesParser } from 'saxes';
 import { type FileRecord, MOST_RECORD_CHARACTERS, unreadable } from './text.ts';
 
@@ -13,15 +14,40 @@ export interface XmlReader<Item> {
   close(name: string, text: string): Item[] | undefined;
 }
 
+const CDATA_EDGE_OR_BARE_AMPERSAND = /<!\[CDATA\[|\]\]>|&(?!#?\w{1,32};)/g;
+const UNFINISHED_MARK = /(&#?\w{0,32}|<[![A-Z]{0,8}|\]{1,2})$/;
+const LONGEST_MARK = 40;
+
+/** An `&` that begins no entity can only mean itself, and suppliers often leave it bare. */
+async function* withAmpersandsEscaped(chunks: AsyncIterable<string>): AsyncGenerator<string> {
+  let [held, isInCdata] = ['', false];
+  for await (const chunk of chunks) {
+    const text = held + chunk;
+    held = UNFINISHED_MARK.exec(text.slice(-LONGEST_MARK))?.[0] ?? '';
+    yield text.slice(0, text.length - held.length).replace(CDATA_EDGE_OR_BARE_AMPERSAND, (mark) => {
+      if (mark !== '&') isInCdata = mark !== ']]>';
+      return mark === '&' && !isInCdata ? '&amp;' : mark;
+    });
+  }
+  yield held;
+}
+
+/** Feeds are often written as if they were HTML, where `&ouml;` is a letter and `Black&Decker;` is itself. */
+const AS_IN_HTML = new Proxy({}, { get: (_, name) => decodeHTMLStrict(`&${String(name)};`) });
+
 /** Saxes expands no entity that a document declares and opens no file, so there is nothing external to switch off. */
-export async function* readXml<Item>(chunks: AsyncIterable<string>, reader: XmlReader<Item>): AsyncGenerator<Item> {
+export async function* readXml<Item>(chunks: AsyncIterable<string>, reader: XmlReader<Item>): AsyncGenerator<Item[]> {
   const parser = new SaxesParser();
   const ready: Item[][] = [];
   let [depth, text, read, lastEnd] = [0, '', 0, 0];
-  // Feeds are often written as if they were HTML.
-  parser.ENTITIES.nbsp = '\u00a0';
+  const standard = parser.ENTITIES;
+  parser.ENTITIES = AS_IN_HTML;
+  parser.on('doctype', (declarations) => {
+    // A name may then stand for something of the document's own, which is refused rather than misread.
+    if (declarations.includes('<!ENTITY')) parser.ENTITIES = Object.assign(standard, { nbsp: '\u00a0' });
+  });
   parser.on('error', ({ message }) => {
-    throw unreadable(`The XML is broken at line ${message.slice(0, 200)} (A bare & must be written as &amp;.)`);
+    throw unreadable(`The XML is broken at line ${message.slice(0, 200)}`);
   });
   parser.on('opentag', ({ name, attributes }) => {
     if (++depth > MOST_DEPTH) throw unreadable(`Line ${parser.line} is nested deeper than ${MOST_DEPTH} levels.`);
@@ -48,12 +74,12 @@ export async function* readXml<Item>(chunks: AsyncIterable<string>, reader: XmlR
     read += piece.length;
     if (read - lastEnd > MOST_RECORD_CHARACTERS)
       throw unreadable(`No product ends within 1 MB of line ${parser.line}.`);
-    yield* ready.splice(0).flat();
+    yield ready.splice(0).flat();
   }
   parser.close();
 }
 
-export function xmlRecords(chunks: AsyncIterable<string>): AsyncGenerator<FileRecord> {
+export function xmlRecords(chunks: AsyncIterable<string>): AsyncGenerator<FileRecord[]> {
   /** The column name of each open element inside a product. A product's own is empty. */
   const columns: string[] = [];
   let [product, variant]: (FileRecord | undefined)[] = [];
@@ -68,7 +94,7 @@ export function xmlRecords(chunks: AsyncIterable<string>): AsyncGenerator<FileRe
     if (variants.length === 0) return [{ line, cells: shared }];
     return variants.splice(0).map((own) => ({ line: own.line, cells: new Map([...shared, ...own.cells]) }));
   }
-  return readXml(chunks, {
+  return readXml(withAmpersandsEscaped(chunks), {
     open(name, attributes, line) {
       if (!product && !PRODUCT_TAG.test(name)) return;
       let column = within(columns.at(-1) ?? '', name);

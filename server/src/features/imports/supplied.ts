@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import type { Tx } from '../../infra/context.ts';
+import type { StagedProduct } from './items.ts';
+
+/** What a file said of a product. */
+export interface Said {
+  id: string;
+  digests: Partial<Pick<StagedProduct, 'name' | 'brand' | 'description'>>;
+  urls: string[];
+}
+
+/** Only the source that last supplied a variant can zero it. */
+export async function noteSupplier(tx: Tx, source: string, variantIds: string[]): Promise<void> {
+  await sql`
+    insert into supplied_variants select id, ${source} from unnest(${variantIds}::uuid[]) as id
+    on conflict (variant_id) do update set source = excluded.source
+    where supplied_variants.source <> excluded.source
+      -- A one-off upload does not take an item from the feed that keeps it up to date.
+      and (excluded.source like 'feed %' or not exists (select from feeds where 'feed ' || feeds.id = supplied_variants.source))
+  `.execute(tx.db);
+}
+
+/** Remembers what the file said, and queues the pictures of each product whose addresses are new. */
+export async function noteSaid(tx: Tx, products: Said[]): Promise<void> {
+  const hasNewPictures = sql`excluded.image_urls not in ('{}', s.image_urls)`;
+  await sql`
+    insert into supplied_products as s (product_id, digests, image_urls, pictures_due_at)
+    select id, digests, urls, case when urls <> '{}' then ${tx.now()}::timestamptz end
+    from json_to_recordset(${JSON.stringify(products)}) as said (id uuid, digests jsonb, urls text[])
+    on conflict (product_id) do update set digests = s.digests || excluded.digests,
+      image_urls = case when ${hasNewPictures} then excluded.image_urls else s.image_urls end,
+      pictures_due_at = case when ${hasNewPictures} then excluded.pictures_due_at else s.pictures_due_at end,
+      picture_attempts = case when ${hasNewPictures} then 0 else s.picture_attempts end
+    where ${hasNewPictures} or not s.digests @> excluded.digests`.execute(tx.db);
+}
