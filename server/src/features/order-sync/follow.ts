@@ -22,7 +22,7 @@ export async function follow(tx: Tx, wallet: Wallet, sale: Sale, order: LinkedOr
   await followCancellations(tx, wallet, order, difference);
   const parts = partsOf(sale, order);
   if (order.link.cancelledByPlatform || parts.length === 0) return;
-  if (isInWarehouse(order)) await followDetails(tx, sale, order, parts);
+  if (isInWarehouse(order)) followDetails(tx, sale, order, parts);
   await followTracking(tx, order, parts);
   await followProgress(tx, order, parts);
   // A split makes new parts, which want accepting in their turn.
@@ -49,7 +49,7 @@ async function followCancellations(tx: Tx, wallet: Wallet, order: LinkedOrder, {
 }
 
 /** Buyers correct addresses, and platforms move deadlines. A field that is withheld now keeps what it had. */
-async function followDetails(tx: Tx, sale: Sale, order: LinkedOrder, parts: KnownPart[]) {
+function followDetails(tx: Tx, sale: Sale, order: LinkedOrder, parts: KnownPart[]) {
   const given = Object.entries(sale.recipient ?? {}).filter(([, text]) => text);
   const details = {
     recipient: { ...order.recipient, ...Object.fromEntries(given) },
@@ -65,7 +65,7 @@ async function followTracking(tx: Tx, order: LinkedOrder, parts: KnownPart[]) {
   const agreesWithUs = ({ trackingNo }: KnownPart) => !order.trackingNo || order.trackingNo === trackingNo;
   const believed = parts.filter((part) => part.platformBillsParcel || (hasLeft(part) && agreesWithUs(part)));
   const parcel = believed.find(({ trackingNo }) => trackingNo) ?? believed[0];
-  if (parcel) await setTracking(tx, order, parcel);
+  if (parcel) setTracking(tx, order, parcel);
   await addTrackingEvents(
     tx,
     order,

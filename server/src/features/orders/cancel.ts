@@ -23,7 +23,7 @@ export async function cancelOrder(
     if (holdsStock(order)) moveStock(tx, 'release', order.lines);
     refund(tx, wallet, order, order.debited - order.refunded, `cancel:${order.id}`);
     const also = { cancelling: false, flag: null };
-    await recordMove(tx, order, 'cancelled', actor, { kind: isExpiry ? 'expired' : 'status', note, also });
+    recordMove(tx, order, 'cancelled', actor, { kind: isExpiry ? 'expired' : 'status', note, also });
     if (actor !== 'member') await notifyOwner(tx, order, isExpiry ? 'order_expired' : 'order_cancelled');
   }
   await releaseWaitingOrders(tx, wallet, { order, work });

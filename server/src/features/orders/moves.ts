@@ -18,7 +18,7 @@ interface MoveDetails {
 }
 
 /** The only code that changes a status, so each change is allowed, on the timeline, and due to its platform. */
-export async function recordMove(tx: Tx, order: Order, to: OrderStatus, actor: OrderActor, details: MoveDetails = {}) {
+export function recordMove(tx: Tx, order: Order, to: OrderStatus, actor: OrderActor, details: MoveDetails = {}) {
   assertCanMove(order, to, actor);
   const unsentToPlatform = order.unsentToPlatform || (order.platform !== null && actor !== 'platform');
   changeOrder(tx, order, { status: to, movedAt: tx.now(), unsentToPlatform, ...details.also });
@@ -33,7 +33,7 @@ export async function moveForward(tx: Tx, order: Order, to: ForwardStatus, actor
   if (order.cancelling && actor === 'staff') {
     throw new ApiError('move_not_allowed', `Order ${order.number} is being cancelled`, { status: 'invalid' });
   }
-  await recordMove(tx, order, to, actor, { note, also: to === 'shipped' ? { cancelling: false } : {} });
+  recordMove(tx, order, to, actor, { note, also: to === 'shipped' ? { cancelling: false } : {} });
   if (to === 'shipped') {
     await lockStock(
       tx,
@@ -51,7 +51,7 @@ export interface Tracking {
 }
 
 /** Keeps what is not given. A link is kept only while it belongs to the number, and only if it is a web address. */
-export async function setTracking(tx: Tx, order: Order, given: Tracking): Promise<void> {
+export function setTracking(tx: Tx, order: Order, given: Tracking): void {
   const carrier = given.carrier || order.carrier;
   const trackingNo = given.trackingNo || order.trackingNo;
   const keptUrl = trackingNo === order.trackingNo ? order.trackingUrl : null;

@@ -90,7 +90,7 @@ export async function confirmReturn(
     for (const { line, qty } of returned) await reverseEarnings(tx, id, line, qty);
     if (choice.restock) moveStock(tx, 'restock', units);
     refund(tx, wallet, order, goodsCostOf(units), `return:${id}`);
-    if (order.debited - order.refunded === order.shipping) await recordMove(tx, order, 'returned', 'staff');
+    if (order.debited - order.refunded === order.shipping) recordMove(tx, order, 'returned', 'staff');
     else if (order.platform) changeOrder(tx, order, { unsentToPlatform: true });
   };
   await releaseWaitingOrders(tx, wallet, { order, work });

@@ -19,7 +19,7 @@ export function moveAsStaff(ctx: Context, id: string, move: BodyOf<'POST /admin/
         return assertCanMove(order, status, 'staff');
       default:
         if (force && order.cancelling) changeOrder(tx, order, { cancelling: false, flag: null });
-        await setTracking(tx, order, move);
+        setTracking(tx, order, move);
         // A tracking number entered after the move has still to reach the platform.
         if (order.platform && order.status === 'shipped') changeOrder(tx, order, { unsentToPlatform: true });
         return moveForward(tx, order, status, 'staff', note);

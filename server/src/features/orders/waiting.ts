@@ -55,7 +55,7 @@ export async function releaseWaitingOrders(
   for (const order of queue) {
     if (order.status !== 'awaiting_balance' || order.cancelling) continue;
     if (!order.platform && !isInStock(order, goods)) {
-      await recordMove(tx, order, 'cancelled', 'system', { kind: 'sold_out' });
+      recordMove(tx, order, 'cancelled', 'system', { kind: 'sold_out' });
       await notifyOwner(tx, order, 'order_sold_out');
     } else if (wallet.balance >= amountOf(order)) {
       await release(tx, wallet, order, goods);
@@ -82,6 +82,6 @@ async function release(tx: Tx, wallet: Wallet, order: Order, goodsById: Map<stri
   }
   debit(tx, wallet, order, amountOf(order));
   const flag = order.flag === 'overdue' ? null : order.flag;
-  await recordMove(tx, order, 'new', 'system', { also: { debited: amountOf(order), flag } });
+  recordMove(tx, order, 'new', 'system', { also: { debited: amountOf(order), flag } });
   await notifyOwner(tx, order, 'order_new');
 }

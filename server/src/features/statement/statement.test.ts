@@ -105,7 +105,7 @@ test('a reference that starts like a formula stays text, and a number stays a nu
 
 test('a long statement comes whole, in pages and in the CSV', async () => {
   const member = await world.reseller();
-  await withWallet(world.ctx, member.id, async (tx, wallet) => {
+  await withWallet(world.ctx, member.id, (tx, wallet) => {
     for (let at = 0; at < 1010; at++)
       moveMoney(tx, wallet, { type: 'adjustment', amount: 100n, cause: `bulk:${at}`, ref: 'Bonus' });
   });
