@@ -2,7 +2,7 @@ import { notFound } from '@reseller/core';
 import type { BodyOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import { type Context, tell, transaction } from '../../infra/context.ts';
-import { HIGHEST_ID, idCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
+import { newestFirstPage } from '../../infra/cursor.ts';
 import { newId } from '../../infra/db.ts';
 import { markRead, notify, retitleAnnouncementNotices, withdrawAnnouncementNotices } from '../notifications/index.ts';
 import type { AnnouncementRow } from './tables.ts';
@@ -12,7 +12,7 @@ type Text = BodyOf<'POST /admin/announcements'>;
 const missing = () => notFound('announcement');
 const toAnnouncement = (row: AnnouncementRow) => ({ ...row, publishedAt: row.publishedAt.toISOString() });
 
-const newestFirst = (ctx: Context, readerId: string) =>
+const selectFor = (ctx: Context, readerId: string) =>
   ctx.db
     .selectFrom('announcements')
     .selectAll()
@@ -20,23 +20,17 @@ const newestFirst = (ctx: Context, readerId: string) =>
       sql<boolean>`exists (select from announcement_reads where announcement_id = id and user_id = ${readerId})`.as(
         'read',
       ),
-    )
-    .orderBy('id', 'desc');
+    );
 
-export async function listAnnouncements(ctx: Context, readerId: string, cursor: string | undefined) {
-  const rows = await newestFirst(ctx, readerId)
-    .where('id', '<', idCursor(cursor, HIGHEST_ID))
-    .limit(PAGE_ROWS)
-    .execute();
-  return pageOf(rows, ({ id }) => id, toAnnouncement);
-}
+export const listAnnouncements = (ctx: Context, readerId: string, cursor: string | undefined) =>
+  newestFirstPage(selectFor(ctx, readerId), 'id', cursor, toAnnouncement);
 
 export async function latestAnnouncements(ctx: Context, readerId: string, count: number) {
-  return (await newestFirst(ctx, readerId).limit(count).execute()).map(toAnnouncement);
+  return (await selectFor(ctx, readerId).orderBy('id', 'desc').limit(count).execute()).map(toAnnouncement);
 }
 
 export async function getAnnouncement(ctx: Context, readerId: string, id: string) {
-  return toAnnouncement(await newestFirst(ctx, readerId).where('id', '=', id).executeTakeFirstOrThrow(missing));
+  return toAnnouncement(await selectFor(ctx, readerId).where('id', '=', id).executeTakeFirstOrThrow(missing));
 }
 
 export function markAnnouncementRead(ctx: Context, userId: string, id: string): Promise<void> {

@@ -2,7 +2,7 @@ import { type Minor, notFound, toDecimal } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import { type Context, type Tx, tell } from '../../infra/context.ts';
-import { HIGHEST_ID, idCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
+import { newestFirstPage } from '../../infra/cursor.ts';
 import type { Tables } from '../../infra/db.ts';
 import { assertSameRequest } from '../../infra/idempotency.ts';
 import { notify } from '../notifications/index.ts';
@@ -32,15 +32,8 @@ export function toReply(topUp: TopUp): ReplyOf<'GET /top-ups/{id}'> {
 
 export const selectTopUps = (ctx: Context) => ctx.db.selectFrom('topUps').selectAll();
 
-export async function listTopUps(ctx: Context, userId: string, cursor: string | undefined) {
-  const rows = await selectTopUps(ctx)
-    .where('userId', '=', userId)
-    .where('id', '<', idCursor(cursor, HIGHEST_ID))
-    .orderBy('id', 'desc')
-    .limit(PAGE_ROWS)
-    .execute();
-  return pageOf(rows, ({ id }) => id, toReply);
-}
+export const listTopUps = (ctx: Context, userId: string, cursor: string | undefined) =>
+  newestFirstPage(selectTopUps(ctx).where('userId', '=', userId), 'id', cursor, toReply);
 
 export const getOwnTopUp = (ctx: Context, userId: string, id: string): Promise<TopUp> =>
   selectTopUps(ctx).where('id', '=', id).where('userId', '=', userId).executeTakeFirstOrThrow(missingTopUp);

@@ -7,7 +7,7 @@ import type { QueryOf } from '@reseller/core/api';
 import { sql } from 'kysely';
 import type { Call, FileReply, SignedInUser } from '../../http/handlers.ts';
 import type { Context } from '../../infra/context.ts';
-import { HIGHEST_ID, idCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
+import { newestFirstPage } from '../../infra/cursor.ts';
 import { newId } from '../../infra/db.ts';
 import { hashRequest } from '../../infra/idempotency.ts';
 import { reencodePicture } from '../../infra/pictures.ts';
@@ -111,13 +111,9 @@ function toStaffReply(notice: Awaited<ReturnType<typeof getNotice>>) {
   return { ...toReply(notice), userId, username, reference: transferReference(number) };
 }
 
-export async function listNotices(ctx: Context, { status, cursor }: QueryOf<'GET /admin/top-ups'>) {
-  const page = selectNotices(ctx)
-    .where('t.id', '<', idCursor(cursor, HIGHEST_ID))
-    .orderBy('t.id', 'desc')
-    .limit(PAGE_ROWS);
-  const rows = await (status ? page.where('t.status', '=', status) : page).execute();
-  return pageOf(rows, ({ id }) => id, toStaffReply);
+export function listNotices(ctx: Context, { status, cursor }: QueryOf<'GET /admin/top-ups'>) {
+  const notices = status ? selectNotices(ctx).where('t.status', '=', status) : selectNotices(ctx);
+  return newestFirstPage(notices, 't.id', cursor, toStaffReply);
 }
 
 const alreadyDecided = ({ status }: TopUp) => new ApiError('already_decided', `This notice has already been ${status}`);
