@@ -35,6 +35,11 @@ test('a name that differs only in case is taken', async () => {
   expect((await refusal(world.staff.api('POST /admin/users', { body }))).fields).toEqual({ username: 'taken' });
 });
 
+test('a token in the address signs nobody in', async () => {
+  const { token } = await world.reseller();
+  expect((await fetch(`${world.url}/api/v1/me?token=${token}&access_token=${token}`)).status).toBe(401);
+});
+
 test('a revoked session fails on its next request and loses its socket', async () => {
   const phone = await world.reseller();
   const tablet = await world.signIn(phone.username, 'Tablet');
