@@ -70,6 +70,7 @@ const TERMS = {
   carrier: ['Carrier', 'Kargo firması'],
   trackingNo: ['Tracking number', 'Takip numarası'],
   restock: ['Restocked', 'Stoğa eklendi'],
+  force: ['Without waiting for the platform', 'Platformu beklemeden'],
   ids: ['Orders', 'Siparişler'],
   platform: ['Platform', 'Platform'],
   remote: ['Mapped to', 'Karşılığı'],
