@@ -32,7 +32,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.pill, selected && styles.selected]}>
               <Icon icon={icon} color={color} />
             </View>
-            <Text variant="caption" strong={selected} color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <Text
+              variant="caption"
+              strong
+              color={color}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
+              style={styles.label}
+            >
               {t(label)}
             </Text>
           </Touchable>
@@ -49,7 +58,9 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  // Tabs are equally wide, until a long label takes what the short ones can spare.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  label: { minWidth: 72, paddingHorizontal: 2 },
   pill: { paddingHorizontal: 18, paddingVertical: space.xs, borderRadius: radius.pill },
   selected: { backgroundColor: colors.accentTint },
 }));

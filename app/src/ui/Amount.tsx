@@ -1,9 +1,10 @@
 import { type Minor, toMinor } from '@reseller/core';
 import { Text as NativeText } from 'react-native';
-import { formatAmount, splitAmount, t } from '../i18n/index.ts';
+import { formatAmount, isRtl, splitAmount, t } from '../i18n/index.ts';
 import { preferences } from '../state/preferences.ts';
 import { Text, type TextProps } from './Text.tsx';
-import { type ColorName, TYPE } from './theme.ts';
+import { enlarged } from './text-scale';
+import { type ColorName, TEXT_SCALE_LIMITS, TYPE } from './theme.ts';
 
 interface AmountProps extends Omit<TextProps, 'children'> {
   /** Minor units, or the API's decimal text. */
@@ -19,6 +20,9 @@ function colorOf(amount: Minor, kind: AmountProps['kind']): ColorName {
   return kind === 'profit' && amount < 0n ? 'negative' : 'ink';
 }
 
+/** Right-to-left languages write a plus or minus on the left of Latin digits too, which takes these invisible marks. */
+const withSignOnLeft = (text: string) => (isRtl ? text.replace(/^([+−])\u200f?/, '\u200f\u200e$1') : text);
+
 export function Amount({ value, kind = 'plain', maskable, color, ...props }: AmountProps) {
   const { hideAmounts } = preferences.use();
   if (maskable && hideAmounts) {
@@ -29,7 +33,7 @@ export function Amount({ value, kind = 'plain', maskable, color, ...props }: Amo
     );
   }
   const amount = typeof value === 'string' ? toMinor(value) : value;
-  const text = formatAmount(amount, { plus: kind !== 'plain' });
+  const text = withSignOnLeft(formatAmount(amount, { plus: kind !== 'plain' }));
   const { variant } = props;
   return (
     <Text {...props} color={color ?? colorOf(amount, kind)}>
@@ -40,7 +44,8 @@ export function Amount({ value, kind = 'plain', maskable, color, ...props }: Amo
 
 function LargeFigure({ text, variant }: { text: string; variant: keyof typeof TYPE }) {
   const { before, whole, after } = splitAmount(text);
-  const small = { fontSize: Math.round(TYPE[variant].fontSize * 0.64) };
+  const type = { fontSize: Math.round(TYPE[variant].fontSize * 0.64) };
+  const small = [type, enlarged(type, TEXT_SCALE_LIMITS[variant])];
   return (
     <>
       <NativeText style={small}>{before}</NativeText>

@@ -58,7 +58,7 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: size.column,
     borderTopLeftRadius: radius.page,
     borderTopRightRadius: radius.page,
-    backgroundColor: colors.ground,
+    backgroundColor: colors.surface,
   },
   bar: {
     flexDirection: 'row',

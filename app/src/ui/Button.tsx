@@ -28,7 +28,7 @@ interface ButtonProps extends Action {
   loading?: boolean;
   /** 44 pt high rather than 52. */
   compact?: boolean;
-  /** Shares a row equally with its siblings. */
+  /** Shares a wrapping row with its siblings, or takes a line of its own when their labels are long. */
   grow?: boolean;
 }
 
@@ -61,21 +61,15 @@ interface IconButtonProps extends Action {
   icon: Glyph;
   color?: ColorName;
   mirrored?: boolean;
-  /** For a toggle, such as a favorite: tints the button while it is on. */
+  /** For a toggle, such as a favorite: fills the icon while it is on. */
   selected?: boolean;
 }
 
 export function IconButton(props: IconButtonProps) {
   const { label, onPress, icon, color, mirrored, selected } = props;
-  const colors = useColors();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={useDisabled(props)}
-      onPress={() => onPress()}
-      style={[styles.iconButton, selected && { backgroundColor: colors.accentTint }]}
-    >
-      <Icon icon={icon} color={selected ? 'accent' : color} mirrored={mirrored} />
+    <Touchable aria-label={label} disabled={useDisabled(props)} onPress={() => onPress()} style={styles.iconButton}>
+      <Icon icon={icon} color={selected ? 'accent' : color} filled={selected} mirrored={mirrored} />
     </Touchable>
   );
 }
@@ -92,7 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   compact: { minHeight: size.target, paddingHorizontal: space.lg },
-  grow: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  grow: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   label: { flexShrink: 1 },
   iconButton: { ...centredPill, width: size.target, height: size.target },
 });

@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Platform, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { formatCount, isRtl } from '../i18n/index.ts';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -30,7 +30,7 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChoicesP
           >
             <View style={[styles.chip, selected && styles.selectedChip]}>
               <Text variant="caption" strong color={selected ? 'onAccent' : 'ink'} align="center">
-                {option.count === undefined ? option.label : `${option.label}  ${formatCount(option.count)}`}
+                {option.label}
               </Text>
             </View>
           </Touchable>
@@ -47,20 +47,53 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChoicesP
   );
 }
 
+/** One of two or three ways to do a thing, in one track. They go one under another when their labels are long. */
+export function Segments<Value>({ label, options, value, onChange }: ChoicesProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, { minWidth: `${Math.floor(90 / options.length)}%` }]}
+          >
+            <View style={[styles.thumb, selected && styles.selectedChip]}>
+              <Text variant="caption" strong color={selected ? 'onAccent' : 'ink'} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
 /** Underlined tabs with optional counts. They share the width, and scroll when they do not fit. */
 export function Tabs<Value>({ label, options, value, onChange }: ChoicesProps<Value>) {
   const styles = useStyles();
   const scroller = useRef<ScrollViewInstance>(null);
-  const starts = useRef(new Map<Value, number>());
+  const middles = useRef(new Map<Value, number>());
+  const [viewWidth, setViewWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
   const reveal = useCallback(() => {
-    // Layout positions count from the left, which right-to-left scrolling does not.
-    if (!isRtl) scroller.current?.scrollTo({ x: Math.max(0, (starts.current.get(value) ?? 0) - 2 * size.target) });
-  }, [value]);
+    const furthest = Math.max(0, contentWidth - viewWidth);
+    const fromLeft = Math.min(furthest, Math.max(0, (middles.current.get(value) ?? 0) - viewWidth / 2));
+    // A phone counts from the left in every language; a right-to-left browser counts back from the right.
+    scroller.current?.scrollTo({ x: isRtl && Platform.OS === 'web' ? fromLeft - furthest : fromLeft });
+  }, [value, viewWidth, contentWidth]);
   useEffect(reveal, [reveal]);
   return (
     <ScrollView
       {...SIDEWAYS}
       ref={scroller}
+      onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
+      onContentSizeChange={setContentWidth}
       style={[styles.scroller, styles.ruled]}
       contentContainerStyle={styles.grow}
     >
@@ -74,7 +107,7 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoicesProps<Va
               aria-selected={selected}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent }) => {
-                starts.current.set(option.value, nativeEvent.layout.x);
+                middles.current.set(option.value, nativeEvent.layout.x + nativeEvent.layout.width / 2);
                 if (selected) reveal();
               }}
               style={[styles.tab, selected && styles.selectedTab]}
@@ -109,9 +142,18 @@ const useStyles = makeStyles((colors) => ({
   chips: { flexDirection: 'row', columnGap: space.sm },
   wrapped: { flexWrap: 'wrap' },
   inset: { paddingHorizontal: space.edge },
-  chipTarget: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+  chipTarget: {
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+  },
   chip: { paddingHorizontal: 14, paddingVertical: 9, borderRadius: radius.pill, backgroundColor: colors.wash },
   selectedChip: { backgroundColor: colors.accent },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: size.target / 2, backgroundColor: colors.wash },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: size.target, padding: space.xs },
+  thumb: { paddingHorizontal: space.sm, paddingVertical: 9, borderRadius: size.target / 2 - space.xs },
   ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
   tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.sm },
   tab: {

@@ -3,14 +3,15 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
 import { DateInput } from '../device/DateInput';
 import { INPUT_ALIGN } from '../device/typography';
 import { currencySign, formatDay, t } from '../i18n/index.ts';
 import { IconButton } from './Button.tsx';
 import { Icon } from './Icon.tsx';
 import { fonts, Text } from './Text.tsx';
-import { makeStyles, radius, size, space, TYPE, useColors } from './theme.ts';
+import { enlarged } from './text-scale';
+import { makeStyles, radius, size, space, TEXT_SCALE_LIMITS, TYPE, useColors } from './theme.ts';
 
 interface FieldProps {
   label: string;
@@ -45,12 +46,15 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, keyof FieldPro
   secret?: boolean;
   /** A unit after the text. */
   suffix?: string;
+  /** Buttons inside the box, after the text. */
+  buttons?: ReactNode;
   /** Heading-sized, for the figure that a screen is about. */
   large?: boolean;
   ref?: Ref<TextInputInstance>;
 }
 
-export function TextField({ label, error, hint, onChange, onBlur, secret, suffix, large, ...input }: TextFieldProps) {
+export function TextField(props: TextFieldProps) {
+  const { label, error, hint, onChange, onBlur, secret, suffix, buttons, large, ...input } = props;
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -61,7 +65,7 @@ export function TextField({ label, error, hint, onChange, onBlur, secret, suffix
         aria-label={label}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={TEXT_SCALE_LIMITS[large ? 'title' : 'body']}
         {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
         {...input}
         onChangeText={onChange}
@@ -77,6 +81,7 @@ export function TextField({ label, error, hint, onChange, onBlur, secret, suffix
           {suffix}
         </Text>
       )}
+      {buttons}
       {secret && (
         <IconButton
           icon={revealed ? EyeOff : Eye}
@@ -133,12 +138,26 @@ export function SearchField(props: Pick<FieldProps, 'label' | 'value' | 'onChang
         autoCorrect={false}
         autoCapitalize="none"
         maxLength={100}
+        maxFontSizeMultiplier={TEXT_SCALE_LIMITS.body}
         style={[styles.input, fonts.regular, styles.searchInput, onBand && { color: colors.onHeader }]}
       />
       {value !== '' && <IconButton icon={X} color={quiet} label={t('common.clear')} onPress={() => onChange('')} />}
     </View>
   );
 }
+
+/** An input takes no line height, which would push its text off centre on iOS. */
+function typed(variant: keyof typeof TYPE) {
+  const type = { fontSize: TYPE[variant].fontSize };
+  return enlarged(type, TEXT_SCALE_LIMITS[variant]) ?? type;
+}
+
+/** An outline thickens the border without moving the text. */
+const ring = (color: string) =>
+  ({ borderColor: color, outlineColor: color, outlineStyle: 'solid', outlineWidth: 1 }) as const;
+
+/** A phone ends a placeholder that is too long this way by itself. */
+const ELLIPSIS = Platform.select<object>({ web: { textOverflow: 'ellipsis' } });
 
 const useStyles = makeStyles((colors) => ({
   field: { gap: 6 },
@@ -147,24 +166,24 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     minHeight: size.button,
     borderRadius: radius.field,
-    borderWidth: 1.5,
-    borderColor: colors.line,
+    borderWidth: 1,
+    borderColor: colors.idle,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.accent },
-  refused: { borderColor: colors.negative },
+  focused: ring(colors.accent),
+  refused: ring(colors.negative),
   input: {
     flex: 1,
     minWidth: 0,
     paddingHorizontal: 14,
     paddingVertical: space.md,
-    fontSize: TYPE.body.fontSize,
+    ...typed('body'),
     color: colors.ink,
     textAlign: INPUT_ALIGN,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  large: { fontSize: TYPE.title.fontSize },
+  large: typed('title'),
   tall: { minHeight: 88, textAlignVertical: 'top' },
   suffix: { paddingEnd: 14 },
   search: {
@@ -176,5 +195,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.wash,
   },
   searchOnBand: { backgroundColor: colors.headerWash },
-  searchInput: { paddingHorizontal: 10 },
+  searchInput: { paddingHorizontal: 10, ...ELLIPSIS },
 }));

@@ -1,6 +1,8 @@
 import type { Minor } from '@reseller/core';
 import { formatCount } from '../i18n/index.ts';
 import { Amount } from './Amount.tsx';
+import { useIsCramped } from './large-text.ts';
+import { Spread } from './Spread.tsx';
 import { Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
 import type { ColorName } from './theme.ts';
@@ -12,13 +14,15 @@ interface Figure {
   color?: ColorName;
 }
 
-/** A few labelled figures side by side. One that does not fit moves down whole, so an amount never breaks. */
+/** A few labelled figures side by side or, at large text, a line each. An amount never breaks. */
 export function Figures({ figures, large }: { figures: readonly Figure[]; large?: boolean }) {
-  const variant = large ? 'heading' : 'body';
+  const fits = !useIsCramped();
+  const variant = large && fits ? 'heading' : 'body';
+  const Cell = fits ? Stack : Spread;
   return (
-    <Stack row wrap gap="md" align="flex-end">
+    <Stack row={fits} wrap={fits} gap={fits ? 'md' : 'xs'} align={fits ? 'flex-end' : 'stretch'}>
       {figures.map(({ label, value, color }) => (
-        <Stack key={label} accessible style={{ flexGrow: 1, minWidth: 88 }}>
+        <Cell key={label} accessible style={{ flexGrow: 1, minWidth: 88 }}>
           <Text variant="caption" color="muted">
             {label}
           </Text>
@@ -29,7 +33,7 @@ export function Figures({ figures, large }: { figures: readonly Figure[]; large?
           ) : (
             <Amount strong variant={variant} color={color} value={value} />
           )}
-        </Stack>
+        </Cell>
       ))}
     </Stack>
   );

@@ -11,12 +11,14 @@ interface IconProps {
   size?: number;
   /** For arrows, which point the other way in right-to-left languages. */
   mirrored?: boolean;
+  filled?: boolean;
 }
 
-export function Icon({ icon: Drawing, color = 'ink', size = sizes.icon, mirrored }: IconProps) {
+export function Icon({ icon: Drawing, color = 'ink', size = sizes.icon, mirrored, filled }: IconProps) {
+  const ink = useColors()[color];
   return (
     <View aria-hidden style={mirrored && isRtl && { transform: [{ scaleX: -1 }] }}>
-      <Drawing color={useColors()[color]} size={size} strokeWidth={1.75} />
+      <Drawing color={ink} fill={filled ? ink : 'none'} size={size} strokeWidth={1.75} />
     </View>
   );
 }

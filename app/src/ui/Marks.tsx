@@ -39,7 +39,7 @@ export function PlatformMark({ platform, size = 40 }: { platform: PlatformId; si
   const [letters, backgroundColor] = MONOGRAMS[platform];
   return (
     <View aria-hidden style={[useStyles().disc, { width: size, height: size, backgroundColor }]}>
-      <Text strong color="onHeader" allowFontScaling={false} style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}>
+      <Text strong color="onHeader" maxFontSizeMultiplier={1} style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}>
         {letters}
       </Text>
     </View>
@@ -77,13 +77,15 @@ interface ProgressBarProps {
   label: string;
   value: number;
   total: number;
+  /** How much of `value` went wrong. It is drawn in red, at the bar's end. */
+  failed?: number;
   tone?: Tone;
 }
 
-export function ProgressBar({ label, value, total, tone = 'accent' }: ProgressBarProps) {
+export function ProgressBar({ label, value, total, failed = 0, tone = 'accent' }: ProgressBarProps) {
   const styles = useStyles();
-  const backgroundColor = useColors()[TONES[tone].strong];
-  const percent = total > 0 ? Math.min(100, (value / total) * 100) : 0;
+  const colors = useColors();
+  const widthOf = (part: number) => `${total > 0 ? (part / total) * 100 : 0}%` as const;
   return (
     <View
       accessible
@@ -94,7 +96,8 @@ export function ProgressBar({ label, value, total, tone = 'accent' }: ProgressBa
       aria-valuenow={value}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor }]} />
+      <View style={{ width: widthOf(value - failed), backgroundColor: colors[TONES[tone].strong] }} />
+      <View style={{ width: widthOf(failed), backgroundColor: colors.negative }} />
     </View>
   );
 }
@@ -107,6 +110,5 @@ const useStyles = makeStyles((colors) => ({
   disc: { ...centred, borderRadius: radius.pill },
   picture: { ...centred, borderRadius: radius.picture, backgroundColor: colors.wash },
   fill: { width: '100%', height: '100%' },
-  track: { height: 8, borderRadius: 4, backgroundColor: colors.line, overflow: 'hidden' },
-  bar: { height: 8, borderRadius: 4 },
+  track: { flexDirection: 'row', height: 8, borderRadius: 4, backgroundColor: colors.line, overflow: 'hidden' },
 }));

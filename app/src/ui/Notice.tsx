@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { errorText } from '../api/index.ts';
 import { type Glyph, Icon } from './Icon.tsx';
+import { useLineHeight } from './large-text.ts';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 import { radius, size, space, TONES, type Tone, useColors } from './theme.ts';
@@ -24,7 +25,9 @@ export function Notice({ text, title, tone = 'info', icon = ICONS[tone] ?? Info,
   const backgroundColor = useColors()[tint];
   return (
     <View role={tone === 'negative' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
-      <Icon icon={icon} color={strong} />
+      <View style={{ height: useLineHeight(), justifyContent: 'center' }}>
+        <Icon icon={icon} color={strong} />
+      </View>
       <View style={styles.words}>
         {title !== undefined && (
           <Text strong color={strong}>
@@ -58,6 +61,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   words: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: size.target, marginBottom: -space.sm },
+  action: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    justifyContent: 'center',
+    minHeight: size.target,
+    marginBottom: -space.sm,
+  },
   link: { textDecorationLine: 'underline' },
 });

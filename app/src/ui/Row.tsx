@@ -2,6 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './Icon.tsx';
+import { useIsCramped } from './large-text.ts';
+import { Spread } from './Spread.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 import { type ColorName, space } from './theme.ts';
@@ -16,8 +18,10 @@ export interface RowProps {
   icon?: Glyph;
   /** A picture or mark in place of the icon. */
   leading?: ReactNode;
-  /** Text, or an amount, pill or control. */
+  /** The row's value: text, or amounts and pills. It moves under the words when it has no room beside them. */
   trailing?: ReactNode;
+  /** Something small that stays at the end, such as a switch or a count. */
+  accessory?: ReactNode;
   color?: ColorName;
   strong?: boolean;
   titleLines?: number;
@@ -29,15 +33,28 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps) {
-  const { title, subtitle, icon, leading, trailing, color, strong, titleLines, onPress, chevron = true } = props;
+  const { title, subtitle, icon, leading, trailing, accessory, color, strong, onPress, chevron = true } = props;
   const style = [styles.row, { paddingHorizontal: use(RowInset) }];
+  const isCramped = useIsCramped();
+  const figures = typeof trailing === 'string' ? null : trailing;
+  const name = (
+    <Text color={color} strong={strong} numberOfLines={props.titleLines}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
-      {icon ? <Icon icon={icon} color={color ?? 'accent'} /> : leading}
+      {icon && <Icon icon={icon} color={color ?? 'accent'} />}
+      {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.words}>
-        <Text color={color} strong={strong} numberOfLines={titleLines}>
-          {title}
-        </Text>
+        {typeof trailing === 'string' ? (
+          <Spread>
+            {name}
+            <Text color="muted">{trailing}</Text>
+          </Spread>
+        ) : (
+          name
+        )}
         {typeof subtitle === 'string' ? (
           <Text variant="caption" color="muted">
             {subtitle}
@@ -45,18 +62,10 @@ export function Row(props: RowProps) {
         ) : (
           subtitle
         )}
+        {figures && isCramped && <Spread>{figures}</Spread>}
       </View>
-      {trailing !== undefined && (
-        <View style={styles.trailing}>
-          {typeof trailing === 'string' ? (
-            <Text color="muted" align="end">
-              {trailing}
-            </Text>
-          ) : (
-            trailing
-          )}
-        </View>
-      )}
+      {figures && !isCramped && <View style={styles.trailing}>{figures}</View>}
+      {accessory}
       {onPress && chevron && <Icon icon={ChevronRight} color="muted" size={18} mirrored />}
     </>
   );
@@ -70,6 +79,7 @@ export function Row(props: RowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 52, paddingVertical: space.md },
+  leading: { alignSelf: 'flex-start' },
   words: { flex: 1, gap: 2 },
-  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: space.xs },
+  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: space.xs },
 });

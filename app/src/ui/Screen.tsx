@@ -10,6 +10,7 @@ import { t } from '../i18n/index.ts';
 import { locked } from '../state/locked.ts';
 import { IconButton } from './Button.tsx';
 import { Icon } from './Icon.tsx';
+import { Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
 import { makeStyles, radius, size, space, useColors, useIsDark } from './theme.ts';
 import { useRefresh } from './useRefresh.ts';
@@ -55,7 +56,6 @@ export function Screen({ title, variant = 'plain', band, actions, footer, list, 
             role="heading"
             variant={hasBand ? 'title' : 'heading'}
             color={hasBand ? 'onHeader' : 'ink'}
-            numberOfLines={2}
             style={styles.title}
           >
             {title}
@@ -115,12 +115,14 @@ function OfflineBanner({ onBand }: { onBand: boolean }) {
     <View style={[styles.bannerMargin, onBand && styles.behindPage]}>
       <View role="status" style={styles.banner}>
         <Icon icon={WifiOff} color="warning" size={18} />
-        <Text variant="caption" strong color="warning">
-          {t('common.offline')}
-        </Text>
-        <Text variant="caption" color="warning" style={styles.fill}>
-          {t('common.offlineHint')}
-        </Text>
+        <Stack row wrap grow style={{ columnGap: space.sm }}>
+          <Text variant="caption" strong color="warning">
+            {t('common.offline')}
+          </Text>
+          <Text variant="caption" color="warning">
+            {t('common.offlineHint')}
+          </Text>
+        </Stack>
       </View>
     </View>
   );

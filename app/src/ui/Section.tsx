@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Spread } from './Spread.tsx';
 import { Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -22,8 +23,8 @@ export function Section({ title, action, note, padded, children }: SectionProps)
   return (
     <Stack gap="sm">
       {title !== undefined && (
-        <Stack row gap="md">
-          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+        <Spread>
+          <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
           {action && (
@@ -33,7 +34,7 @@ export function Section({ title, action, note, padded, children }: SectionProps)
               </Text>
             </Touchable>
           )}
-        </Stack>
+        </Spread>
       )}
       <View style={[styles.sheet, padded && styles.padded]}>
         {Children.toArray(children).map((child, index) => (
@@ -57,8 +58,13 @@ export function Divider() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  title: { flex: 1 },
-  action: { minHeight: size.target, minWidth: size.target, marginVertical: -10, justifyContent: 'center' },
+  action: {
+    minHeight: size.target,
+    minWidth: size.target,
+    marginVertical: -10,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   sheet: { backgroundColor: colors.surface, borderRadius: radius.sheet, overflow: 'hidden' },
   padded: { padding: space.lg, gap: space.lg },
   note: { paddingHorizontal: space.xs },

@@ -4,7 +4,7 @@ import { Switch } from '../device/Switch';
 import { Icon } from './Icon.tsx';
 import { Row, type RowProps } from './Row.tsx';
 import { Touchable } from './Touchable.tsx';
-import { makeStyles, size, useColors } from './theme.ts';
+import { makeStyles, useColors } from './theme.ts';
 
 interface Toggle {
   value: boolean;
@@ -29,7 +29,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: ToggleRowProps)
     >
       <Row
         {...row}
-        trailing={
+        accessory={
           <View style={disabled && { opacity: 0.4 }}>
             <Switch on={value} trackColor={track} thumbColor={colors.surface} />
           </View>
@@ -58,7 +58,7 @@ export function CheckRow({ value, onChange, disabled, radio, ...row }: ToggleRow
       disabled={disabled}
       onPress={() => onChange(radio || !value)}
     >
-      <Row {...row} trailing={<CheckMark checked={value} />} />
+      <Row {...row} accessory={<CheckMark checked={value} />} />
     </Touchable>
   );
 }
@@ -66,7 +66,6 @@ export function CheckRow({ value, onChange, disabled, radio, ...row }: ToggleRow
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = makeStyles((colors) => ({
-  target: { ...centred, width: size.target, height: size.target },
   box: { ...centred, width: 24, height: 24, borderRadius: 12, borderWidth: 1.5, borderColor: colors.idle },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

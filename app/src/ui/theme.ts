@@ -78,6 +78,9 @@ export const TYPE = {
   caption: { fontSize: 14, lineHeight: 18 },
 } as const;
 
+/** What is already large grows less with the phone's text size, as the system's own titles do. */
+export const TEXT_SCALE_LIMITS = { display: 1.2, title: 1.25, heading: 1.5, body: 2, caption: 2 } as const;
+
 export const useIsDark = (): boolean => useColorScheme() === 'dark';
 
 export const useColors = (): Colors => (useIsDark() ? dark : light);

@@ -47,7 +47,7 @@ function Profile({ account: { username, email, role } }: { account: Account }) {
   return (
     <Stack row gap="lg">
       <View aria-hidden style={useStyles().avatar}>
-        <Text variant="title" color="onHeader" allowFontScaling={false}>
+        <Text variant="title" color="onHeader" maxFontSizeMultiplier={1}>
           {initial.toUpperCase()}
         </Text>
       </View>
@@ -56,7 +56,10 @@ function Profile({ account: { username, email, role } }: { account: Account }) {
           {username}
         </Text>
         <Text variant="caption" color="onHeaderMuted">
-          {t(role === 'reseller' ? 'account.reseller' : 'account.customer')} · {email}
+          {t(role === 'reseller' ? 'account.reseller' : 'account.customer')}
+        </Text>
+        <Text variant="caption" color="onHeaderMuted" numberOfLines={1}>
+          {email}
         </Text>
       </Stack>
     </Stack>

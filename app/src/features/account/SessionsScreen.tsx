@@ -88,7 +88,7 @@ function SessionRow({
           ? t('account.sessions.signedIn', { date: formatDate(createdAt) })
           : t('account.sessions.lastSeen', { age: formatAge(lastSeenAt) })
       }
-      trailing={current ? undefined : button}
+      accessory={current ? undefined : button}
     />
   );
 }

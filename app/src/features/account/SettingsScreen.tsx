@@ -12,7 +12,7 @@ import { useEffect, useState } from 'react';
 import { signOut, updateAccount, useAccount, useApiMutation, useInForeground, useOnline } from '../../api/index.ts';
 import { type BiometricSupport, biometricSupport } from '../../device/biometrics';
 import { openSettings } from '../../device/system-settings';
-import { t } from '../../i18n/index.ts';
+import { locale, t } from '../../i18n/index.ts';
 import { preferences, savePreferences } from '../../state/preferences.ts';
 import { confirm, Row, Screen, Section, SwitchRow, toastError } from '../../ui/index.ts';
 import { enableBiometrics } from '../lock/index.ts';
@@ -36,7 +36,7 @@ export function SettingsScreen() {
           icon={Languages}
           title={t('account.settings.language')}
           subtitle={t('account.settings.languageHint')}
-          trailing={t('account.settings.languageName')}
+          trailing={`${t('account.settings.languageName')} · ${locale}`}
         />
         <SwitchRow
           icon={EyeOff}

@@ -11,11 +11,16 @@ export function AnnouncementRow({ id, title, body, publishedAt, read }: ItemOf<'
       titleLines={2}
       strong={!read}
       subtitle={
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {formatAge(publishedAt)} · {body}
-        </Text>
+        <>
+          <Text variant="caption" numberOfLines={2}>
+            {body}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatAge(publishedAt)}
+          </Text>
+        </>
       }
-      trailing={read ? undefined : <UnreadDot />}
+      accessory={read ? undefined : <UnreadDot />}
       onPress={() => navigate('Announcement', { id })}
     />
   );

@@ -1,5 +1,5 @@
 import { formatAmount, t } from '../../i18n/index.ts';
-import { Figures, Stack, StatusPill, Text } from '../../ui/index.ts';
+import { Figures, Spread, Stack, StatusPill, Text } from '../../ui/index.ts';
 import type { Check } from './queries.ts';
 
 /** What a check found and decided. `when` is its time, in words. */
@@ -7,7 +7,7 @@ export function CheckSummary({ check, when }: { check: Check; when: string }) {
   const { hasBuybox, decision, ourPrice, bestPrice, newPrice, floor } = check;
   return (
     <Stack gap="sm">
-      <Stack row wrap gap="sm" justify="space-between">
+      <Spread>
         {hasBuybox === null ? (
           <StatusPill label={t('buybox.unknown')} />
         ) : (
@@ -16,7 +16,7 @@ export function CheckSummary({ check, when }: { check: Check; when: string }) {
         <Text variant="caption" color="muted">
           {when}
         </Text>
-      </Stack>
+      </Spread>
       <Figures
         figures={[
           { label: t('buybox.ourPrice'), value: ourPrice },

@@ -108,7 +108,7 @@ function BulkActions({ selection }: { selection: readonly string[] | null }) {
   const params = selection ? { productIds: [...selection] } : undefined;
   const shared = { grow: true, compact: true, writes: true, disabled: selection?.length === 0 };
   return (
-    <Stack row gap="sm">
+    <Stack row wrap gap="sm">
       <Button
         {...shared}
         variant="tinted"

@@ -66,7 +66,7 @@ export function ResellerFooter({ onVariant, ...selling }: Selling & { onVariant:
   return (
     <>
       <ErrorNotice error={myStore.saveError} />
-      <Stack row gap="sm">
+      <Stack row wrap gap="sm">
         <OrderButton secondary {...selling} />
         <Button
           grow

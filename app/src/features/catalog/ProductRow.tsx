@@ -1,6 +1,6 @@
 import type { ItemOf } from '@reseller/core/api';
 import { formatAmount, formatCount, t } from '../../i18n/index.ts';
-import { Amount, CheckRow, ProductImage, Row, Stack, StatusPill, Text } from '../../ui/index.ts';
+import { Amount, CheckRow, ProductImage, Row, Spread, StatusPill, Text } from '../../ui/index.ts';
 
 interface ProductRowProps {
   product: ItemOf<'GET /products'>;
@@ -17,7 +17,7 @@ export function ProductRow({ product, selected, onOpen, onToggle }: ProductRowPr
     leading: <ProductImage url={product.thumbnailUrl} size={64} />,
     subtitle: (
       <>
-        <Stack row wrap gap="sm" justify="space-between">
+        <Spread>
           <Amount strong value={product.resellerPrice} />
           {product.stock > 0 ? (
             <Text variant="caption" color="muted">
@@ -26,7 +26,7 @@ export function ProductRow({ product, selected, onOpen, onToggle }: ProductRowPr
           ) : (
             <StatusPill tone="warning" label={t('catalog.outOfStock')} />
           )}
-        </Stack>
+        </Spread>
         {product.salePrice !== undefined && (
           <Text variant="caption" strong color="accent">
             {t('catalog.salePriceIs', { price: formatAmount(product.salePrice) })}

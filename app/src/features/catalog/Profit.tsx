@@ -5,11 +5,13 @@ import { useState } from 'react';
 import { formatAmount, formatPercent, t } from '../../i18n/index.ts';
 import {
   Amount,
+  AmountRow,
   Icon,
   PlatformMark,
   QueryView,
   Row,
   Section,
+  Spread,
   Stack,
   StatusPill,
   space,
@@ -30,10 +32,10 @@ export function Profit({ product, variant, price }: Selling & { price: Minor | n
         const lines = headlineProfit(price, product, variant, terms);
         return (
           <Stack gap="xs">
-            <Stack row wrap gap="md" justify="space-between" aria-live="polite">
+            <Spread aria-live="polite">
               <Text variant="heading">{t('catalog.profit')}</Text>
               <Amount testID="profit" variant="title" kind="profit" value={lines.profit} />
-            </Stack>
+            </Spread>
             <Deduction label={t('catalog.resellerPrice')} value={toMinor(variant.resellerPrice)} />
             <Deduction label={commissionLabel(terms)} value={lines.commission} />
             <Deduction label={t('catalog.shipping')} value={lines.cargo} />
@@ -114,12 +116,8 @@ function YouKeep({ terms, sale, startsOpen }: YouKeepProps) {
               {sale.atFloor && <StatusPill tone="info" label={t('listings.pricedBy.floor')} />}
             </>
           }
-          trailing={
-            <Stack row gap="sm">
-              <Amount strong kind="profit" value={sale.kept} />
-              <Icon icon={open ? ChevronUp : ChevronDown} color="muted" size={18} />
-            </Stack>
-          }
+          trailing={<Amount strong kind="profit" value={sale.kept} />}
+          accessory={<Icon icon={open ? ChevronUp : ChevronDown} color="muted" size={18} />}
         />
       </Touchable>
       {open && (
@@ -128,12 +126,7 @@ function YouKeep({ terms, sale, startsOpen }: YouKeepProps) {
           <Deduction label={commissionLabel(terms)} value={sale.commission} />
           <Deduction label={t('catalog.cargo')} value={sale.cargo} />
           <Deduction label={t('catalog.parcelFee')} value={sale.parcelFee} />
-          <Stack row gap="md" justify="space-between">
-            <Text variant="caption" strong>
-              {t('catalog.beforeTax')}
-            </Text>
-            <Amount variant="caption" strong kind="profit" value={sale.profit} />
-          </Stack>
+          <AmountRow label={t('catalog.beforeTax')} variant="caption" strong kind="profit" value={sale.profit} />
           <Deduction label={t('catalog.withholding')} value={sale.withholding} />
           <Deduction label={t('catalog.vat')} value={sale.vat} />
         </Stack>
@@ -146,12 +139,5 @@ const commissionLabel = ({ commissionPct }: { commissionPct: string }) =>
   t('catalog.commissionAt', { rate: formatPercent(commissionPct) });
 
 function Deduction({ label, value }: { label: string; value: Minor }) {
-  return (
-    <Stack row gap="md" justify="space-between">
-      <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
-        {label}
-      </Text>
-      <Amount variant="caption" kind="movement" value={-value} />
-    </Stack>
-  );
+  return <AmountRow label={label} variant="caption" kind="movement" value={-value} />;
 }

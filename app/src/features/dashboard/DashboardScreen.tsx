@@ -68,7 +68,15 @@ function NotificationsBell({ unread }: { unread: number }) {
       <IconButton icon={Bell} color="onHeader" label={label} onPress={() => navigate('Notifications')} />
       {unread > 0 && (
         <View aria-hidden style={styles.badge}>
-          <Text variant="caption" strong color="header" align="center" allowFontScaling={false}>
+          <Text
+            variant="caption"
+            strong
+            color="header"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            style={styles.count}
+          >
             {unread > HIGHEST_BADGE ? `${formatCount(HIGHEST_BADGE)}+` : formatCount(unread)}
           </Text>
         </View>
@@ -132,9 +140,9 @@ function Overview(dashboard: Dashboard) {
           action={{ label: t('dashboard.checkKeys'), onPress: () => navigate('Integration', { platform }) }}
         />
       ))}
-      <Figures {...dashboard} />
       {firstSteps && !firstSteps.hasListing && <FirstSteps {...firstSteps} />}
-      <Section title={t('dashboard.transactions')} action={seeAll('Statement')}>
+      <Figures {...dashboard} />
+      <Section title={t('dashboard.transactions')} action={transactions[0] && seeAll('Statement')}>
         {transactions.length === 0 && <Row title={t('statement.empty')} subtitle={t('topups.emptyHint')} />}
         {transactions.map((transaction) => (
           <TransactionRow key={transaction.id} transaction={transaction} maskable />
@@ -154,12 +162,15 @@ function Overview(dashboard: Dashboard) {
 const useStyles = makeStyles((colors) => ({
   badge: {
     position: 'absolute',
-    top: 2,
-    end: 2,
-    minWidth: 18,
-    paddingHorizontal: 4,
+    top: 1,
+    start: 23,
+    minWidth: 20,
+    paddingHorizontal: 3,
+    borderWidth: 2,
+    borderColor: colors.header,
     borderRadius: radius.pill,
     backgroundColor: colors.onHeader,
     pointerEvents: 'none',
   },
+  count: { fontSize: 11, lineHeight: 16 },
 }));

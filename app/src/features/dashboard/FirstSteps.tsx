@@ -3,8 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import Plug from 'lucide-react-native/icons/plug';
 import Rocket from 'lucide-react-native/icons/rocket';
 import Store from 'lucide-react-native/icons/store';
-import { t } from '../../i18n/index.ts';
-import { IconBadge, Row, Section } from '../../ui/index.ts';
+import { formatCount, t } from '../../i18n/index.ts';
+import { IconBadge, ProgressBar, Row, Section, Stack, Text } from '../../ui/index.ts';
 import type { Dashboard } from './queries.ts';
 
 export function FirstSteps({ hasStoreItem, hasConnection }: NonNullable<Dashboard['firstSteps']>) {
@@ -14,9 +14,18 @@ export function FirstSteps({ hasStoreItem, hasConnection }: NonNullable<Dashboar
     { name: 'connect', icon: Plug, done: hasConnection, open: () => navigate('Integrations') },
     { name: 'publish', icon: Rocket, done: false, open: () => navigate('Publish') },
   ] as const;
+  const doneCount = steps.filter(({ done }) => done).length;
   const next = steps.find(({ done }) => !done);
   return (
     <Section title={t('dashboard.steps.title')}>
+      <Stack row gap="md" padding="lg">
+        <Stack grow>
+          <ProgressBar label={t('dashboard.steps.title')} value={doneCount} total={steps.length} tone="positive" />
+        </Stack>
+        <Text variant="caption" strong color="muted">
+          {t('publishing.progress', { settled: formatCount(doneCount), total: formatCount(steps.length) })}
+        </Text>
+      </Stack>
       {steps.map((step) => {
         const title = t(`dashboard.steps.${step.name}`);
         if (step.done) {

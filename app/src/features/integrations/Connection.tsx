@@ -54,7 +54,7 @@ export function Connection({ integration, unsaved }: { integration: Integration;
       {lastError !== null && <Notice tone={status === 'failed' ? 'negative' : 'warning'} text={lastError} />}
       {(test.error ?? sync.error) && <ErrorNotice error={test.error ?? sync.error} />}
       {hasKeys(integration) && (
-        <Stack row gap="sm">
+        <Stack row wrap gap="sm">
           <Button
             {...button}
             variant={status === 'untested' ? 'filled' : 'tinted'}

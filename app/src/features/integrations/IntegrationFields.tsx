@@ -60,7 +60,7 @@ export function KeyFields({ integration: { platform, keyFields }, form }: Fields
 }
 
 export function TermsFields({ integration, form }: FieldsProps) {
-  const { defaults, commissionPct, parcelFee, cargoCost } = integration;
+  const { platform, defaults, commissionPct, parcelFee, cargoCost } = integration;
   const [open, setOpen] = useState([commissionPct, parcelFee, cargoCost].some((own) => own !== null));
   if (!open) {
     return (
@@ -68,7 +68,7 @@ export function TermsFields({ integration, form }: FieldsProps) {
         <Row
           title={t('integrations.terms')}
           subtitle={t('integrations.termsHint')}
-          trailing={<Icon icon={ChevronDown} color="muted" size={18} />}
+          accessory={<Icon icon={ChevronDown} color="muted" size={18} />}
           chevron={false}
           onPress={() => setOpen(true)}
         />
@@ -82,6 +82,7 @@ export function TermsFields({ integration, form }: FieldsProps) {
         label={t('integrations.commission')}
         suffix="%"
         placeholder={amountToType(defaults.commissionPct)}
+        hint={platform === 'n11' ? t('integrations.n11Fees') : undefined}
       />
       <AmountField
         {...form.field('parcelFee')}
@@ -91,7 +92,9 @@ export function TermsFields({ integration, form }: FieldsProps) {
       <AmountField
         {...form.field('cargoCost')}
         label={t('catalog.cargo')}
-        placeholder={t(defaults.billsCargo ? 'integrations.platformTariff' : 'integrations.operatorShipping')}
+        hint={t('integrations.ifEmpty', {
+          standard: t(defaults.billsCargo ? 'integrations.platformTariff' : 'integrations.operatorShipping'),
+        })}
       />
       <TextField
         {...form.field('stockCap')}

@@ -1,7 +1,7 @@
 import { PLATFORM_NAMES } from '@reseller/core';
 import type { ItemOf } from '@reseller/core/api';
 import { formatAge, formatCount, t } from '../../i18n/index.ts';
-import { Amount, PlatformMark, ProductImage, Row, Stack, StatusPill, Text, type Tone } from '../../ui/index.ts';
+import { Amount, PlatformMark, ProductImage, Row, Spread, Stack, StatusPill, Text, type Tone } from '../../ui/index.ts';
 import { variantName } from './variant-name.ts';
 
 type Listing = ItemOf<'GET /listings'>;
@@ -44,23 +44,25 @@ export function ListingRow({ listing, onPress }: { listing: Listing; onPress?: (
       onPress={onPress}
       subtitle={
         <Stack gap="xs">
-          <Stack row gap="sm" justify="space-between">
-            <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
+          <Spread>
+            <Text variant="caption" color="muted">
               {facts.filter(Boolean).join(' · ')}
             </Text>
             <Amount strong value={listing.price} />
-          </Stack>
-          <Stack row wrap gap="xs">
-            <StatusPill tone={STATE_TONES[state]} label={t(`listings.states.${state}`)} />
-            {pricedBy !== 'rule' && <StatusPill tone="info" label={t(`listings.pricedBy.${pricedBy}`)} />}
-            {state === 'live' && !listing.inSync && <StatusPill label={t('listings.updating')} />}
-          </Stack>
+          </Spread>
+          <Spread>
+            <Stack row wrap gap="xs" style={{ maxWidth: '100%' }}>
+              <StatusPill tone={STATE_TONES[state]} label={t(`listings.states.${state}`)} />
+              {pricedBy !== 'rule' && <StatusPill tone="info" label={t(`listings.pricedBy.${pricedBy}`)} />}
+              {state === 'live' && !listing.inSync && <StatusPill label={t('listings.updating')} />}
+            </Stack>
+            {syncedAt && (
+              <Text variant="caption" color="muted">
+                {t('listings.lastSync', { age: formatAge(syncedAt) })}
+              </Text>
+            )}
+          </Spread>
           <Reason reason={listing.reason} detail={listing.detail} />
-          {syncedAt && (
-            <Text variant="caption" color="muted">
-              {t('listings.lastSync', { age: formatAge(syncedAt) })}
-            </Text>
-          )}
         </Stack>
       }
     />

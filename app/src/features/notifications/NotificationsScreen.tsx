@@ -64,7 +64,7 @@ function NotificationRow({ kind, params, targetId, at, read }: Notification) {
       leading={<IconBadge icon={ICONS[target]} tone={NEEDS_ACTION.includes(kind) ? 'warning' : 'accent'} />}
       title={noticeText(kind, params)}
       subtitle={formatAge(at)}
-      trailing={read ? undefined : <UnreadDot />}
+      accessory={read ? undefined : <UnreadDot />}
       chevron={false}
       onPress={() => openTarget(target, targetId)}
     />

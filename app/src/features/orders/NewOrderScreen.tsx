@@ -8,6 +8,7 @@ import {
   AmountRow,
   Button,
   Chips,
+  Columns,
   EmptyState,
   ErrorNotice,
   ProductImage,
@@ -60,7 +61,7 @@ function OrderForm({ product, first, screen }: { product: Product; first: Varian
   return (
     <Screen title={t('orders.new')} footer={footer}>
       <Section padded>
-        <Stack row gap="md">
+        <Stack row gap="md" align="flex-start">
           <ProductImage url={product.thumbnailUrl} />
           <Stack grow>
             <Text strong>{product.name}</Text>
@@ -124,13 +125,10 @@ function RecipientFields({ form, onAddressLeft }: RecipientFieldsProps) {
           onAddressLeft();
         }}
       />
-      <Stack row gap="md" align="flex-start">
-        {(['district', 'city'] as const).map((name) => (
-          <Stack key={name} grow>
-            <TextField {...form.field(name)} label={t(`orders.fields.${name}`)} autoCapitalize="words" />
-          </Stack>
-        ))}
-      </Stack>
+      <Columns>
+        <TextField {...form.field('district')} label={t('orders.fields.district')} autoCapitalize="words" />
+        <TextField {...form.field('city')} label={t('orders.fields.city')} autoCapitalize="words" />
+      </Columns>
     </Section>
   );
 }

@@ -11,6 +11,7 @@ import {
   QueryView,
   Screen,
   Section,
+  Spread,
   Stack,
   StatusPill,
   Text,
@@ -65,15 +66,17 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
 function Heading(order: Order) {
   const { platform, platformNumber, createdAt } = order;
   return (
-    <Stack row wrap gap="md">
+    <Stack row gap="md" align="flex-start">
       {platform ? <PlatformMark platform={platform} /> : <IconBadge icon={Smartphone} />}
-      <Stack grow style={{ minWidth: 140 }}>
-        <Text strong>{sourceOf(order)}</Text>
+      <Stack grow>
+        <Spread>
+          <Text strong>{sourceOf(order)}</Text>
+          <StatusPill {...pillOf(order)} />
+        </Spread>
         <Text variant="caption" color="muted" selectable>
           {[platformNumber, formatDateTime(createdAt)].filter(Boolean).join(' · ')}
         </Text>
       </Stack>
-      <StatusPill {...pillOf(order)} />
     </Stack>
   );
 }

@@ -11,6 +11,7 @@ import {
   ProductImage,
   Row,
   Section,
+  Spread,
   Stack,
   StatusPill,
   Text,
@@ -112,10 +113,10 @@ export function Returns({ returns }: Order) {
     <Section title={t('orders.returns')}>
       {returns.map(({ id, status, lines, reason, note, refund, createdAt }) => (
         <Stack key={id} gap="xs" padding="lg">
-          <Stack row gap="md" justify="space-between">
+          <Spread>
             <StatusPill label={t(`orders.events.return_${status}`)} tone={RETURN_TONES[status]} />
             {status === 'confirmed' && <Amount value={refund} kind="movement" strong />}
-          </Stack>
+          </Spread>
           <Text>{lines.map(({ name, qty }) => `${formatCount(qty)} × ${name}`).join('\n')}</Text>
           <Text variant="caption" color="muted">
             {formatDateTime(createdAt)} · {reason}

@@ -15,6 +15,7 @@ import {
   Row,
   Screen,
   SearchField,
+  Spread,
   Stack,
   StatusPill,
   Tabs,
@@ -44,7 +45,7 @@ export function OrdersScreen({ navigation, route }: ScreenProps<'Orders'>) {
         color="warning"
         strong
         title={t('orders.statuses.awaiting_balance')}
-        trailing={<StatusPill tone="warning" label={formatCount(counts.awaiting_balance)} />}
+        accessory={<StatusPill tone="warning" label={formatCount(counts.awaiting_balance)} />}
         onPress={() => navigation.setParams({ status: 'awaiting_balance' })}
       />
       <Divider />
@@ -84,24 +85,20 @@ export function OrdersScreen({ navigation, route }: ScreenProps<'Orders'>) {
 function OrderRow(order: OrderItem) {
   const { navigate } = useNavigation();
   const details = (
-    <Stack row gap="sm" align="flex-start">
-      <Stack grow>
+    <Stack gap="xs">
+      <Spread>
         <Text variant="caption" color="muted">
           {order.number} · {sourceOf(order)}
         </Text>
+        <Amount value={order.amount} strong />
+      </Spread>
+      <Spread>
         <Text variant="caption" color="muted">
           {formatDateTime(order.createdAt)}
         </Text>
-        {order.flag && (
-          <Text variant="caption" strong color="negative">
-            {t('orders.attention')}
-          </Text>
-        )}
-      </Stack>
-      <Stack gap="xs" align="flex-end" style={{ maxWidth: '55%' }}>
-        <Amount value={order.amount} strong />
         <StatusPill {...pillOf(order)} />
-      </Stack>
+      </Spread>
+      {order.flag && <StatusPill tone="negative" label={t('orders.attention')} />}
     </Stack>
   );
   return (

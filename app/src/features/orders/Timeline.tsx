@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatDateTime } from '../../i18n/index.ts';
-import { makeStyles, Stack, space, Text } from '../../ui/index.ts';
+import { makeStyles, Stack, space, Text, useLineHeight } from '../../ui/index.ts';
 
 interface Step {
   text: string;
@@ -9,9 +9,12 @@ interface Step {
   at?: string;
 }
 
+const DOT_SIZE = 12;
+
 /** Oldest first. The latest step that has happened stands out. */
 export function Timeline({ steps }: { steps: Step[] }) {
   const styles = useStyles();
+  const dotInset = (useLineHeight() - DOT_SIZE) / 2;
   const latest = steps.filter(({ at }) => at).length - 1;
   return (
     <View role="list">
@@ -19,7 +22,7 @@ export function Timeline({ steps }: { steps: Step[] }) {
         const isLast = index === steps.length - 1;
         return (
           <Stack key={index} role="listitem" accessible row gap="md" align="stretch">
-            <Stack align="center">
+            <Stack align="center" style={{ top: dotInset }}>
               <View style={[styles.dot, at !== undefined && styles.reached]} />
               {!isLast && <View style={[styles.rail, index < latest && styles.reached]} />}
             </Stack>
@@ -41,8 +44,8 @@ export function Timeline({ steps }: { steps: Step[] }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  dot: { width: 12, height: 12, marginTop: 5, borderRadius: 6, borderWidth: 2, borderColor: colors.line },
-  rail: { flex: 1, width: 2, marginBottom: -5, backgroundColor: colors.line },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 2, borderColor: colors.idle },
+  rail: { flex: 1, width: 2, backgroundColor: colors.line },
   reached: { borderColor: colors.accent, backgroundColor: colors.accent },
   spaced: { paddingBottom: space.md },
 }));

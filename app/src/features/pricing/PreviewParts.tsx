@@ -29,15 +29,15 @@ export function SampleRow({ name, basis, price, profit, atFloor }: SampleRowProp
         </>
       }
       trailing={
-        <Stack align="flex-end">
+        <>
           <Amount strong value={price} />
-          <Stack row gap="xs">
+          <Stack row wrap gap="xs" justify="flex-end">
             <Text variant="caption" color="muted">
               {t('catalog.profit')}
             </Text>
             <Amount variant="caption" kind="profit" value={profit} />
           </Stack>
-        </Stack>
+        </>
       }
     />
   );

@@ -6,11 +6,11 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import {
   AmountField,
   Button,
-  Chips,
   ErrorNotice,
   QueryView,
   Screen,
   Section,
+  Segments,
   Stack,
   SwitchRow,
   toast,
@@ -92,9 +92,8 @@ function RuleForm({ platform, saved }: { platform: PlatformId; saved: PriceRuleT
       }
     >
       <Section padded>
-        <Stack row wrap justify="space-between">
-          <Chips
-            wrap
+        <Stack gap="sm">
+          <Segments
             label={t('pricing.direction')}
             options={[
               { value: false, label: t('pricing.raise') },
@@ -103,8 +102,7 @@ function RuleForm({ platform, saved }: { platform: PlatformId; saved: PriceRuleT
             value={lowers}
             onChange={(value) => form.set('lowers', value)}
           />
-          <Chips
-            wrap
+          <Segments
             label={t('store.method')}
             options={(['percent', 'fixed'] as const).map((value) => ({ value, label: t(`pricing.${value}`) }))}
             value={adjustType}

@@ -15,6 +15,7 @@ import {
   QueryView,
   Row,
   Screen,
+  Spread,
   Stack,
   StatusPill,
   Text,
@@ -37,7 +38,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>) {
         finished && (
           <>
             <ErrorNotice error={retry.error} />
-            <Stack row gap="sm">
+            <Stack row wrap gap="sm">
               <Button
                 grow
                 variant="tinted"
@@ -137,26 +138,26 @@ function JobProgress({ job }: { job: Job }) {
 function PlatformProgress({ progress }: { progress: Job['platforms'][number] }) {
   const { platform, total, failed } = progress;
   const settled = settledIn(progress);
-  const endTone = failed > 0 ? 'warning' : 'positive';
   return (
-    <Stack row gap="md">
+    <Stack row gap="md" align="flex-start">
       <PlatformMark platform={platform} />
       <Stack grow gap="xs">
-        <Stack row wrap gap="sm">
-          <Text style={{ flexGrow: 1 }}>{PLATFORM_NAMES[platform]}</Text>
-          {failed > 0 && (
-            <Text variant="caption" color="negative">
-              {t('publishing.failedCount', { total: formatCount(failed) })}
-            </Text>
-          )}
+        <Spread>
+          <Text>{PLATFORM_NAMES[platform]}</Text>
           <Text strong>{progressText(progress)}</Text>
-        </Stack>
+        </Spread>
         <ProgressBar
           label={PLATFORM_NAMES[platform]}
           value={settled}
           total={total}
-          tone={settled < total ? 'accent' : endTone}
+          failed={failed}
+          tone={settled < total ? 'accent' : 'positive'}
         />
+        {failed > 0 && (
+          <Text variant="caption" color="negative">
+            {t('publishing.failedCount', { total: formatCount(failed) })}
+          </Text>
+        )}
       </Stack>
     </Stack>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useApiMutation } from '../../api/index.ts';
 import { formatCount, t } from '../../i18n/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { Button, CheckRow, ErrorNotice, PlatformMark, QueryView, Row, Screen, Section, Text } from '../../ui/index.ts';
+import { Button, CheckRow, ErrorNotice, PlatformMark, QueryView, Row, Screen, Section } from '../../ui/index.ts';
 import { IntegrationStatus, NothingConnected } from '../integrations/IntegrationStatus.tsx';
 import { hasKeys, isConnected, useIntegrations } from '../integrations/queries.ts';
 import { Readiness, type Selection } from './Readiness.tsx';
@@ -40,10 +40,11 @@ export function PublishScreen({ route, navigation }: ScreenProps<'Publish'>) {
         </>
       }
     >
-      <Text color="muted">
-        {productIds ? t('publishing.selection', { total: formatCount(productIds.length) }) : t('publishing.allMyStore')}
-      </Text>
-      <Section>
+      <Section
+        title={
+          productIds ? t('publishing.selection', { total: formatCount(productIds.length) }) : t('publishing.allMyStore')
+        }
+      >
         {MODES.map((value) => (
           <CheckRow
             radio

@@ -31,7 +31,7 @@ export function Readiness({ selection }: { selection: Selection }) {
                 <Row
                   key={obstacle}
                   title={t(`listings.reasons.${obstacle}`)}
-                  trailing={formatCount(count)}
+                  accessory={<Text strong>{formatCount(count)}</Text>}
                   subtitle={
                     <Stack gap="xs">
                       <Text variant="caption" color="muted" numberOfLines={2}>

@@ -6,7 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
-import { formatAmount, formatCount, formatDay, t } from '../../i18n/index.ts';
+import { formatAmount, formatCount, formatDay, isRtl, t } from '../../i18n/index.ts';
 import { Amount, IconButton, Stack, Text, useColors } from '../../ui/index.ts';
 import { fonts } from '../../ui/Text.tsx';
 
@@ -54,20 +54,21 @@ export function ProfitChart({ days }: { days: Days }) {
           </Text>
           <Amount value={selected.net} kind="profit" variant="heading" />
         </Stack>
-        <IconButton
-          mirrored
-          icon={ChevronLeft}
-          label={t('reports.previousDay')}
-          disabled={index === 0}
-          onPress={() => select(index - 1)}
-        />
-        <IconButton
-          mirrored
-          icon={ChevronRight}
-          label={t('reports.nextDay')}
-          disabled={index === last}
-          onPress={() => select(index + 1)}
-        />
+        {/* Days run left to right in every language, and so do the arrows. */}
+        <View style={{ flexDirection: isRtl ? 'row-reverse' : 'row' }}>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('reports.previousDay')}
+            disabled={index === 0}
+            onPress={() => select(index - 1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t('reports.nextDay')}
+            disabled={index === last}
+            onPress={() => select(index + 1)}
+          />
+        </View>
       </Stack>
       <View
         accessible

@@ -1,7 +1,7 @@
 import { daysBetween, isDay, monthBefore, monthOf, type Period, today } from '@reseller/core';
 import { useState } from 'react';
 import { t } from '../../i18n/index.ts';
-import { Chips, DateField, Stack } from '../../ui/index.ts';
+import { Columns, DateField, Segments, Stack } from '../../ui/index.ts';
 
 const CHOICES = ['thisMonth', 'lastMonth', 'custom'] as const;
 
@@ -32,21 +32,20 @@ export function PeriodPicker({
 }: ReturnType<typeof usePeriod>['picker']) {
   const options = CHOICES.map((value) => ({ value, label: t(`statement.period.${value}`) }));
   return (
-    <Stack gap="sm">
-      <Chips wrap label={t('statement.period.title')} options={options} value={choice} onChange={setChoice} />
+    <Stack gap="md">
+      <Segments label={t('statement.period.title')} options={options} value={choice} onChange={setChoice} />
       {choice === 'custom' && (
-        <Stack row gap="md" align="flex-start">
+        <Columns>
           {(['from', 'to'] as const).map((end) => (
-            <Stack key={end} grow>
-              <DateField
-                label={t(`statement.period.${end}`)}
-                value={custom[end]}
-                error={problems?.[end]}
-                onChange={(day) => setCustom({ ...custom, [end]: day })}
-              />
-            </Stack>
+            <DateField
+              key={end}
+              label={t(`statement.period.${end}`)}
+              value={custom[end]}
+              error={problems?.[end]}
+              onChange={(day) => setCustom({ ...custom, [end]: day })}
+            />
           ))}
-        </Stack>
+        </Columns>
       )}
     </Stack>
   );

@@ -26,7 +26,7 @@ export function TransactionRow({ transaction, maskable, showBalance }: Transacti
       leading={<IconBadge icon={ICONS[type]} tone={change > 0n ? 'positive' : 'neutral'} />}
       title={orderId ? `${kind} · ${ref}` : kind}
       // An adjustment's reason is free text, which may well name the amount that is hidden.
-      subtitle={orderId || maskable ? formatDateTime(at) : `${formatDateTime(at)} · ${ref}`}
+      subtitle={orderId || maskable ? formatDateTime(at) : `${formatDateTime(at)}\n${ref}`}
       trailing={
         <>
           <Amount value={change} kind="movement" strong maskable={maskable} />

@@ -13,6 +13,7 @@ import {
   QueryView,
   Screen,
   Section,
+  Segments,
   Stack,
   SwitchRow,
   space,
@@ -99,8 +100,7 @@ export function BulkPriceScreen({ route, navigation }: ScreenProps<'BulkPrice'>)
       )}
       <Section>
         <Stack padding="lg" gap="md">
-          <Chips
-            wrap
+          <Segments
             label={t('store.method')}
             options={METHODS.map((value) => ({ value, label: t(`store.${value}`) }))}
             value={method}

@@ -5,17 +5,8 @@ import { useApiQuery } from '../../api/index.ts';
 import { useDiscardGuard } from '../../forms/index.ts';
 import { formatAmount, parseAmount, t } from '../../i18n/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import {
-  AmountField,
-  Button,
-  Chips,
-  ErrorNotice,
-  IconButton,
-  Notice,
-  QueryView,
-  Screen,
-  Section,
-} from '../../ui/index.ts';
+import { Button, ErrorNotice, IconButton, Notice, QueryView, Screen, Segments } from '../../ui/index.ts';
+import { CardFields } from './CardFields.tsx';
 import { startingAmount, useCardForm, useTransferForm } from './forms.ts';
 import { TransferFields } from './TransferFields.tsx';
 
@@ -75,8 +66,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
         {(offered) => (
           <>
             {offered.card !== 'none' && method && (
-              <Chips
-                wrap
+              <Segments
                 label={t('topups.method')}
                 options={METHODS.map((value) => ({ value, label: t(`topups.methods.${value}`) }))}
                 value={method}
@@ -84,9 +74,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
               />
             )}
             {method === 'card' ? (
-              <Section padded note={t('topups.cardHint')}>
-                <AmountField {...card.field('amount')} large label={t('topups.amount')} />
-              </Section>
+              <CardFields form={card} />
             ) : (
               <TransferFields account={offered.transfer} form={transfer} />
             )}
