@@ -18,6 +18,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
+  // Time passes only while a test waits, so no timer changes the screen between two of its steps.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   moduleNameMapper: { '^\\./catalogs\\.ts$': '<rootDir>/test/support/catalogs.ts' },
   transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [

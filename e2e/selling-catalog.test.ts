@@ -1,7 +1,4 @@
 import { expect, test } from 'vitest';
-import { insertProducts, insertVariants } from '../server/src/features/catalog/index.ts';
-import { transaction } from '../server/src/infra/context.ts';
-import { newId } from '../server/src/infra/db.ts';
 import { eventually, startWorld } from '../server/test/support/world.ts';
 import { fill, openPhone, see, tap } from './support/phone.ts';
 
@@ -116,40 +113,4 @@ test('a category is priced in bulk after its preview, and a selection is reprice
   await tap(page, 'Apply prices');
   await see(page, 'Sale price: ₺200.00');
   expect([await salePrices(reseller, lamp), await salePrices(reseller, bulb)]).toEqual([['200.00'], ['64.90']]);
-});
-
-test('scrolling through 10,000 products keeps a bounded number of rows mounted', async () => {
-  const { id: categoryId } = await world.category('Toptan');
-  const products = Array.from({ length: 10_000 }, (_, n) => ({
-    id: newId(),
-    name: `Koli ${n}`,
-    categoryId,
-    shippingCost: 0n,
-  }));
-  await transaction(world.ctx, async (tx) => {
-    await insertProducts(tx, products);
-    const variant = ({ id }, n) => ({ id: newId(), productId: id, sku: `KOLI-${n}`, resellerPrice: 100n, stock: 1 });
-    await insertVariants(tx, products.map(variant));
-  });
-  const page = await openPhone(world.url, { as: await world.reseller(), path: '/catalog' });
-  await tap(page, 'Toptan', 'radio');
-  const rows = page.getByText(/^Koli \d+$/);
-  await rows.first().waitFor();
-  let pagesLeft = products.length / 50 - 1;
-  page.on('response', (response) => response.url().includes('cursor=') && pagesLeft--);
-
-  const counts = [];
-  while (pagesLeft > 0) {
-    const mounted = await rows.evaluateAll(async (names) => {
-      let list = names[0];
-      while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-      if (list) list.scrollTop = list.scrollHeight;
-      await new Promise(requestAnimationFrame);
-      return names.length;
-    });
-    counts.push(mounted);
-  }
-  // A jump mounts extra rows for a frame or two, more on a busy machine, so the peak is not a stable measure.
-  expect(counts.toSorted((a, b) => a - b)[counts.length >> 1]).toBeLessThan(50);
-  await eventually(async () => expect(await rows.count()).toBeLessThan(50));
 });

@@ -8,16 +8,14 @@ import {
   useApiMutation,
   useApiQuery,
   useLiveUpdates,
+  usePagedQuery,
 } from '../src/api/index.ts';
 import { fakeServer, SESSION } from './support/server.ts';
 
 const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-beforeEach(async () => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  await startSession(SESSION);
-});
+beforeEach(() => startSession(SESSION));
 
 afterEach(async () => {
   await cleanup();
@@ -70,6 +68,59 @@ test('a change announced while an older reply is on its way is not lost', async 
   await act(() => server.announce({ type: 'order', id: 'a' }));
   slow.resolve({ status: 'new' });
   await waitFor(() => expect(result.current).toEqual({ status: 'shipped' }));
+});
+
+/** Ten pages of three listings, newest first, all loaded. */
+async function watchListings() {
+  const ids = Array.from({ length: 30 }, (_, index) => 30 - index);
+  const server = fakeServer({
+    'GET /listings': ({ query: { cursor = 99 } }) => {
+      const rest = ids.filter((id) => id < Number(cursor));
+      return { items: rest.slice(0, 3), nextCursor: rest.length > 3 ? String(rest[2]) : null };
+    },
+  });
+  const { result: list } = await renderHook(
+    () => {
+      useLiveUpdates();
+      return usePagedQuery('GET /listings', { topic: 'listing', query: { platform: 'n11' } });
+    },
+    { wrapper },
+  );
+  async function cursorsReadBy(happening) {
+    server.calls.length = 0;
+    await act(async () => happening());
+    await pass(10);
+    return server.calls.map(({ query }) => query.cursor);
+  }
+  async function loadAll() {
+    while (list.current.hasMore) await cursorsReadBy(list.current.loadMore);
+  }
+  await pass(10);
+  await loadAll();
+  return { ids, list, loadAll, cursorsReadBy, announce: (id) => server.announce({ type: 'listing', id }) };
+}
+
+test('a change rereads two pages of a long list, and scrolling away from them skips and repeats no row', async () => {
+  const { ids, list, loadAll, cursorsReadBy, announce } = await watchListings();
+  expect(await cursorsReadBy(() => list.current.scrolledTo(ids.indexOf(15)))).toEqual([]);
+  expect(await cursorsReadBy(() => announce('trendyol'))).toEqual([]);
+
+  ids.splice(ids.indexOf(14), 1);
+  ids.unshift(31);
+  expect(await cursorsReadBy(() => announce('n11'))).toEqual(['16', '12']);
+  await loadAll();
+  expect(list.current.items).toEqual(ids.slice(1));
+
+  expect(await cursorsReadBy(() => list.current.scrolledTo(0))).toEqual([undefined, '29']);
+  await loadAll();
+  expect(list.current.items).toEqual(ids);
+});
+
+test('a hundred changes at once cost two refreshes', async () => {
+  const { list, cursorsReadBy, announce } = await watchListings();
+  list.current.scrolledTo(0);
+  const burst = () => Array(100).fill('n11').forEach(announce);
+  expect(await cursorsReadBy(burst)).toEqual([undefined, '28', undefined, '28']);
 });
 
 test('a submission keeps its idempotency key until it is answered, and the next one gets its own', async () => {

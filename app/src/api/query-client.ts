@@ -5,7 +5,8 @@ import { type Query, QueryClient } from '@tanstack/react-query';
 /** What a query is about. The server announces changes to live topics; the other two change only by our own writes. */
 export type Topic = LiveTopic | 'catalog' | 'account';
 
-export type ApiKey = readonly [topics: readonly Topic[], route: Route, input: { params?: Record<string, string> }];
+type Input = Partial<Record<'params' | 'query', Record<string, unknown>>>;
+type ApiKey = readonly [topics: readonly Topic[], route: Route, input: Input];
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -33,12 +34,15 @@ export const repliesOf = (route: Route) => ({ predicate: (query: Query) => keyOf
  * A reply on its way may predate the change, so it is fetched once more when it lands. Cancelling it instead would
  * leave a screen without any reply for as long as changes keep coming.
  */
+export function refreshQuery(hash: string): void {
+  const query = queryClient.getQueryCache().get(hash);
+  const again = () =>
+    queryClient.invalidateQueries({ predicate: (other) => other === query }, { cancelRefetch: false });
+  void (query?.state.fetchStatus === 'fetching' ? query.promise?.then(again, again) : again());
+}
+
 function refreshWhere(concerns: (key: ApiKey) => boolean): void {
-  for (const query of queryClient.getQueryCache().findAll({ predicate: (query) => concerns(keyOf(query)) })) {
-    const again = () =>
-      queryClient.invalidateQueries({ predicate: (other) => other === query }, { cancelRefetch: false });
-    void (query.state.fetchStatus === 'fetching' ? query.promise?.then(again, again) : again());
-  }
+  for (const query of queryClient.getQueryCache().getAll()) if (concerns(keyOf(query))) refreshQuery(query.queryHash);
 }
 
 export const refreshTopics = (changed: readonly Topic[]): void =>
@@ -47,9 +51,9 @@ export const refreshTopics = (changed: readonly Topic[]): void =>
 export const refreshLiveTopics = (): void =>
   refreshWhere(([topics]) => topics.some((topic) => topic !== 'catalog' && topic !== 'account'));
 
-/** An event about one order leaves the pages of other orders alone. */
+/** An event about one order or platform leaves the pages of the others alone. */
 export const refreshForEvent = ({ type, id }: LiveEvent): void =>
-  refreshWhere(([topics, , { params }]) => {
-    const subject = topics[0] === type ? (params?.id ?? params?.platform) : undefined;
+  refreshWhere(([topics, , { params, query }]) => {
+    const subject = topics[0] === type ? (params?.id ?? params?.platform ?? query?.platform) : undefined;
     return topics.includes(type) && (!id || !subject || subject === id);
   });

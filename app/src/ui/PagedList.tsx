@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedQuery } from '../api/index.ts';
 import { EmptyState, type EmptyStateProps } from './EmptyState.tsx';
+import { LIST_WINDOW } from './list-window.ts';
 import { NoDataYet, Spinner, StaleNotice } from './QueryView.tsx';
 import { RowInset } from './Row.tsx';
 import { Divider } from './Section.tsx';
@@ -20,7 +21,7 @@ interface PagedListProps<Item> {
   footer?: ReactNode;
 }
 
-const SPARE_ROWS = 12;
+const AT_ONCE = { minimumViewTime: 0 };
 
 /** An endless list that keeps a constant number of rows mounted. Put it in `<Screen list>`. */
 export function PagedList<Item>({ query, keyOf, renderItem, empty, header, footer }: PagedListProps<Item>) {
@@ -54,7 +55,10 @@ export function PagedList<Item>({ query, keyOf, renderItem, empty, header, foote
         }
         onEndReached={query.loadMore}
         onEndReachedThreshold={1.5}
-        maxItemsInRecyclePool={SPARE_ROWS}
+        viewabilityConfig={AT_ONCE}
+        onViewableItemsChanged={({ viewableItems: [top] }) => top && query.scrolledTo(top.index ?? 0)}
+        drawDistance={LIST_WINDOW.drawDistance}
+        maxItemsInRecyclePool={LIST_WINDOW.spareRows}
         // New rows arrive at the top, and should be seen rather than pushed out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

@@ -1,5 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Biometrics from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
 import { Alert, AppState } from 'react-native';
@@ -10,16 +9,7 @@ import { navigationRef } from '../../src/navigation/open-target.ts';
 import { savePreferences } from '../../src/state/preferences.ts';
 import { SESSION } from './server.ts';
 
-configure({ asyncUtilTimeout: 20_000 });
-
-// A reply that lands after its test is kept for days, and its timer must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, delayMs) => setTimeout(run, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
-
+const user = userEvent.setup({ advanceTimers: (ms) => pass(ms) });
 const appStateListeners = new Set();
 
 beforeEach(() => {
@@ -48,11 +38,13 @@ export async function startApp({ signedIn = true, ...preferences } = {}) {
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
 export const goTo = (name) => act(() => navigationRef.navigate(name));
 
 export const currentRoute = () => navigationRef.getCurrentRoute();
 
-export const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+export const press = async (name, role = 'button') => user.press(await screen.findByRole(role, { name }));
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 

@@ -28,7 +28,8 @@ export function fakeServer(routes = {}) {
   };
   globalThis.fetch = async (url, { method, headers, body }) => {
     const route = `${method} ${url.replace(/^.*\/api\/v1|\?.*$/g, '')}`;
-    const call = { route, headers, body: typeof body === 'string' ? JSON.parse(body) : body };
+    const query = Object.fromEntries(new URL(url).searchParams);
+    const call = { route, query, headers, body: typeof body === 'string' ? JSON.parse(body) : body };
     server.calls.push(call);
     const reply = (await server.routes[route]?.(call)) ?? refuse('not_found');
     return reply instanceof Response ? reply : Response.json(reply);

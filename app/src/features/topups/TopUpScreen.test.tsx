@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import ImagePicker from 'react-native-image-crop-picker';
-import { goTo, press, startApp, type } from '../../../test/support/phone.tsx';
+import { goTo, pass, press, startApp, type } from '../../../test/support/phone.tsx';
 import { fakeServer } from '../../../test/support/server.ts';
 
 const UPLOAD = 'POST /top-ups/transfers';
@@ -32,6 +32,7 @@ test('a receipt is retried three times, the form outlives the failure, and every
   await press('Choose a photo');
   server.routes[UPLOAD] = () => Promise.reject(new TypeError('Network request failed'));
   await press(/Send notice/);
+  await pass(10_000);
   await screen.findByText("Can't connect, try again");
   expect(server.callsTo(UPLOAD)).toHaveLength(4);
 
