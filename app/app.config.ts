@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import permissionTexts from './src/i18n/ios-permissions.json' with { type: 'json' };
 import languages from './src/i18n/languages.json' with { type: 'json' };
 
 const { APP_ID = 'com.example.reseller', EAS_PROJECT_ID, EAS_BUILD_PROFILE, EXPO_PUBLIC_SERVER_URL } = process.env;
@@ -9,6 +10,13 @@ if (EAS_BUILD_PROFILE && !EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
 
 const AUBERGINE = '#3A1740';
 
+const usageDescriptions = (texts: typeof permissionTexts.en) => ({
+  NSCameraUsageDescription: texts.camera,
+  NSFaceIDUsageDescription: texts.faceId,
+  NSPhotoLibraryUsageDescription: texts.choosePhoto,
+  NSPhotoLibraryAddUsageDescription: texts.savePhotos,
+});
+
 export default {
   name: 'Reseller',
   slug: 'reseller',
@@ -17,10 +25,13 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(permissionTexts).map(([language, texts]) => [language, { ios: usageDescriptions(texts) }]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSCameraUsageDescription: 'The camera photographs the receipt of a bank transfer.' },
+    infoPlist: usageDescriptions(permissionTexts.en),
   },
   android: {
     package: APP_ID,
@@ -49,15 +60,8 @@ export default {
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 112, backgroundColor: AUBERGINE }],
     ['expo-notifications', { icon: './assets/notification.png', color: '#7A2A7F', defaultChannel: 'default' }],
     'expo-secure-store',
-    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks the app.' }],
-    [
-      'expo-media-library',
-      {
-        photosPermission: 'You choose the receipt of a bank transfer from your photos.',
-        savePhotosPermission: 'Product photos are saved so that you can post them.',
-        granularPermissions: [],
-      },
-    ],
+    'expo-local-authentication',
+    ['expo-media-library', { granularPermissions: [] }],
   ],
   extra: { eas: { projectId: EAS_PROJECT_ID } },
 } satisfies ExpoConfig;
