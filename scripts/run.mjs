@@ -45,7 +45,11 @@ const TASKS = {
     const SPECS_FOLDER = resolve(process.env.INIT_CWD ?? '.', folder);
     await run({ env: { ...env, SPECS_FOLDER } }, ['vitest', 'run'], { cwd: 'server/test/check-specs' });
   },
-  'export-native': async () => inApp(await withPackages(provide([])), 'export:native'),
+  async 'export-native'() {
+    // For Linux, the Hermes compiler is published only as an x86-64 program.
+    const lacksCompiler = process.platform === 'linux' && process.arch !== 'x64';
+    await inApp(await withPackages(provide([])), 'export:native', ...(lacksCompiler ? ['--no-bytecode'] : []));
+  },
   bench: async (args) =>
     run(await withClients(provide([POSTGRES, REDIS, CHROMIUM])), ['node', 'bench/main.ts', ...args]),
   soak: async (args) => run(await withPackages(provide([POSTGRES, REDIS])), ['node', 'soak/main.ts', ...args]),
