@@ -28,6 +28,9 @@ export interface Sandbox {
   close(): Promise<void>;
 }
 
+/** A sell-out connects for every shop at once. One that finds no room is tried again only after a second. */
+const MOST_WAITING_CONNECTIONS = 4096;
+
 const answerError: ErrorRequestHandler = (error, _req, res, _next) => {
   res.status(error.status ?? 500).json({ error: { message: error.message } });
 };
@@ -86,7 +89,7 @@ export async function startSandbox(options: SandboxOptions = {}): Promise<Sandbo
   });
   app.use(answerError);
 
-  const server = app.listen(options.port ?? 0, options.host ?? '127.0.0.1');
+  const server = app.listen(options.port ?? 0, options.host ?? '127.0.0.1', MOST_WAITING_CONNECTIONS);
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
