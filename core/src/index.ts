@@ -11,7 +11,6 @@ export * from './money.ts';
 export * from './notices.ts';
 export * from './offer.ts';
 export * from './order-moves.ts';
-export * from './phone.ts';
 export * from './platforms.ts';
 export * from './price-rule.ts';
 export * from './profit.ts';

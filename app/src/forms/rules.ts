@@ -1,5 +1,6 @@
 import './arktype-config.ts';
-import { isDay, LIMITS, type Minor, normalizePhone, toDecimal, today, withLatinDigits } from '@reseller/core';
+import { isDay, LIMITS, type Minor, toDecimal, today, withLatinDigits } from '@reseller/core';
+import { normalizePhone } from '@reseller/core/phone';
 import { type } from 'arktype';
 import { formatAmount, formatCount, formatPercent, parseAmount, t } from '../i18n/index.ts';
 

@@ -1,4 +1,5 @@
-import { ApiError, DECIMAL_PATTERN, type FieldProblem, isDay, normalizePhone, toMinor } from '@reseller/core';
+import { ApiError, DECIMAL_PATTERN, type FieldProblem, isDay, toMinor } from '@reseller/core';
+import { normalizePhone } from '@reseller/core/phone';
 import Joi from 'joi';
 import { UUID_PATTERN } from '../infra/cursor.ts';
 
