@@ -62,7 +62,17 @@ const productDetails = {
   attributes: s.optional(s.dictionary(s.text(300), 100)),
   active: s.optional(s.boolean()),
 };
-const variants = s.list(newVariant, { minItems: 1, maxItems: LIMITS.variantsPerProduct });
+const someVariants = { minItems: 1, maxItems: LIMITS.variantsPerProduct };
+const variants = s.list(newVariant, someVariants);
+const variantPut = s.object({
+  sku: s.text(100),
+  resellerPrice: s.price,
+  /** What can still be sold. Left out, it stays as it is, and a new variant starts at 0. */
+  stock: s.optional(stock),
+  /** The stock that you saw, or null for a sku that you take to be new. */
+  expectedStock: s.optional(s.nullable(stock)),
+  ...variantDetails,
+});
 const category = s.object({ id: s.id, name: s.string, parentId: s.nullable(s.id) });
 
 export const catalogRoutes = {
@@ -106,13 +116,14 @@ export const catalogRoutes = {
     status: 201,
   },
   'PATCH /admin/products/{id}': {
-    summary: 'Edit a product. Variants given are added, or updated by sku; `imageIds` orders and removes pictures',
+    summary:
+      'Edit a product. Variants given are added, or updated by sku; raising the stock of one that sold in the last week needs its `expectedStock`. `imageIds` orders and removes pictures',
     access: 'staff',
     body: s.object({
       name: s.optional(s.text(300)),
       categoryId: s.optional(s.id),
       shippingCost: s.optional(s.charge),
-      variants: s.optional(variants),
+      variants: s.optional(s.list(variantPut, someVariants)),
       imageIds: s.optional(s.list(s.id, { maxItems: LIMITS.imagesPerProduct })),
       ...productDetails,
     }),

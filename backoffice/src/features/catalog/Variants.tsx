@@ -1,27 +1,10 @@
 import { Checkbox, Group } from '@mantine/core';
-import { fold } from '@reseller/core';
 import { useState } from 'react';
 import { api, isRefusal } from '../../api/index.ts';
 import { FigureInput, Form, useWriteForm } from '../../forms/index.ts';
-import {
-  common,
-  formatAmount,
-  formatCount,
-  formatOptions,
-  parseAmount,
-  problemWords,
-  WordedError,
-} from '../../i18n/index.ts';
+import { common, formatAmount, formatCount, formatOptions, parseAmount, WordedError } from '../../i18n/index.ts';
 import { type Column, DataTable, DialogButton, IN_ROW, Sheet, TwoLines } from '../../ui/index.ts';
-import {
-  NEW_VARIANT,
-  type Product,
-  readNewVariants,
-  readVariant,
-  typedVariant,
-  type Variant,
-  VariantFields,
-} from './fields.tsx';
+import { type Product, readNewVariants, readVariant, typedVariant, type Variant, VariantFields } from './fields.tsx';
 import { SaleState } from './ProductTable.tsx';
 import { t } from './words.ts';
 
@@ -76,13 +59,10 @@ function AddForm({ product }: { product: Product }) {
   const options = Object.fromEntries(Object.keys(first?.options ?? {}).map((name) => [name, '']));
   const form = useWriteForm({
     initialValues: { variants: [typedVariant({ resellerPrice: first?.resellerPrice, options })] },
-    toBody(read, values) {
-      const variants = readNewVariants(read, values.variants);
-      // The server would take a known sku as an edit, and overwrite its stock.
-      const isKnown = variants.some((added) => product.variants.some(({ sku }) => fold(sku) === fold(added.sku)));
-      if (isKnown) read.refuse(`${NEW_VARIANT}sku`, problemWords('taken'));
-      return { variants };
-    },
+    // Without the null, the server would take a known sku as an edit.
+    toBody: (read, { variants }) => ({
+      variants: readNewVariants(read, variants).map((variant) => ({ ...variant, expectedStock: null })),
+    }),
     send: (body) => api('PATCH /admin/products/{id}', { params: { id: product.id }, body }),
     done: common('saved'),
   });

@@ -125,7 +125,7 @@ export const typedVariant = (variant: Partial<Variant>) => ({
 });
 
 /** Where a new variant sits in a form, as in the request. */
-export const NEW_VARIANT = 'variants.0.';
+const NEW_VARIANT = 'variants.0.';
 
 export const readVariant = (read: Reader, options: Pairs, prefix = '') => ({
   resellerPrice: read.amount(`${prefix}resellerPrice`),

@@ -3,19 +3,19 @@ import { ApiError, invalidField, LIMITS, notFound, toMinor } from '@reseller/cor
 import type { BodyOf } from '@reseller/core/api';
 import { type Context, type Tx, transaction } from '../../infra/context.ts';
 import { newId, violatedUnique } from '../../infra/db.ts';
-import { countStock, lockStock } from '../inventory/index.ts';
 import { requireCategory } from './categories.ts';
 import { codeKey, variantsByCode } from './codes.ts';
 import { safeDescription } from './descriptions.ts';
 import { storePicture } from './images.ts';
 import { getProduct } from './product.ts';
+import { recount, refuseUndoingSales } from './recount.ts';
 import { insertProducts, lockProducts, updateProducts } from './save-products.ts';
 import { insertVariants, updateVariants } from './save-variants.ts';
 import type { Viewer } from './viewer.ts';
 
 type ProductEdit = BodyOf<'PATCH /admin/products/{id}'>;
 type VariantEdit = BodyOf<'PATCH /admin/variants/{id}'>;
-type VariantInput = BodyOf<'POST /admin/products'>['variants'][number];
+type VariantInput = NonNullable<ProductEdit['variants']>[number];
 
 const amountIfGiven = (decimal: string | undefined) => (decimal === undefined ? undefined : toMinor(decimal));
 
@@ -25,7 +25,13 @@ const productFields = ({ variants: _, description, shippingCost, ...fields }: Pr
   shippingCost: amountIfGiven(shippingCost),
 });
 
-const variantFields = ({ barcode, options, active, resellerPrice, customerPrice }: VariantEdit) => ({
+const variantFields = ({
+  barcode,
+  options,
+  active,
+  resellerPrice,
+  customerPrice,
+}: Omit<VariantEdit, 'expectedStock'>) => ({
   barcode,
   options,
   active,
@@ -57,16 +63,18 @@ async function matchBySku(tx: Tx, productId: string, inputs: VariantInput[]) {
   return inputs.map((input, index) => {
     const [sku, barcode] = [codeKey(input.sku), codeKey(input.barcode ?? '')];
     const [known, barcodeOwner] = [bySku.get(sku), byBarcode.get(barcode)];
-    if (skuKeys.indexOf(sku) < index || (known && known.productId !== productId)) throw taken(`variants.${index}.sku`);
+    const isAnothers = known && (known.productId !== productId || input.expectedStock === null);
+    if (skuKeys.indexOf(sku) < index || isAnothers) throw taken(`variants.${index}.sku`);
     if ((barcode && barcodeKeys.indexOf(barcode) < index) || (barcodeOwner && barcodeOwner.id !== known?.id))
       throw taken(`variants.${index}.barcode`);
-    const { stock, resellerPrice } = input;
+    const { stock, expectedStock, resellerPrice } = input;
     return {
       ...variantFields(input),
       id: known?.id,
       productId,
       sku: input.sku,
       stock,
+      expectedStock,
       resellerPrice: toMinor(resellerPrice),
     };
   });
@@ -75,18 +83,11 @@ async function matchBySku(tx: Tx, productId: string, inputs: VariantInput[]) {
 async function putVariants(tx: Tx, productId: string, inputs: VariantInput[]): Promise<void> {
   const variants = await matchBySku(tx, productId, inputs);
   const known = variants.flatMap(({ id, ...variant }) => (id ? [{ id, ...variant }] : []));
-  if (known.length > 0) {
-    await updateVariants(tx, known);
-    await countStock(
-      tx,
-      'sellable',
-      known.map(({ id, stock }) => ({ variantId: id, qty: stock })),
-    );
-  }
-  await insertVariants(
-    tx,
-    variants.filter(({ id }) => !id),
-  );
+  const added = variants.flatMap(({ id, stock = 0, ...variant }) => (id ? [] : [{ ...variant, stock }]));
+  await updateVariants(tx, known);
+  await refuseUndoingSales(tx, known);
+  await recount(tx, known);
+  await insertVariants(tx, added);
 }
 
 export function createProduct(ctx: Context, staff: Viewer, input: BodyOf<'POST /admin/products'>) {
@@ -129,17 +130,13 @@ export async function addPicture(ctx: Context, staff: Viewer, id: string, upload
 
 export function editVariant(ctx: Context, staff: Viewer, id: string, edit: VariantEdit) {
   return transaction(ctx, async (tx) => {
-    const stock = (await lockStock(tx, [id])).get(id);
-    if (stock === undefined) throw notFound('variant');
-    if (edit.expectedStock !== undefined && edit.expectedStock !== stock)
-      throw new ApiError('stock_changed', `The stock is now ${stock}, not ${edit.expectedStock}`);
     await updateVariants(tx, [{ ...variantFields(edit), id }]);
-    if (edit.stock !== undefined) await countStock(tx, 'sellable', [{ variantId: id, qty: edit.stock }]);
+    await recount(tx, [{ ...edit, id }]);
     const { productId } = await tx.db
       .selectFrom('variants')
       .select('productId')
       .where('id', '=', id)
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(() => notFound('variant'));
     const variant = (await getProduct(tx, staff, productId)).variants.find((variant) => variant.id === id);
     if (!variant) throw notFound('variant');
     return variant;
