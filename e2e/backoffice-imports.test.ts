@@ -41,6 +41,24 @@ test('a file of unknown shape is mapped once, and the next one is previewed the 
   expect([(await productOf('FENER-1')).resellerPrice, (await productOf('MATARA-1')).stock]).toEqual(['412.50', 3]);
 });
 
+test('staff are asked which price is meant, and see the pictures that could not be fetched', async () => {
+  await serve('yazi.png', 'no picture');
+  const page = await signInAsStaff(world, '/imports');
+  const addresses = 'https://supplier.example/yazi.png https://supplier.example/yok.png';
+  await uploadCatalog(page, 'mart.csv', ['sku,name,Fiyat,Toptan Fiyat,image', `VAZO-1,Cam Vazo,150,100,${addresses}`]);
+  await page.getByRole('alert').getByText('The file also has “Toptan Fiyat”').waitFor();
+  await applyImport(page);
+  await page.row('yazi.png').getByText('Given up').waitFor();
+  await page.row('yok.png').getByRole('link', { name: 'Cam Vazo' }).click();
+
+  await page.push('Add a variant');
+  await page.field('SKU').fill('vazo-1');
+  await page.field('Stock').fill('9');
+  await page.push('Save');
+  await page.getByRole('dialog').locator('[aria-invalid=true]').waitFor();
+  expect((await productOf('VAZO-1')).stock).toBe(0);
+});
+
 test('a feed is scheduled, and a run that would zero most of it waits on Today until staff apply it', async () => {
   const rows = Array.from({ length: 10 }, (_, index) => `HAVLU-${index},Havlu ${index},90.00,20`);
   const serveFirst = (count) => serve('havlu.csv', ['sku,name,price,stock', ...rows.slice(0, count)].join('\n'));

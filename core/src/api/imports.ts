@@ -43,7 +43,7 @@ const IMPORT_REASONS = [
 ] as const;
 
 const mapping = s.object({
-  /** Columns by `IMPORT_FIELDS` name. `images`, `options` and `category` take several; the others use the first that is filled. */
+  /** Columns by `IMPORT_FIELDS` name. `images` and `options` take several; the others use the first that is filled. */
   fields: s.dictionary(s.list(s.text(300), { maxItems: 40 }), IMPORT_FIELDS.length),
   /** Left out, it is settled by the file's own numbers; where they cannot settle it, `1.250` is skipped as ambiguous. */
   decimalMark: s.optional(s.oneOf(['.', ','])),
@@ -59,6 +59,15 @@ const mapping = s.object({
 
 /** `reason` is worded by the client; `detail` is English, and names the column, the value and the fix. */
 const problem = s.object({ line: s.count, sku: s.string, reason: s.oneOf(IMPORT_REASONS), detail: s.string });
+
+/** `detail` is English. */
+const pictureFailure = s.object({
+  productId: s.id,
+  name: s.string,
+  url: s.string,
+  detail: s.string,
+  willRetry: s.boolean(),
+});
 
 const summary = {
   id: s.id,
@@ -93,8 +102,18 @@ const preview = s.object({
   mappingFrom: s.oneOf(['recognised', 'saved', 'suggested']),
   mapping,
   columns: s.list(s.object({ name: s.string, samples: s.list(s.string) })),
+  /** Columns that look like prices, and that a `suggested` mapping passed over. */
+  otherPrices: s.list(s.string),
   /** The first hundred. */
   problems: s.list(problem),
+  /** Once applied: the present state of the pictures that this run's source gave, in this run or another. */
+  pictures: s.object({
+    /** These count products. One with a picture that will be tried again is in both. */
+    waiting: s.count,
+    failed: s.count,
+    /** The first hundred. */
+    failures: s.list(pictureFailure),
+  }),
 });
 
 const outcome = s.oneOf(['added', 'changed', 'zeroed', 'skipped']);

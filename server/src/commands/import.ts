@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { ApiError, fold, LIMITS } from '@reseller/core';
+import { ApiError, LIMITS } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
 import { applyImport, decide, previewOf, readImport, receiveFile } from '../features/imports/index.ts';
 import type { Context } from '../infra/context.ts';
@@ -10,14 +10,9 @@ const PROGRESS_EVERY_MS = 1000;
 
 type Options = Partial<Record<'preview' | 'full' | 'json' | 'acceptGuess', true>>;
 
-/** Which of a file's several prices resellers pay is for the operator to say. */
-function priceDoubtOf({ mappingFrom, mapping, columns }: ReplyOf<'GET /admin/imports/{id}'>): string | undefined {
-  const mapped = Object.values(mapping.fields).flat();
-  const others = columns
-    .map(({ name }) => name)
-    .filter((name) => /price|fiyat/.test(fold(name)) && !mapped.includes(name));
-  if (mappingFrom !== 'suggested' || others.length === 0) return undefined;
-  return `The file has several prices. The guess is ${mapping.fields.resellerPrice?.join(', ') || 'none'}, not ${others.join(', ')}. Nothing was changed. Choose in the back office, or add --accept-guess.`;
+function priceDoubtOf({ mapping, otherPrices }: ReplyOf<'GET /admin/imports/{id}'>): string | undefined {
+  if (otherPrices.length === 0) return undefined;
+  return `The file has several prices. The guess is ${mapping.fields.price?.join(', ') || 'none'}, not ${otherPrices.join(', ')}. Nothing was changed. Choose in the back office, or add --accept-guess.`;
 }
 
 function showProgress(ctx: Context, id: string): Disposable {
@@ -43,8 +38,8 @@ export async function importCatalog(file: string, options: Options) {
   const { ctx } = installation;
   const id = await receiveFile(ctx, handle.createReadStream(), basename(file), options.full ?? false);
   using _progress = showProgress(ctx, id);
-  await previewOf(ctx, id, Number.POSITIVE_INFINITY);
-  const doubt = !options.preview && !options.acceptGuess && priceDoubtOf(await readImport(ctx, id));
+  const preview = await previewOf(ctx, id, Number.POSITIVE_INFINITY);
+  const doubt = !options.preview && !options.acceptGuess && priceDoubtOf(preview);
   await decide(ctx, id, options.preview || doubt ? 'discarded' : 'applying');
   if (doubt) throw new ApiError('unreadable_file', doubt);
   await applyImport(ctx, id);

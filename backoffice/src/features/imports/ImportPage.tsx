@@ -5,12 +5,13 @@ import { Confirm } from '../../forms/index.ts';
 import { common, formatCount, formatMoment, formatPercent } from '../../i18n/index.ts';
 import { DialogButton, Figures, RecordPage, Sheet, useAction } from '../../ui/index.ts';
 import { FieldsForm } from './FieldsForm.tsx';
+import { Pictures } from './Pictures.tsx';
 import { Rows } from './Rows.tsx';
 import { awaitsStaff, hasCounts, isWorking, type Preview, RunStatus } from './status.tsx';
 import { fieldName } from './terms.ts';
 import { t } from './words.ts';
 
-const PROGRESS_REFRESH_MS = 1000;
+const REFRESH_MS = { progress: 1000, pictures: 5000 };
 
 const SHAPE_NAMES: Record<Preview['shape'], string> = {
   shopify: 'Shopify',
@@ -62,7 +63,17 @@ function Notice(run: Preview) {
       </Alert>
     );
   }
-  return guessed && <Alert color="info">{guessed}</Alert>;
+  return guessed && run.otherPrices.length === 0 && <Alert color="info">{guessed}</Alert>;
+}
+
+function PriceDoubt(run: Preview) {
+  if (!awaitsStaff(run) || run.otherPrices.length === 0) return null;
+  const [chosen, others] = [run.mapping.fields.price?.join(', '), run.otherPrices.join(', ')];
+  return (
+    <Alert color="warning" title={t('severalPrices')}>
+      {chosen && t('priceFrom', { columns: chosen })} {t('otherPrices', { columns: others })}
+    </Alert>
+  );
 }
 
 function Contents(run: Preview) {
@@ -98,8 +109,10 @@ export default function ImportPage() {
     { params },
     {
       ...FOR_EDITING,
-      refetchInterval: ({ state }) =>
-        apply.isPending || (state.data && isWorking(state.data)) ? PROGRESS_REFRESH_MS : false,
+      refetchInterval({ state: { data: run } }) {
+        if (apply.isPending || (run && isWorking(run))) return REFRESH_MS.progress;
+        return run?.pictures.waiting ? REFRESH_MS.pictures : false;
+      },
     },
   );
   const actionsFor = (run: Preview) =>
@@ -121,9 +134,11 @@ export default function ImportPage() {
       {(run) => (
         <>
           <Notice {...run} />
+          <PriceDoubt {...run} />
           {hasCounts(run) && (
             <>
               <Contents {...run} />
+              <Pictures {...run.pictures} />
               <Rows run={run} />
             </>
           )}

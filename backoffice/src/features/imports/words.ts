@@ -65,6 +65,18 @@ export const t = defineWords({
   line: ['Line', 'Satır'],
   changes: ['Changes', 'Değişiklikler'],
 
+  picturesWaiting: [
+    'Products whose pictures are still to come: {{products}}',
+    'Görselleri beklenen ürünler: {{products}}',
+  ],
+  picturesFailed: ['Products with a missing picture: {{products}}', 'Görseli eksik ürünler: {{products}}'],
+  picturesFailedHint: [
+    'These addresses from this source gave no picture. Ask the supplier for new ones, or add pictures on the product’s page.',
+    'Bu kaynağın şu adreslerinden görsel alınamadı. Tedarikçiden yeni adres isteyin veya ürün sayfasından görsel ekleyin.',
+  ],
+  willRetry: ['Will be tried again', 'Yeniden denenecek'],
+  gaveUp: ['Given up', 'Vazgeçildi'],
+
   recognised: ['Recognised as a {{shape}} export.', '{{shape}} dosyası olarak tanındı.'],
   saved: ['Read with the fields that you chose.', 'Seçtiğiniz alanlarla okundu.'],
   suggested: [
@@ -72,10 +84,15 @@ export const t = defineWords({
     'Alanlar başlıklardan tahmin edildi. Uygulamadan önce “Alanları seç” ile kontrol edin.',
   ],
   priceFrom: ['Prices are read from “{{columns}}”.', 'Fiyatlar “{{columns}}” sütunundan okunuyor.'],
+  severalPrices: ['Which price do resellers pay?', 'Bayiler hangi fiyatı ödeyecek?'],
+  otherPrices: [
+    'The file also has “{{columns}}”. Check the choice under “Choose fields” before you apply.',
+    'Dosyada ayrıca “{{columns}}” var. Uygulamadan önce seçimi “Alanları seç” ile kontrol edin.',
+  ],
   chooseFields: ['Choose fields', 'Alanları seç'],
   fieldsHint: [
-    'Pictures, options and category use all their columns. The others use the first that is filled.',
-    'Görseller, seçenekler ve kategori tüm sütunlarını kullanır. Diğerleri dolu olan ilk sütunu alır.',
+    'Pictures and options use all their columns. The others use the first that is filled.',
+    'Görseller ve seçenekler tüm sütunlarını kullanır. Diğerleri dolu olan ilk sütunu alır.',
   ],
   field: ['Field', 'Alan'],
   column: ['Column in the file', 'Dosyadaki sütun'],

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { type Context, type Job, rowOf, rowsOf, type Tx, transaction } from '../../infra/context.ts';
 import { applyImport } from './apply.ts';
 import { compare, unusualShare } from './compare.ts';
-import { download } from './download.ts';
+import { causeOf, download } from './download.ts';
 import { type Layout, survey } from './layout.ts';
 import { openFile } from './records.ts';
 import { stage } from './stage.ts';
@@ -33,7 +33,7 @@ async function fetchFeed(ctx: Context, id: string, feedId: string, stopping?: Ab
     await saveFile(ctx, id, await download(ctx, url, FEED_LIMITS), stopping);
   } catch (error) {
     stopping?.throwIfAborted();
-    throw unreadable(`The feed could not be fetched: ${error instanceof Error ? error.message : error}`);
+    throw unreadable(`The feed could not be fetched: ${causeOf(error)}`);
   }
 }
 

@@ -36,7 +36,8 @@ interface Row {
   sku: string;
   /** On one row of each product. In `fields` the description is only a digest. */
   product: { fields: StagedProduct | null; description: string | null; images: string[] | null } | null;
-  variant: StagedVariant;
+  /** A new variant of a known product names it. */
+  variant: StagedVariant & { productId?: string };
   changes: { field: string }[];
 }
 
@@ -47,6 +48,8 @@ interface Group {
 }
 
 const minorOf = (text: string | undefined) => (text === undefined ? undefined : BigInt(text));
+
+const isOfNewProduct = ({ outcome, variant }: Row) => ['added', 'skipped'].includes(outcome) && !variant.productId;
 
 function productFields({ fields, description }: NonNullable<Row['product']>): Omit<ProductChange, 'id'> {
   const { name, brand, vatPct, desi, weightKg, shippingCost } = fields ?? {};
@@ -76,7 +79,7 @@ export async function readBatch(ctx: Context, run: Run, number: number, category
   for (const group of Map.groupBy(rows, ({ productKey }) => productKey).values()) {
     const product = group.find((row) => row.product)?.product;
     let created: NewProduct | undefined;
-    if (product?.fields && group.every(({ outcome }) => outcome === 'added' || outcome === 'skipped')) {
+    if (product?.fields && group.every(isOfNewProduct)) {
       const { name, category } = product.fields;
       const path = category.length > 0 ? category : UNCATEGORISED;
       const categoryId = categoryIds.get(path.join('>')) ?? (await categoryAt(ctx, path));
@@ -114,7 +117,7 @@ async function write(tx: Tx, run: Run, groups: Group[]): Promise<void> {
 
   for (const { rows, created } of groups) {
     const owners = rows.map(({ sku }) => bySku.get(codeKey(sku)));
-    const knownId = owners.find(Boolean)?.productId;
+    const knownId = owners.find(Boolean)?.productId ?? rows[0]?.variant.productId;
     const productId = knownId ?? created?.id;
     const refusedBefore = refused.length;
     for (const [place, row] of rows.entries()) {
@@ -146,7 +149,7 @@ async function write(tx: Tx, run: Run, groups: Group[]): Promise<void> {
   await insertVariants(tx, added);
   if (counts.length > 0) await countStock(tx, 'shelf', counts);
   await noteSupplier(tx, run.source, supplied);
-  await noteSaid(tx, [...said.values()]);
+  await noteSaid(tx, run.source, [...said.values()]);
   // Last, because it locks the import, which the batches beside this one share.
   for (const row of refused) await skipForTakenBarcode(tx, run.id, row);
 }

@@ -29,13 +29,15 @@ async function judgeRows(tx: Tx): Promise<void> {
       from staged where variant is not null or reason is not null
     ), matched as (
       select r.*, v.id as variant_id, v.product_id, owner.id as barcode_owner,
-        named.product_key is not null or count(v.id) over (partition by r.product_key) > 0 as has_product
+        named.product_key is not null as is_named,
+        -- A new variant joins the product of a known one beside it, even if that one's row is skipped.
+        min(v.product_id::text) filter (where nth_sku = 1) over (partition by r.product_key)::uuid as siblings_product_id
       from ranked r
       left join variants v on code_key(v.sku) = r.sku_key
       left join variants owner on code_key(owner.barcode) = r.barcode_key
       left join (select distinct product_key from staged where product is not null) named using (product_key)
     )
-    select position, line, product_key, sku, variant, variant_id, product_id,
+    select position, line, product_key, sku, variant, variant_id, coalesce(product_id, siblings_product_id) as product_id,
       coalesce(reason, problem[1]) as reason, coalesce(detail, problem[2]) as detail
     from matched, lateral (select case
       when nth_sku > 1 then array['duplicate_sku', 'An earlier row has this sku.']
@@ -45,7 +47,7 @@ async function judgeRows(tx: Tx): Promise<void> {
       when nth_variant > ${LIMITS.variantsPerProduct} then array['too_many_variants', 'The product has too many variants.']
       when variant_id is null and not variant ? 'price'
         then array['missing_price', 'This new item has no price. Fill it, or choose the price column.']
-      when not has_product then array['missing_name', 'No readable row names this new product.']
+      when not is_named and siblings_product_id is null then array['missing_name', 'No readable row names this new product.']
     end as problem) verdict`.execute(tx.db);
   await sql`analyze judged (position, product_key, variant_id, product_id, reason)`.execute(tx.db);
 }
@@ -58,9 +60,8 @@ async function gatherProducts(tx: Tx): Promise<void> {
   await sql`
     create temporary table heads on commit drop as
     with leads as (
-      select distinct on (product_key) product_key, position, product_id,
-        bool_or(variant_id is null) over (partition by product_key) as grows
-      from judged where reason is null order by product_key, product_id is null, position
+      select distinct on (product_key) product_key, position, product_id from judged where reason is null
+      order by product_key, variant_id is null, position
     ), pictures as (
       select product_key, (array_agg(url order by position, place))[:${sql.lit(LIMITS.imagesPerProduct)}] as images
       from (
@@ -68,7 +69,7 @@ async function gatherProducts(tx: Tx): Promise<void> {
         from staged, unnest(images) with ordinality as listed (url, place) order by product_key, 2, position, place) once
       group by product_key
     )
-    select product_key, leads.position, product_id, product, described_at, images, grows,
+    select product_key, leads.position, product_id, product, described_at, images,
       product_id is null or count(*) over (partition by product_id) = 1 as is_whole,
       (row_number() over (order by leads.position) - 1) / ${PRODUCTS_IN_BATCH} + 1 as batch
     from leads
@@ -111,8 +112,8 @@ const PRODUCT_CHANGES = [
 ];
 
 /**
- * An unchanged row is kept only if applying has a use for it: to note who supplied it or what was said, or to lead a
- * new variant to its product. So a file that changes little writes little.
+ * An unchanged row is kept only if applying has a use for it: to note who supplied it, or what was said of its
+ * product. So a file that changes little writes little.
  */
 async function recordRows(tx: Tx, id: string, source: string): Promise<void> {
   await sql`delete from import_rows where import_id = ${id}`.execute(tx.db);
@@ -127,7 +128,8 @@ async function recordRows(tx: Tx, id: string, source: string): Promise<void> {
       coalesce(${said('name')}, p.name, ''),
       case when ${speaksForProduct} then
         json_build_object('fields', h.product, 'images', h.images, 'description', ${DESCRIPTION}) end,
-      j.variant, coalesce(to_jsonb(changes), '[]'), j.reason, j.detail
+      case when v.id is null and p.id is not null then j.variant || jsonb_build_object('productId', p.id) else j.variant end,
+      coalesce(to_jsonb(changes), '[]'), j.reason, j.detail
     from judged j
     left join heads h using (product_key)
     left join variants v on v.id = j.variant_id
@@ -135,10 +137,10 @@ async function recordRows(tx: Tx, id: string, source: string): Promise<void> {
     left join supplied_products s on s.product_id = j.product_id
     left join supplied_variants supplied on supplied.variant_id = j.variant_id
     cross join lateral (
-      select case when v.id is not null and j.reason is null then ${sql.join(VARIANT_CHANGES, sql` || `)}
+      select case when p.id is not null and j.reason is null then case when v.id is not null then ${sql.join(VARIANT_CHANGES, sql` || `)} end
         || case when ${speaksForProduct} then ${sql.join(PRODUCT_CHANGES, sql` || `)} end end as changes offset 0) compared
     where changes is not null or j.reason is not null or supplied.source is distinct from ${source}
-      or h.position = j.position and (h.grows or ${sql.join(['name', 'brand', 'description'].map(isNews), sql` or `)})
+      or ${speaksForProduct} and (${sql.join(['name', 'brand', 'description'].map(isNews), sql` or `)})
   `.execute(tx.db);
 }
 

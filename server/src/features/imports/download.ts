@@ -11,6 +11,10 @@ export class RefusedDownload extends Error {
   }
 }
 
+/** A connection that failed on each of a host's addresses has a code and no message. */
+export const causeOf = (error: unknown): string =>
+  error instanceof Error ? error.message || String((error as NodeJS.ErrnoException).code) : String(error);
+
 /** Suppliers' files often sit behind a redirect. Each step passes the address guard again. */
 export async function download(
   ctx: Context,

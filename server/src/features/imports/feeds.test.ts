@@ -80,8 +80,18 @@ test('pictures are fetched once, and one that fails is tried again later, but no
   for (const name of ['late', 'never']) await serve(`${name}.png?status=503`, '');
   const addresses = ['a', 'text', 'late', 'never'].map((name) => `${HOST}/${name}.png`);
   const file = `sku;name;price;images\nP1;Abajur;5;${addresses.join(', ')}`;
-  expect(await importFile(file)).toMatchObject({ images: 4 });
+  const run = await importFile(file);
+  expect(run.images).toBe(4);
   await eventually(async () => expect((await find('abajur')).images).toHaveLength(1));
+  expect((await settled(run)).pictures).toMatchObject({
+    waiting: 1,
+    failed: 1,
+    failures: [
+      { name: 'Abajur', url: addresses[1], willRetry: false },
+      { url: addresses[2], detail: expect.stringContaining('503'), willRetry: true },
+      { url: addresses[3], willRetry: true },
+    ],
+  });
 
   await serve('late.png', await picture('blue'));
   for (let tries = 2; tries <= 5; tries++) {
@@ -89,9 +99,10 @@ test('pictures are fetched once, and one that fails is tried again later, but no
     await eventually(async () => expect(await fetchesOf('never.png')).toBe(tries));
   }
   expect((await find('abajur')).images).toHaveLength(2);
-  expect(await importFile(file)).toMatchObject({ unchanged: 1 });
-  const due = () => world.ctx.pool.query('select from supplied_products where pictures_due_at is not null');
-  await eventually(async () => expect((await due()).rowCount).toBe(0));
+  const again = await importFile(file);
+  expect(again.unchanged).toBe(1);
+  const failures = [addresses[1], addresses[3]].map((url) => ({ url, willRetry: false }));
+  await eventually(async () => expect((await settled(again)).pictures).toMatchObject({ waiting: 0, failures }));
   expect(await Promise.all(['a.png', 'text.png', 'late.png'].map(fetchesOf))).toEqual([1, 1, 2]);
 }, 120_000);
 

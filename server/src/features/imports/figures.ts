@@ -1,34 +1,16 @@
 import { CURRENCY, divideRounded, fold, LIMITS, parseTypedAmount, toMinor } from '@reseller/core';
-import type { ItemOf } from '@reseller/core/api';
+import { type Cell, type Fields, quoted, type Reason, Skip } from './fields.ts';
 import { headingOf } from './headings.ts';
 import type { Layout, Mapping } from './layout.ts';
 
-export type Reason = NonNullable<ItemOf<'GET /admin/imports/{id}/rows'>['reason']>;
-
-/** The filled cell that a field is read from. */
-export interface Cell {
-  column: string;
-  text: string;
-  decimalMark: Mapping['decimalMark'];
-}
-
-/** A row's problem. It is no Error, because a file may hold a million and needs the stack of none. */
-export class Skip {
-  readonly reason: Reason;
-  readonly detail: string;
-  constructor(reason: Reason, detail: string) {
-    this.reason = reason;
-    this.detail = detail;
-  }
-}
-
-export const quoted = ({ column, text }: Cell) => `"${text.slice(0, 40).toWellFormed()}" in ${column}`;
-
 const HIGHEST_AMOUNT = 100_000_000_00n;
+/** Nearly every figure of a file. It reads one way only, and is under the highest amount. */
+const PLAIN_FIGURE = /^\d{1,8}([.,]\d\d?)?$/;
 const GROUP_MARKS = { '.': ',', ',': '.', none: '' };
 
 /** Longer fractions, as in `143.220` or `45,0000`, are rounded. */
 export function hundredths(cell: Cell, reason: Reason = 'invalid_number', text = cell.text): bigint {
+  if (PLAIN_FIGURE.test(text)) return toMinor(text.replace(',', '.'));
   if (/^\d([.,]\d{1,15})?E[+-]0?\d$/i.test(text)) {
     return hundredths(cell, reason, Number(text.replace(',', '.')).toFixed(6));
   }
@@ -68,7 +50,7 @@ export function weightKgOf(cell: Cell | undefined): number | undefined {
 export function stockOf(cell: Cell | undefined, { inStockCount }: Mapping): number | undefined {
   if (!cell) return undefined;
   if (cell.column === 'In stock?') return cell.text === '1' ? inStockCount : 0;
-  if (/^\d{1,6}$/.test(cell.text)) return Number(cell.text);
+  if (/^\d+$/.test(cell.text) && Number(cell.text) <= LIMITS.stock) return Number(cell.text);
   const words = fold(cell.text).replace(/[ _]/g, '');
   if (/^(instock|(stokta)?var)$/.test(words)) return inStockCount;
   if (/^(outofstock|preorder|backorder|(stokta)?yok|tukendi|[-−]\d[\d.,]*)$/.test(words)) return 0;
@@ -101,21 +83,24 @@ export function amountReader({ mapping, columns }: Layout) {
         return [column, { isNet, mark: MARK_IN_HEADING.exec(column)?.[0] }];
       }),
   );
+  const rates = new Map(
+    Object.entries({ ...mapping.rates, [CURRENCY]: '1' }).map(([code, rate]) => [code, toMinor(rate)]),
+  );
 
-  return (cell: Cell, first: (columns: string[]) => string, vat: Cell | undefined): bigint => {
+  return (cell: Cell, row: Fields): bigint => {
     const heading = headings.get(cell.column);
-    const marks = [MARK_IN_VALUE.exec(cell.text)?.[0], heading?.mark, first(currencies).slice(0, 20)];
-    const codes = marks.flatMap((mark) => (mark ? (SIGNS[mark.toUpperCase()] ?? mark.toUpperCase()) : []));
-    const currency = codes[0] ?? CURRENCY;
-    const given = hundredths(cell, 'invalid_price', cell.text.replace(MARK_IN_VALUE, '').trim());
-    const rate = currency === CURRENCY ? '1' : new Map(Object.entries(mapping.rates ?? {})).get(currency);
+    const ownMark = MARK_IN_VALUE.exec(cell.text)?.[0];
+    const mark = (ownMark ?? heading?.mark ?? row.first(currencies).slice(0, 20)).toUpperCase();
+    const currency = SIGNS[mark] ?? (mark || CURRENCY);
+    const given = hundredths(cell, 'invalid_price', ownMark ? cell.text.replace(MARK_IN_VALUE, '').trim() : cell.text);
+    const rate = rates.get(currency);
     if (!rate) throw new Skip('other_currency', `${quoted(cell)} is in ${currency.toWellFormed()}. Give its rate.`);
-    const flag = first(vatFlags);
+    const flag = row.first(vatFlags);
     const isNet = flag ? !/^(true|1|evet|e|yes|dahil)$/.test(fold(flag)) : heading?.isNet;
     if (isNet && !mapping.vat) throw new Skip('vat_excluded', `${quoted(cell)} is without VAT. Say whether to add it.`);
-    const vatPct = mapping.vat === 'add' && isNet !== false ? vatPctOf(vat) : 0;
+    const vatPct = mapping.vat === 'add' && isNet !== false ? vatPctOf(row.cell('vatPct')) : 0;
     if (vatPct === undefined) throw new Skip('vat_excluded', 'The row has no VAT rate to add. Choose its column.');
-    const amount = divideRounded(given * toMinor(rate) * BigInt(100 + vatPct), 10_000n);
+    const amount = divideRounded(given * rate * BigInt(100 + vatPct), 10_000n);
     if (amount <= HIGHEST_AMOUNT) return amount;
     throw new Skip('invalid_price', `${quoted(cell)} comes to more than 100 million.`);
   };

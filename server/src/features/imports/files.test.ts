@@ -57,6 +57,17 @@ test.each([
   expect((await preview(file)).error).toMatchObject({ code: 'unreadable_file', message: expect.stringMatching(cause) });
 });
 
+test('a bare & and the names that HTML has for letters read as clean XML does, wherever the file is cut in pieces', async () => {
+  const feed = (padding, name) => `<p><!--${' '.repeat(padding)}--><product><name>${name}</name>
+    <sku>A</sku><price>5</price><link to="?a=1&copy=2"/></product></p>`;
+  const name = 'A&B &amp; <![CDATA[&amp; C&D]]>&#246;&ouml; E&F; &';
+  const nameAt = feed(0, name).indexOf(name);
+  for (const cut of [2, 6, 11, 15, 19, 29, 30, 34, 40, 46, 50]) {
+    const run = await preview(feed(65_536 - nameAt - cut, name));
+    expect(await rows(run, 'added')).toMatchObject([{ name: 'A&B & &amp; C&Döö E&F; &' }]);
+  }
+});
+
 test('no external entity is read', async () => {
   const path = join(world.ctx.config.dataDir, 'note.txt');
   await Promise.all([writeFile(path, 'private'), serve('note.txt', 'private')]);

@@ -99,3 +99,51 @@ test('a barcode taken after the preview costs only its row', async () => {
   expect(result).toMatchObject({ status: 'done', added: 1, skipped: 1 });
   expect(reasons(result)).toEqual(['barcode_taken']);
 });
+
+test("a Google Merchant feed gives each item its own price, not its shipping's", async () => {
+  const item = (id, size, price, availability) => `<item><g:id>${id}</g:id><g:item_group_id>YLK</g:item_group_id>
+    <title>Yün Yelek</title><link>https://supplier.example/?a=1&b=2</link><g:size>${size}</g:size>
+    <g:shipping><g:country>TR</g:country><g:price>49.90 TRY</g:price></g:shipping><g:price>${price}</g:price>
+    <g:sale_price>1.00 TRY</g:sale_price><g:availability>${availability}</g:availability><g:brand>Örgü & Co</g:brand>
+    <g:google_product_category>212</g:google_product_category><g:product_type>Giyim &gt; Yelek</g:product_type>
+    <g:shipping_weight>450 g</g:shipping_weight><g:image_link>https://supplier.example/y.jpg</g:image_link></item>`;
+  const run = await preview(`<rss xmlns:g="http://base.google.com/ns/1.0" version="2.0"><channel><title>Mağaza</title>
+    ${item('Y-S', 'S', '15.00 TRY', 'in stock')}${item('Y-M', 'M', '1,250.50 TRY', 'out_of_stock')}
+    ${item('Y-L', 'L', '15.00 USD', 'in_stock')}${item('Y-XL', 'XL', '', 'preorder')}</channel></rss>`);
+  expect([run.shape, reasons(run)]).toEqual(['google', ['other_currency', 'missing_price']]);
+  await apply(await remap(run, { inStockCount: 7 }));
+  expect(await find('yelek')).toMatchObject({
+    name: 'Yün Yelek',
+    brand: 'Örgü & Co',
+    weightKg: 0.45,
+    variants: [
+      { sku: 'Y-S', resellerPrice: '15.00', stock: 7, options: { size: 'S' } },
+      { sku: 'Y-M', resellerPrice: '1250.50', stock: 0 },
+    ],
+  });
+});
+
+test('a guessed price is questioned while the file has others, until staff choose', async () => {
+  const run = await preview('sku,name,Fiyat,Toptan Fiyat\nG1,Güğüm,150,100');
+  expect(run.otherPrices).toEqual(['Toptan Fiyat']);
+  expect((await remap(run, {})).otherPrices).toEqual([]);
+});
+
+test('a new variant joins a product whose other rows are unchanged or skipped', async () => {
+  const file = 'product code,sku,name,price,size\nPJ,PJ-S,Pijama,5,S\nPJ,PJ-M,Pijama,5,M';
+  await importFile(file);
+  expect(await importFile(`${file}\nPJ,PJ-L,Pijama,5,L`)).toMatchObject({ added: 1, unchanged: 2, variants: 3 });
+  const renamed = 'product code,sku,name,price,size\nPJ,PJ-S,Pijama Takımı,sorunuz,S\nPJ,PJ-XL,Pijama Takımı,5,XL';
+  expect(await importFile(renamed)).toMatchObject({ added: 1, skipped: 1 });
+  expect(await find('pijama')).toMatchObject({ name: 'Pijama Takımı', variants: { length: 4 } });
+});
+
+test('two imports of one large file at once add each item once, in the order of the file', async () => {
+  const lines = Array.from({ length: 3200 }, (_, n) => `W${String(n).padStart(4, '0')},Cetvel,5,Raf > Göz ${n % 7}`);
+  const file = ['sku,name,price,category', ...lines].join('\n');
+  await Promise.all([await preview(file), await preview(file)].map(apply));
+  const { rows: stored } = await world.ctx.pool.query(
+    "select sku from products p left join variants on product_id = p.id where name = 'Cetvel' order by p.id",
+  );
+  expect(stored.map(({ sku }) => sku)).toEqual(lines.map((line) => line.slice(0, 5)));
+}, 120_000);

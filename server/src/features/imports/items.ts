@@ -1,17 +1,7 @@
-import { fold, LIMITS } from '@reseller/core';
+import { LIMITS } from '@reseller/core';
 import { codeKey } from '../catalog/index.ts';
-import {
-  amountReader,
-  type Cell,
-  figureOf,
-  hundredths,
-  quoted,
-  type Reason,
-  Skip,
-  stockOf,
-  vatPctOf,
-  weightKgOf,
-} from './figures.ts';
+import { Fields, quoted, type Reason, Skip } from './fields.ts';
+import { amountReader, figureOf, hundredths, stockOf, vatPctOf, weightKgOf } from './figures.ts';
 import { headingOf } from './headings.ts';
 import type { Layout } from './layout.ts';
 import type { FileRecord } from './text.ts';
@@ -55,6 +45,17 @@ const cut = (text: string, most: number) => (text.length > most ? text.slice(0, 
 /** Without what people add to keep a spreadsheet from reading it as a number: '007 and ="007". */
 const codeOf = (text: string) => text.replace(/^="(.*)"$|^'(.*)$/, '$1$2').replace(/[\u200b-\u200f\ufeff]/g, '');
 
+const addressesIn = (text: string) =>
+  text
+    .split(/[\s,;|](?=https?:)/i, 100)
+    .map((part) =>
+      part
+        .trim()
+        .replace(/[,;|]$/, '')
+        .trim(),
+    )
+    .filter((address) => /^https?:\/\//i.test(address) && Buffer.byteLength(address) <= MOST_ADDRESS_LENGTH);
+
 /** Shopify's "Option1 Value" is named by "Option1 Name", and Ticimax's `Deger` by `Tanim`. */
 const nameColumnOf = (column: string) =>
   column
@@ -81,23 +82,17 @@ export function itemReader(layout: Layout): (record: FileRecord) => Item {
   }
 
   function imagesOf({ cells }: FileRecord): string[] | undefined {
-    const addresses = (mapping.fields.images ?? [])
-      .flatMap((column) => cells.get(column) ?? [])
-      .flatMap((text) => text.split(/[\s,;|](?=https?:)/i))
-      .map((text) =>
-        text
-          .trim()
-          .replace(/[,;|] ?$/, '')
-          .trim(),
-      )
-      .filter((address) => /^https?:\/\//i.test(address) && Buffer.byteLength(address) <= MOST_ADDRESS_LENGTH);
+    const addresses: string[] = [];
+    for (const column of mapping.fields.images ?? []) {
+      for (const text of cells.get(column) ?? []) if (text) addresses.push(...addressesIn(text));
+    }
     return addresses.length > 0 ? addresses.slice(0, LIMITS.imagesPerProduct) : undefined;
   }
 
   function categoryOf(text: string): string[] {
     const [path = ''] = shape === 'woocommerce' ? text.split(', ') : [text];
     const levels = path.split(shape === 'ticimax' ? '/' : '>').map((level) => cut(level.trim(), 100));
-    return levels.filter((level) => fold(level)).slice(0, 8);
+    return levels.filter((level) => /\P{M}/u.test(level)).slice(0, 8);
   }
 
   /** Shopify names a product's options on its first row only. */
@@ -108,47 +103,38 @@ export function itemReader(layout: Layout): (record: FileRecord) => Item {
       if (!cells.get(named)?.[0]) cells.set(named, optionNames.cells.get(named) ?? []);
   }
 
-  return (record) => {
-    const { cells, numbers, uneven } = record;
-    const first = (names: string[] = []) => cells.get(names.find((name) => cells.get(name)?.[0]) ?? '\0')?.[0] ?? '';
-    const text = (field: string) => first(mapping.fields[field]);
-    function cell(field: string): Cell | undefined {
-      const column = mapping.fields[field]?.find((name) => cells.get(name)?.[0]);
-      if (!column) return undefined;
-      return { column, text: first([column]), decimalMark: numbers?.has(column) ? '.' : mapping.decimalMark };
-    }
-    function within(field: string, most: number): string | undefined {
-      if (text(field).length > most) throw new Skip('too_long', `The ${field} is longer than ${most} characters.`);
-      return text(field) || undefined;
-    }
-    function amount(field: string): string | undefined {
-      const given = cell(field);
-      const value = given && amountOf(given, first, cell('vatPct'));
-      if (given && field === 'price' && !value) throw new Skip('invalid_price', `${quoted(given)} must be above 0.`);
-      return value ? String(value) : undefined;
-    }
-    function productOf(name: string): StagedProduct {
-      const shipping = cell('shippingCost');
-      return {
-        name: name.replace(/\s+/g, ' ').normalize(),
-        category: categoryOf(text('category')),
-        description: within('description', 100_000),
-        brand: within('brand', 100),
-        vatPct: vatPctOf(cell('vatPct')),
-        desi: figureOf(cell('desi'), 1000) || undefined,
-        weightKg: weightKgOf(cell('weightKg')),
-        shippingCost:
-          shipping && String(/[$€£]/.test(shipping.text) ? (amount('shippingCost') ?? 0) : hundredths(shipping)),
-      };
-    }
+  function amount(row: Fields, field: string): string | undefined {
+    const given = row.cell(field);
+    const value = given && amountOf(given, row);
+    if (given && field === 'price' && !value) throw new Skip('invalid_price', `${quoted(given)} must be above 0.`);
+    return value ? String(value) : undefined;
+  }
 
-    if (shape === 'shopify') inheritOptionNames(record, text('productCode'));
+  function productOf(row: Fields, name: string): StagedProduct {
+    const shipping = row.cell('shippingCost');
+    return {
+      name: name.replace(/\s{2,}|[^\S ]/g, ' ').normalize(),
+      category: categoryOf(row.text('category')),
+      description: row.within('description', 100_000),
+      brand: row.within('brand', 100),
+      vatPct: vatPctOf(row.cell('vatPct')),
+      desi: figureOf(row.cell('desi'), 1000) || undefined,
+      weightKg: weightKgOf(row.cell('weightKg')),
+      shippingCost:
+        shipping && String(/[$€£]/.test(shipping.text) ? (amount(row, 'shippingCost') ?? 0) : hundredths(shipping)),
+    };
+  }
+
+  return (record) => {
+    const { cells, uneven } = record;
+    const row = new Fields(record, mapping);
+    if (shape === 'shopify') inheritOptionNames(record, row.text('productCode'));
     const options = optionsOf(record);
-    const ownCode = shape === 'shopify' ? [text('productCode'), ...Object.values(options ?? {})].join('-') : '';
-    const sku = cut(codeOf(text('sku')) || ownCode, 101);
-    const type = shape === 'woocommerce' ? first(typeColumns) : '';
+    const ownCode = shape === 'shopify' ? [row.text('productCode'), ...Object.values(options ?? {})].join('-') : '';
+    const sku = cut(codeOf(row.text('sku')) || ownCode, 101);
+    const type = shape === 'woocommerce' ? row.first(typeColumns) : '';
     const productKey = cut(
-      text('productCode') || sku || (type && `id:${first(idColumns)}`) || `line ${record.line}`,
+      row.text('productCode') || sku || (type && `id:${row.first(idColumns)}`) || `line ${record.line}`,
       300,
     );
     const item: Item = { productKey: codeKey(productKey), sku };
@@ -157,19 +143,19 @@ export function itemReader(layout: Layout): (record: FileRecord) => Item {
       if (/virtual|downloadable|grouped|external/.test(type))
         throw new Skip('not_shippable', `It is "${cut(type, 40)}".`);
       item.images = imagesOf(record);
-      const name = within('name', 300);
-      if (name && type !== 'variation') item.product = productOf(name);
-      if (type === 'variable' || (shape === 'shopify' && !text('price') && !text('sku'))) return item;
+      const name = row.within('name', 300);
+      if (name && type !== 'variation') item.product = productOf(row, name);
+      if (type === 'variable' || (shape === 'shopify' && !row.text('price') && !row.text('sku'))) return item;
       if (!sku) throw new Skip('missing_sku', 'The row has no sku. Fill it, or choose the sku column.');
       if (sku.length > 100) throw new Skip('too_long', 'The sku is longer than 100 characters.');
-      const barcode = codeOf(within('barcode', 40) ?? '') || undefined;
+      const barcode = codeOf(row.within('barcode', 40) ?? '') || undefined;
       const mangled = [sku, barcode].find((code) => code && MANGLED_CODE.test(code));
       if (mangled)
         throw new Skip('mangled_code', `A spreadsheet turned the code into "${mangled}". Format it as text.`);
       // The count comes first, so that a file's units include those of rows whose price is refused.
-      item.variant = { stock: stockOf(cell('stock'), mapping), options, barcode };
-      item.variant.price = amount('price');
-      item.variant.customerPrice = amount('customerPrice');
+      item.variant = { stock: stockOf(row.cell('stock'), mapping), options, barcode };
+      item.variant.price = amount(row, 'price');
+      item.variant.customerPrice = amount(row, 'customerPrice');
       return item;
     } catch (error) {
       if (!(error instanceof Skip)) throw error;

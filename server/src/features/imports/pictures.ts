@@ -4,7 +4,7 @@ import { errors } from 'undici';
 import { ForbiddenAddressError } from '../../infra/address-guard.ts';
 import { type Context, type Job, rowsOf, transaction } from '../../infra/context.ts';
 import { storePicture, updateProducts } from '../catalog/index.ts';
-import { download, RefusedDownload } from './download.ts';
+import { causeOf, download, RefusedDownload } from './download.ts';
 
 const PRODUCTS_AT_ONCE = 4;
 const PICTURE_LIMITS = { timeoutMs: 20_000, maxReplyBytes: LIMITS.imageBytes };
@@ -23,42 +23,50 @@ const isHopeless = (error: unknown) =>
   error instanceof errors.ResponseExceededMaxSizeError ||
   (error instanceof RefusedDownload && error.status === 410);
 
-/** Answers the picture's id, null when the address will never give one, and undefined when it may later. */
-async function fetchPicture(ctx: Context, address: string): Promise<string | null | undefined> {
+type Fetched = { imageId: string } | { url: string; detail: string; mayPass: boolean };
+
+async function fetchPicture(ctx: Context, url: string): Promise<Fetched> {
   const [met] = await rowsOf(
     ctx,
-    sql<{ imageId: string | null }>`select image_id from fetched_pictures where url = ${address}`,
+    sql<{ imageId: string | null; detail: string }>`
+    select image_id, coalesce(failure, 'It holds no usable picture') as detail from fetched_pictures where url = ${url}`,
   );
-  if (met) return met.imageId;
-  if (!URL.canParse(address)) return null;
+  if (met) return met.imageId ? { imageId: met.imageId } : { url, detail: met.detail, mayPass: false };
   // Many feeds still write http for hosts that serve both, and only https leaves this server.
-  const url = new URL(address.replace(/^http:/i, 'https:'));
-  let imageId: string | null = null;
+  const secure = URL.parse(url.replace(/^http:/i, 'https:'));
+  if (!secure) return { url, detail: 'It is not a whole address', mayPass: false };
+  const remember = (imageId: string | null, failure: string | null) =>
+    sql`insert into fetched_pictures values (${url}, ${imageId}, ${failure}) on conflict do nothing`.execute(ctx.db);
   try {
-    const body = await download(ctx, url, PICTURE_LIMITS);
-    imageId = await storePicture(ctx, Buffer.from(await body.arrayBuffer()));
+    const body = await download(ctx, secure, PICTURE_LIMITS);
+    const imageId = await storePicture(ctx, Buffer.from(await body.arrayBuffer()));
+    await remember(imageId, null);
+    return { imageId };
   } catch (error) {
-    ctx.log.warn({ host: url.host, path: url.pathname, why: String(error) }, "could not fetch a product's picture");
-    if (!isHopeless(error)) return undefined;
+    const detail = causeOf(error).slice(0, 300).toWellFormed();
+    if (isHopeless(error)) await remember(null, detail);
+    return { url, detail, mayPass: !isHopeless(error) };
   }
-  await sql`insert into fetched_pictures values (${address}, ${imageId}) on conflict do nothing`.execute(ctx.db);
-  return imageId;
 }
 
 async function fetchProductPictures(ctx: Context, due: Due, stopping: AbortSignal): Promise<void> {
-  const results: (string | null | undefined)[] = [];
-  for (const address of due.imageUrls) {
+  const results: Fetched[] = [];
+  for (const url of due.imageUrls) {
     if (stopping.aborted) return;
-    results.push(await fetchPicture(ctx, address));
+    results.push(await fetchPicture(ctx, url));
   }
-  const imageIds = [...new Set(results.flatMap((id) => id ?? []))];
-  const isOver = !results.includes(undefined) || due.pictureAttempts >= RETRIES.most;
+  const imageIds = [...new Set(results.flatMap((result) => ('imageId' in result ? result.imageId : [])))];
+  const failures = results
+    .filter((result) => 'url' in result)
+    .map(({ url, detail, mayPass }) => ({ url, detail, willRetry: mayPass && due.pictureAttempts < RETRIES.most }));
+  const isOver = !failures.some(({ willRetry }) => willRetry);
   await transaction(ctx, async (tx) => {
     // The product is locked first, as an import does.
     await sql`select from products where id = ${due.productId} for no key update`.execute(tx.db);
     const [isCurrent] = await rowsOf(
       tx,
-      sql`update supplied_products set pictures_due_at = ${isOver ? sql`null` : sql`pictures_due_at`}
+      sql`update supplied_products set pictures_due_at = ${isOver ? sql`null` : sql`pictures_due_at`},
+        picture_failures = ${failures.length > 0 ? JSON.stringify(failures) : null}
       where product_id = ${due.productId} and image_urls = ${due.imageUrls} returning product_id`,
     );
     if (isCurrent && imageIds.length > 0) await updateProducts(tx, [{ id: due.productId, imageIds }]);

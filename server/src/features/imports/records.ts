@@ -3,13 +3,13 @@ import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { csvRows } from './csv.ts';
 import { tableRecords } from './table.ts';
-import { counted, decoded, encodingOf, type FileRecord, type OnRead, unreadable } from './text.ts';
+import { charactersIn, counted, decoded, encodingOf, type FileRecord, type OnRead, unreadable } from './text.ts';
 import { xlsxRows } from './xlsx.ts';
 import { xmlRecords } from './xml.ts';
 
 const HEAD_BYTES = 65_536;
 const SIGNATURES = { zip: '504b0304', oldExcel: 'd0cf11e0' };
-const SAMPLE = { records: 2000, characters: 8_000_000 };
+const SAMPLE = { records: 2000, characters: 4_000_000 };
 
 /** A file that is being read, once, from start to end. */
 export interface OpenFile extends AsyncDisposable {
@@ -43,7 +43,7 @@ export async function openFile(path: string, onRead: OnRead): Promise<OpenFile> 
     if (done) break;
     for (const record of records) {
       first.push(record);
-      for (const [name, values] of record.cells) characters += name.length + (values[0]?.length ?? 0);
+      characters += charactersIn(record);
     }
   }
   async function* pieces() {

@@ -4,7 +4,7 @@ import type { Tx } from '../../infra/context.ts';
 import { itemReader } from './items.ts';
 import { decimalMarkOf, type Layout } from './layout.ts';
 import type { OpenFile } from './records.ts';
-import { type FileRecord, unreadable } from './text.ts';
+import { charactersIn, type FileRecord, unreadable } from './text.ts';
 
 const BATCH = { rows: 1000, characters: 500_000 };
 const MOST_ROWS = 2_000_000;
@@ -33,10 +33,10 @@ export async function stage(
       barcode_key text collate "C" generated always as (code_key(variant ->> 'barcode')) stored
     ) on commit drop;
     alter table staged alter description set storage external`.execute(tx.db);
-  const insert = (rows: string[]) =>
-    sql`insert into staged select * from json_to_recordset(${`[${rows.join()}]`}) as r (${COLUMNS})`.execute(tx.db);
+  const insert = (rows: object[]) =>
+    sql`insert into staged select * from json_to_recordset(${JSON.stringify(rows)}) as r (${COLUMNS})`.execute(tx.db);
 
-  const batch: string[] = [];
+  const batch: object[] = [];
   let [characters, position] = [0, 0];
   let [last, previous]: [FileRecord?, string?] = [];
   // The database stores one batch while the next is parsed.
@@ -44,15 +44,18 @@ export async function stage(
   for await (const records of file.pieces) {
     for (const record of records) {
       if (++position > MOST_ROWS) throw unreadable(`The file has more than ${MOST_ROWS} rows. Split it.`);
-      const item = read(record);
+      const { productKey, sku, product: described, images, variant, reason, detail, mentions } = read(record);
       // An XML product's values come again with each of its variants.
-      const described = item.productKey === previous ? undefined : item.product;
-      if (described) previous = item.productKey;
-      const description = described?.description;
-      const product = described && { ...described, description: digest(description) };
-      const row = JSON.stringify({ position, line: record.line, description, ...item, product });
+      const product = productKey === previous ? undefined : described;
+      const description = product?.description;
+      if (product) {
+        previous = productKey;
+        product.description = digest(description);
+      }
+      const { line } = record;
+      const row = { position, line, productKey, sku, product, description, images, variant, reason, detail, mentions };
       last = record;
-      characters += row.length;
+      characters += charactersIn(record);
       if (batch.push(row) < BATCH.rows && characters < BATCH.characters) continue;
       await Promise.all([storing, onBatch()]);
       [storing, characters] = [insert(batch.splice(0)), 0];

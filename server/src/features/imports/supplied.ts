@@ -21,15 +21,22 @@ export async function noteSupplier(tx: Tx, source: string, variantIds: string[])
 }
 
 /** Remembers what the file said, and queues the pictures of each product whose addresses are new. */
-export async function noteSaid(tx: Tx, products: Said[]): Promise<void> {
+export async function noteSaid(tx: Tx, source: string, products: Said[]): Promise<void> {
   const hasNewPictures = sql`excluded.image_urls not in ('{}', s.image_urls)`;
+  const pictureColumns = [
+    'image_urls',
+    'pictures_source',
+    'pictures_due_at',
+    'picture_attempts',
+    'picture_failures',
+  ].map((name) => sql.id(name));
+  const startOver = pictureColumns.map(
+    (column) => sql`${column} = case when ${hasNewPictures} then excluded.${column} else s.${column} end`,
+  );
   await sql`
-    insert into supplied_products as s (product_id, digests, image_urls, pictures_due_at)
-    select id, digests, urls, case when urls <> '{}' then ${tx.now()}::timestamptz end
+    insert into supplied_products as s (product_id, digests, image_urls, pictures_source, pictures_due_at)
+    select id, digests, urls, ${source}, case when urls <> '{}' then ${tx.now()}::timestamptz end
     from json_to_recordset(${JSON.stringify(products)}) as said (id uuid, digests jsonb, urls text[])
-    on conflict (product_id) do update set digests = s.digests || excluded.digests,
-      image_urls = case when ${hasNewPictures} then excluded.image_urls else s.image_urls end,
-      pictures_due_at = case when ${hasNewPictures} then excluded.pictures_due_at else s.pictures_due_at end,
-      picture_attempts = case when ${hasNewPictures} then 0 else s.picture_attempts end
+    on conflict (product_id) do update set digests = s.digests || excluded.digests, ${sql.join(startOver)}
     where ${hasNewPictures} or not s.digests @> excluded.digests`.execute(tx.db);
 }

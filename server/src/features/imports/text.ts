@@ -19,6 +19,12 @@ export const MOST_COLUMNS = 1000;
 /** By preference, because plain ASCII is a likelier match for Turkish than for UTF-8, yet may go on as UTF-8. */
 const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1254', 'ISO-8859-9'];
 
+export function charactersIn({ cells }: FileRecord): number {
+  let characters = 0;
+  for (const values of cells.values()) for (const value of values) characters += value.length + 1;
+  return characters;
+}
+
 export const unreadable = (why: string) => new ApiError('unreadable_file', why);
 
 export function encodingOf(head: Buffer): string {
