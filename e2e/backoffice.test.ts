@@ -164,6 +164,29 @@ test('a product is created and edited, and a stock that moved meanwhile is not o
   );
 });
 
+test('what is typed during a save goes with the next one, and an emptied VAT rate is refused, not ignored', async () => {
+  const { id } = await world.product();
+  const page = await signInAsStaff(world, `/products/${id}`);
+  const held = Promise.withResolvers();
+  await page.route('**/api/v1/admin/products/*', (route) => held.resolve(route), { times: 1 });
+  await page.field('Brand').fill('Poyraz');
+  await page.push('Save');
+  const save = await held.promise;
+  await page.field('Shipping cost').fill('44');
+  await save.continue();
+  await page.see('Saved');
+
+  await page.field('VAT').fill('');
+  await page.push('Save');
+  await page.field('VAT').and(page.locator('[aria-invalid=true]')).waitFor();
+  await page.field('VAT').fill('10');
+  await page.push('Save');
+  const saved = { brand: 'Poyraz', shippingCost: '44.00', vatPct: 10 };
+  await eventually(async () =>
+    expect(await world.staff.api('GET /products/{id}', { params: { id } })).toMatchObject(saved),
+  );
+});
+
 test('mapping a category, its required attributes and a brand lets a reseller publish', async () => {
   const shop = await openShop(world);
   const { id: categoryId } = await world.category('Mutfak Aletleri');

@@ -9,11 +9,14 @@ const call = createApiClient('', () => currentSession()?.token);
 export const isRefusal = (error: unknown, code: ErrorCode): error is ApiError =>
   error instanceof ApiError && error.code === code;
 
-export const api: ApiClient = (route, ...input) =>
-  call(route, ...input).catch((error: unknown) => {
-    if (SIGNED_OUT.some((code) => isRefusal(error, code))) setSession(null);
+export const api: ApiClient = (route, ...input) => {
+  const token = currentSession()?.token;
+  return call(route, ...input).catch((error: unknown) => {
+    // A late refusal of an earlier session must not end the next one.
+    if (token === currentSession()?.token && SIGNED_OUT.some((code) => isRefusal(error, code))) setSession(null);
     throw error;
   });
+};
 
 export const queryClient: QueryClient = new QueryClient({
   // A refusal too usually means that the page is behind. Only what is on screen is read again.

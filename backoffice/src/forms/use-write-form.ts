@@ -41,9 +41,10 @@ export function useWriteForm<Values extends Record<string, unknown>, Body, Reply
   const inputAt = (path: string) => element.current?.querySelector<HTMLElement>(`[data-path="${CSS.escape(path)}"]`);
 
   const write = useMutation({
-    mutationFn: spec.send,
-    onSuccess(reply) {
-      form.resetDirty();
+    mutationFn: ({ body }: { body: Body; typed: Values }) => spec.send(body),
+    onSuccess(reply, { typed }) {
+      // What was typed while the save was on its way is still unsaved.
+      form.resetDirty(typed);
       if (spec.done) announce(typeof spec.done === 'string' ? spec.done : spec.done(reply));
       closeDialog?.();
       spec.onSaved?.(reply);
@@ -58,14 +59,20 @@ export function useWriteForm<Values extends Record<string, unknown>, Body, Reply
     if (write.isPending) return;
     write.reset();
     const read = createReader((path) => String(form.getInputProps(path).value ?? ''));
-    const body = spec.toBody(read, form.getValues());
+    const typed = form.getValues();
+    const body = spec.toBody(read, typed);
     showErrors(Object.entries(read.problems));
-    if (Object.keys(read.problems).length === 0) write.mutate(body);
+    if (Object.keys(read.problems).length === 0) write.mutate({ body, typed });
   }
 
   /** The edited part of a body, so that a save does not undo what a colleague or an import changed meanwhile. */
-  const changedOf = <Whole extends object>(body: Whole) =>
-    Object.fromEntries(Object.entries(body).filter(([name]) => form.isDirty(name))) as Partial<Whole>;
+  function changedOf<Whole extends object>(body: Whole): Partial<Whole> {
+    const changed = Object.entries(body).filter(([name]) => form.isDirty(name));
+    // Left out of the request, an emptied field would keep its old value and seem saved.
+    const [emptied] = changed.find(([, value]) => value === undefined) ?? [];
+    if (emptied) throw new WordedError(problemWords('required'), emptied);
+    return Object.fromEntries(changed) as Partial<Whole>;
+  }
 
   const refusedFields = fieldErrorsOf(write.error);
   const isShownByFields = refusedFields.length > 0 && refusedFields.every(([path]) => inputAt(path));
