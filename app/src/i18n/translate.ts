@@ -9,12 +9,10 @@ const i18n = createInstance();
 export const t: typeof i18n.t = i18n.t.bind(i18n);
 
 export async function loadWords(): Promise<void> {
-  const own = await loadCatalog(language);
-  const lng = own ? language : 'en';
   await i18n.init({
-    lng,
+    lng: language,
     fallbackLng: false,
-    resources: { [lng]: { translation: own ?? (await loadCatalog('en')) ?? {} } },
+    resources: { [language]: { translation: await loadCatalog(language) } },
     // React shows text as text, and members' own words must not be read as nested keys.
     interpolation: { escapeValue: false, skipOnVariables: true },
   });

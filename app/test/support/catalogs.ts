@@ -1,10 +1,9 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
 
 /** Reads the same files as `src/i18n/catalogs.ts`, whose `require.context` only Metro has. */
 export async function loadCatalog(language) {
   const folder = join(__dirname, '../../src/i18n/locales', language);
-  if (!existsSync(folder)) return null;
   require(`@formatjs/intl-pluralrules/locale-data/${language}.js`);
   const files = readdirSync(folder).filter((file) => file.endsWith('.json'));
   return {
