@@ -162,6 +162,9 @@ function retryAfterMs({ headers }: Reply): number | undefined {
   return seconds > 0 ? Math.min(seconds * 1000, LONGEST_RETRY_AFTER_MS) : undefined;
 }
 
+/** Spelled out, since V8 then skips through a large reply ten times faster than for a counted repeat. */
+const LONG_INTEGER = new RegExp('\\d'.repeat(16));
+
 function keepLongIntegers(_key: string, value: unknown, context?: { source?: string }): unknown {
   return Number.isInteger(value) && !Number.isSafeInteger(value) ? context?.source : value;
 }
@@ -169,7 +172,7 @@ function keepLongIntegers(_key: string, value: unknown, context?: { source?: str
 function parseJson(text: string): unknown {
   try {
     // A reviver makes parsing many times slower, and most replies need none.
-    return /\d{16}/.test(text) ? JSON.parse(text, keepLongIntegers) : JSON.parse(text);
+    return LONG_INTEGER.test(text) ? JSON.parse(text, keepLongIntegers) : JSON.parse(text);
   } catch {
     return undefined;
   }
