@@ -36,9 +36,9 @@ function bookCalls(ctx: Context, calls: Call[]): Promise<Map<Call, number>> {
       if (at - now <= LONGEST_WAIT_MS) booked.set(name, bookings);
       waits.set(call, at - now);
     }
-    await sql`
+    tx.send(sql`
       insert into quota_bookings (name, bookings) select * from jsonb_each(${JSON.stringify(Object.fromEntries(booked))})
-      on conflict (name) do update set bookings = excluded.bookings`.execute(tx.db);
+      on conflict (name) do update set bookings = excluded.bookings`);
     return waits;
   });
 }

@@ -68,11 +68,11 @@ export function settle(ctx: Context, reports: Report[]): Promise<void> {
       else ended.push(id);
     }
 
-    await sql`
+    tx.send(sql`
       with ended as (delete from listing_batches where ${withIds(ended)})
       update listing_batches b set ticket = open.ticket, check_at = "checkAt"
       from json_to_recordset(${JSON.stringify(open)}) as open (id uuid, ticket jsonb, "checkAt" timestamptz)
-      where b.id = open.id`.execute(tx.db);
+      where b.id = open.id`);
     const checks = open.map(({ integrationId, checkAt }) => ({ integrationId, write: checkAt }));
     await changeListings(tx, locked, ({ id }) => changes.get(id), checks);
   });

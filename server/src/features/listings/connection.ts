@@ -12,9 +12,9 @@ import { changeListings, lockListings, tellListingsChanged } from './rows.ts';
  * The platform changed its own count of these variants, as after a sale or a cancellation. Their stock is sent again,
  * but only once it has been worked out anew. It takes no lock, so it is safe inside an order's transaction.
  */
-export async function markOffersUnknown(tx: Tx, integrationId: string, variantIds: string[]): Promise<void> {
+export function markOffersUnknown(tx: Tx, integrationId: string, variantIds: string[]): void {
   const which = sql`integration_id = ${integrationId} and variant_id = any(${variantIds}::uuid[])`;
-  await recomputeSoon(tx, which, { isUrgent: true, forgetsStock: true });
+  recomputeSoon(tx, which, { isUrgent: true, forgetsStock: true });
 }
 
 /** Ends every backoff of these connections and starts whatever work they have. */
@@ -24,9 +24,7 @@ export function wakeConnections(ctx: Context, integrationIds: string[]): Promise
     const waiting = await lockListings(tx, sql`${ours} and (write_due_at > now() or zero_due_at > now())`);
     const turns = integrationIds.map((integrationId) => ({ integrationId, write: AT_ONCE, read: AT_ONCE }));
     await changeListings(tx, waiting, () => ({ retryAt: AT_ONCE, zeroRetryAt: AT_ONCE }), turns);
-    await sql`update listing_turns set resting_until = 'epoch', failures = 0 where ${ours}`.execute(tx.db);
-    tx.publish('listingWorkDue', 'write');
-    tx.publish('listingWorkDue', 'read');
+    tx.send(sql`update listing_turns set resting_until = 'epoch', failures = 0 where ${ours}`);
   });
 }
 

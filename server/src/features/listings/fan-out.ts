@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { type Context, rowOf, type Tx, transaction } from '../../infra/context.ts';
 import { getSettings } from '../settings/index.ts';
-import { sortChanges, takeBacklog, takeRescans } from './backlog.ts';
+import { countSellingOut, sortChanges, takeBacklog, takeRescans } from './backlog.ts';
 import { wakeJob } from './connection.ts';
 import type { Look } from './loop.ts';
 import { gatherNotices, type PriceNotice } from './notices.ts';
@@ -41,16 +41,14 @@ async function recompute(tx: Tx, ids: string[], unknownStock: Set<string>): Prom
       ...(unknownStock.has(listing.id) && { sentStock: null, revision: listing.revision + 1 }),
     };
   });
-  await gatherNotices(tx, notices);
+  gatherNotices(tx, notices);
 }
 
-async function step(tx: Tx): Promise<void> {
-  await lockOffers(tx, 'all');
-  await sortChanges(tx, (await getSettings(tx)).stockBuffer);
+async function step(tx: Tx, stockBuffer: number): Promise<void> {
+  lockOffers(tx, 'all');
+  sortChanges(tx, stockBuffer);
   const stale = await takeBacklog(tx);
-  const urgent = new Set(stale.filter(({ isUrgent }) => isUrgent).map(({ integrationId }) => integrationId));
-  makeWay(urgent.size);
-  const rescanned = urgent.size > 0 ? undefined : await takeRescans(tx);
+  const rescanned = stale.some(({ isUrgent }) => isUrgent) ? undefined : await takeRescans(tx);
   // New keys or terms may be what a connection's writes were waiting for.
   if (rescanned?.finished.length) tx.enqueue(wakeJob, rescanned.finished);
   const ids = new Set([...stale.map(({ id }) => id), ...(rescanned?.ids ?? [])]);
@@ -65,6 +63,14 @@ const HAS_WORK = sql<{ hasWork: boolean }>`
 export const startFanOut =
   (ctx: Context): Look =>
   async ({ stopping }) => {
-    while (!stopping.aborted && (await rowOf(ctx, HAS_WORK)).hasWork) await transaction(ctx, step);
+    while (!stopping.aborted) {
+      const [{ hasWork }, { stockBuffer }] = await Promise.all([rowOf(ctx, HAS_WORK), getSettings(ctx)]);
+      if (!hasWork) break;
+      // Way is made while the step waits for its lock, since that wait is longest when the process is busy.
+      await Promise.all([
+        countSellingOut(ctx, stockBuffer).then(makeWay),
+        transaction(ctx, (tx) => step(tx, stockBuffer)),
+      ]);
+    }
     return undefined;
   };

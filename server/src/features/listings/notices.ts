@@ -14,15 +14,15 @@ export interface PriceNotice {
 }
 
 /** Takes one notice for each listing. */
-export async function gatherNotices(tx: Tx, notices: PriceNotice[]): Promise<void> {
+export function gatherNotices(tx: Tx, notices: PriceNotice[]): void {
   if (notices.length === 0) return;
-  await sql`
+  tx.send(sql`
     insert into price_notices as gathered (user_id, kind, platform, listings)
     select "userId", kind, coalesce(platform, ''), count(*)
     from json_to_recordset(${JSON.stringify(notices)}) as notice ("userId" uuid, kind text, platform text)
     group by 1, 2, 3 order by 1, 2, 3
     on conflict (user_id, kind, platform)
-      do update set listings = gathered.listings + excluded.listings, last_at = now()`.execute(tx.db);
+      do update set listings = gathered.listings + excluded.listings, last_at = now()`);
 }
 
 /** One notification for each burst that has ended, or that has gone on too long to keep quiet about. */

@@ -23,9 +23,9 @@ export const GOODS = sql`concat_ws(' ', v.reseller_price, p.shipping_cost, p.des
  * Offers are stored by one transaction at a time, which reads their inputs after taking this lock, so an older result
  * never overwrites a newer one. Transactions that only add listings may run side by side.
  */
-export async function lockOffers(tx: Tx, which: 'all' | 'new'): Promise<void> {
+export function lockOffers(tx: Tx, which: 'all' | 'new'): void {
   const lock = which === 'all' ? sql`pg_advisory_xact_lock` : sql`pg_advisory_xact_lock_shared`;
-  await sql`select ${lock}(hashtext('offers'))`.execute(tx.db);
+  tx.send(sql`select ${lock}(hashtext('offers'))`);
 }
 
 type OwnTerms = Parameters<typeof loadPricing>[1];
@@ -44,21 +44,19 @@ async function termsOfConnections(ctx: Context, ids: string[]): Promise<Map<stri
         coalesce(removing_since, removed_at) is not null as is_being_removed
       from integrations where id = any(${ids}::uuid[])`,
   );
-  const terms = new Map<string, Terms>();
   // Most connections go by their platform's fees, and share one load of them.
-  const loaded = new Map<string, Pricing>();
-  for (const row of rows) {
+  const loaded = new Map<string, Promise<Pricing>>();
+  const terms = rows.map(async (row) => {
     const key = [row.platform, row.commissionBps, row.parcelFee, row.cargoCost].join();
-    const pricing = loaded.get(key) ?? (await loadPricing(ctx, row));
+    const pricing = loaded.get(key) ?? loadPricing(ctx, row);
     loaded.set(key, pricing);
-    terms.set(row.id, { ...row, pricing, rule: readPriceRule(row.priceRule) });
-  }
-  return terms;
+    return [row.id, { ...row, pricing: await pricing, rule: readPriceRule(row.priceRule) }] as const;
+  });
+  return new Map(await Promise.all(terms));
 }
 
 /** `from` names a connection `i`, a variant `v` and its listing `l`, which may be absent. */
 async function offersFrom(ctx: Context, from: RawBuilder<unknown>, where: RawBuilder<unknown>) {
-  const { stockBuffer } = await getSettings(ctx);
   const rows = await rowsOf(
     ctx,
     sql<InputRow>`
@@ -72,7 +70,10 @@ async function offersFrom(ctx: Context, from: RawBuilder<unknown>, where: RawBui
       from ${from} join products p on p.id = v.product_id join users u on u.id = i.user_id
       where ${where}`,
   );
-  const connections = await termsOfConnections(ctx, [...new Set(rows.map(({ integrationId }) => integrationId))]);
+  const [{ stockBuffer }, connections] = await Promise.all([
+    getSettings(ctx),
+    termsOfConnections(ctx, [...new Set(rows.map(({ integrationId }) => integrationId))]),
+  ]);
   return rows.flatMap((row) => {
     const connection = connections.get(row.integrationId);
     const lastPrice = row.lastPrice ?? row.salePrice;

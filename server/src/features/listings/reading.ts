@@ -45,9 +45,9 @@ function apply(ctx: Context, asked: Asked[], found: Map<string, RemoteListing> |
       }
       return change;
     });
-    if (repriced.length > 0) await recomputeSoon(tx, withIds(repriced));
-    if (paused.length > 0) await recomputeSoon(tx, withIds(paused.map(({ id }) => id)), { isUrgent: true });
-    await gatherNotices(
+    if (repriced.length > 0) recomputeSoon(tx, withIds(repriced));
+    if (paused.length > 0) recomputeSoon(tx, withIds(paused.map(({ id }) => id)), { isUrgent: true });
+    gatherNotices(
       tx,
       paused.map(({ userId, platform }) => ({ userId, kind: 'listings_paused', platform })),
     );

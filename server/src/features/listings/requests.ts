@@ -29,14 +29,14 @@ async function insertListings(tx: Tx, target: Target, productIds: string[]): Pro
   const rows = offers.map(({ variantId, productId, sku, barcode, offer }) =>
     recordOf(newId(), { variantId, productId, sku, barcode, ...offer }),
   );
-  await sql`
+  tx.send(sql`
     insert into listings (integration_id, user_id, platform, awaited,
       id, variant_id, product_id, sku, barcode, price, stock, priced_by, withheld, break_even, is_losing, goods)
     select ${target.integrationId}, ${target.userId}, ${target.platform}, 'create', added.*
     from json_to_recordset(${JSON.stringify(rows)}) as added (id uuid, "variantId" uuid, "productId" uuid, sku text,
       barcode text, price bigint, stock integer, "pricedBy" text, withheld text, "breakEven" bigint, "isLosing" boolean,
       goods text)
-    on conflict (integration_id, variant_id) do nothing`.execute(tx.db);
+    on conflict (integration_id, variant_id) do nothing`);
   tellListingsChanged(tx, target);
 }
 
@@ -50,7 +50,7 @@ export async function requestListings(tx: Tx, target: Target, mode: Mode, produc
   if ((await rowsOf(tx, connected)).length === 0) return;
   const ofProducts = sql`integration_id = ${target.integrationId}
     and variant_id = any(array(select id from variants where product_id = any(${productIds}::uuid[])))`;
-  await lockOffers(tx, 'new');
+  lockOffers(tx, 'new');
   const existing = await lockListings(tx, ofProducts);
   if (mode === 'create') await insertListings(tx, target, productIds);
   const changeOf = (listing: Listing) => ({ ...requestOf(listing, mode), failure: null, failureDetail: null });

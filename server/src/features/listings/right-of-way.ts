@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** About what it costs this process to take one connection's listing off sale, in each of the two stages. */
-const MS_PER_CONNECTION = 0.5;
+/** A little more than it costs this process to take a listing off sale on one connection. */
+const MS_PER_ZERO = 1;
 /** Other work still moves on, a step at a time, through a flood of zeros. */
-const LONGEST_PAUSE_MS = 2000;
+const LONGEST_PAUSE_MS = 3000;
 
 let clearAt = 0;
 let pausing: Promise<void> | undefined;
@@ -12,9 +12,8 @@ let pausing: Promise<void> | undefined;
  * Node has one thread and no priorities, so zeros get it by having this process's other listing work pause. The pause
  * goes by their number and not by their calls, which a slow platform would drag out.
  */
-export function makeWay(connections: number): void {
-  const now = performance.now();
-  clearAt = Math.min(Math.max(clearAt, now) + connections * MS_PER_CONNECTION, now + LONGEST_PAUSE_MS);
+export function makeWay(zerosLeft: number): void {
+  clearAt = Math.max(clearAt, performance.now() + Math.min(zerosLeft * MS_PER_ZERO, LONGEST_PAUSE_MS));
 }
 
 async function pause(): Promise<void> {

@@ -110,8 +110,8 @@ export async function changeListings(
   });
   const alike = Map.groupBy(changes, ({ change }) => Object.keys(change).join());
   alike.delete('');
-  const written = (await Array.fromAsync(alike.values(), (some) => write(tx, some))).flat();
-  await wake(tx, [...written, ...otherWork]);
+  const written = (await Promise.all([...alike.values()].map((some) => write(tx, some)))).flat();
+  wake(tx, [...written, ...otherWork]);
   for (const connection of written) tellListingsChanged(tx, connection);
   const answered = changes.filter(({ listing, change }) => listing.awaited && change.awaited === null);
   for (const integrationId of new Set(answered.map(({ listing }) => listing.integrationId))) {

@@ -8,5 +8,5 @@ export async function setUndercutPrices(tx: Tx, prices: Map<string, Minor | null
   if (prices.size === 0) return;
   const which = withIds([...prices.keys()]);
   await changeListings(tx, await lockListings(tx, which), ({ id }) => ({ undercutPrice: prices.get(id) ?? null }));
-  await recomputeSoon(tx, which);
+  recomputeSoon(tx, which);
 }

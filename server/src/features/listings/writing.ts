@@ -38,7 +38,7 @@ async function checkOneBatch(ctx: Context, link: Link): Promise<void> {
     sql<OpenBatch>`
       update listing_batches set check_at = ${pace.after(link.connector.pollMs.batch)}
       where id = (select id from ${ticketsOf(link)} order by check_at limit 1)
-      returning id, integration_id, kind, listing_ids, ticket, sent_at`,
+      returning id, integration_id, kind, to_json(listing_ids) as listing_ids, ticket, sent_at`,
   );
   if (!batch) return;
   const waiting = await rowsOf(

@@ -81,9 +81,9 @@ export function startZeros(ctx: Context): Look {
 
   return async (loop) => {
     const due = (await connectionsWithZeros(ctx)).filter((id) => !draining.has(id));
-    makeWay(due.length);
-    for (const ids of chunked(due, CONNECTIONS_PER_SET)) {
+    for (const [index, ids] of chunked(due, CONNECTIONS_PER_SET).entries()) {
       if (loop.stopping.aborted || loop.runningCount() >= MOST_SETS_IN_FLIGHT) break;
+      makeWay(due.length - index * CONNECTIONS_PER_SET);
       const [connections, claims] = await Promise.all([loadConnectionsById(ctx, ids), claimZeros(ctx, ids)]);
       if (claims.length > 0) loop.start(sendSet(loop, claims, connections));
     }

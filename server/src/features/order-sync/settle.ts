@@ -63,7 +63,7 @@ async function settle(
       const orderId = await openOrderFor(tx, wallet, connection, sale, missing);
       await followOrder(tx, wallet, await loadSale(tx, id), orderId);
     }
-    if (sale.movedVariantIds.length > 0) await markOffersUnknown(tx, connection.id, sale.movedVariantIds);
+    if (sale.movedVariantIds.length > 0) markOffersUnknown(tx, connection.id, sale.movedVariantIds);
     await tx.db
       .updateTable('platformOrders')
       .set({ changedAt: null, recheckAt, recipient: null, movedVariantIds: [] })

@@ -16,7 +16,7 @@ async function stageSome(ctx: Context, integrationId: string): Promise<void> {
     ctx,
     sql<NextProducts>`
       select job_id, user_id, mode, integration_id, platform, staged, total,
-        product_ids[staged + 1 : staged + ${PRODUCTS_PER_STEP}] as product_ids
+        to_json(product_ids[staged + 1 : staged + ${PRODUCTS_PER_STEP}]) as product_ids
       from publish_parts join publish_jobs j on j.id = job_id
       where integration_id = ${integrationId} and ${IS_UNFINISHED} and staged < total order by job_id limit 1`,
   );
@@ -37,10 +37,10 @@ async function stageSome(ctx: Context, integrationId: string): Promise<void> {
         failed = failed + ${idsOf('failed').length}, skipped = skipped + ${idsOf('skipped').length}
       where job_id = ${jobId} and platform = ${platform} and staged = ${staged}`.execute(tx.db);
     if (!numAffectedRows) return;
-    await sql`
+    tx.send(sql`
       insert into publish_items (job_id, platform, product_id, outcome, reason, detail)
       select ${jobId}, ${platform}, item.* from json_to_recordset(${JSON.stringify(items)})
-        as item ("productId" uuid, outcome text, reason text, detail text)`.execute(tx.db);
+        as item ("productId" uuid, outcome text, reason text, detail text)`);
     await requestListings(tx, { integrationId, userId, platform }, mode, idsOf('pending'));
     tell(tx, userId, { type: 'job', id: jobId });
   });
