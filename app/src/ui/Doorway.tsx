@@ -22,7 +22,7 @@ export function Doorway({ title, text, children }: DoorwayProps) {
           <Path key={path} d={path} fill={onHeader} opacity={opacity} />
         ))}
       </Svg>
-      <Text role="heading" variant="display" color="onHeader">
+      <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1}>
         {title}
       </Text>
       <Text color="onHeaderMuted">{text}</Text>

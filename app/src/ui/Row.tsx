@@ -6,10 +6,14 @@ import { useIsCramped } from './large-text.ts';
 import { Spread } from './Spread.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
+import { useTextScale } from './text-scale';
 import { type ColorName, space } from './theme.ts';
 
 /** Rows keep 16 pt from a sheet's edge, and the screen's 20 in a list that runs edge to edge. */
 export const RowInset = createContext<number>(space.lg);
+
+/** Above this text size an icon gives its room to the words. */
+const LARGEST_SCALE_WITH_ICON = 1.6;
 
 export interface RowProps {
   title: string;
@@ -36,6 +40,7 @@ export function Row(props: RowProps) {
   const { title, subtitle, icon, leading, trailing, accessory, color, strong, onPress, chevron = true } = props;
   const style = [styles.row, { paddingHorizontal: use(RowInset) }];
   const isCramped = useIsCramped();
+  const hasRoomForIcon = useTextScale() <= LARGEST_SCALE_WITH_ICON;
   const figures = typeof trailing === 'string' ? null : trailing;
   const name = (
     <Text color={color} strong={strong} numberOfLines={props.titleLines}>
@@ -44,7 +49,7 @@ export function Row(props: RowProps) {
   );
   const content = (
     <>
-      {icon && <Icon icon={icon} color={color ?? 'accent'} />}
+      {icon && hasRoomForIcon && <Icon icon={icon} color={color ?? 'accent'} />}
       {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.words}>
         {typeof trailing === 'string' ? (
