@@ -38,10 +38,9 @@ function endingsOf({ outcome }: Report): (sku: string) => Ending | undefined {
   return (sku) => results.get(sku) ?? (outcome.ticket ? undefined : { outcome: 'lost' });
 }
 
-type OpenBatch = Pick<Batch, 'id' | 'integrationId'> & { ticket: Handle; checkAt: Date };
-
-/** A ticket alone says nothing of any listing. */
-const isOnlyATicket = ({ outcome }: Report) => 'results' in outcome && outcome.ticket && outcome.results.length === 0;
+/** A ticket alone says nothing of any listing, so its listings need not be read. */
+const isOnlyATicket = ({ outcome }: Report) =>
+  !(outcome instanceof PlatformError) && outcome.ticket !== undefined && outcome.results.length === 0;
 
 /** Applies reports, at most one for each listing, and keeps the tickets of batches that are still open. */
 export function settle(ctx: Context, reports: Report[]): Promise<void> {
@@ -51,20 +50,20 @@ export function settle(ctx: Context, reports: Report[]): Promise<void> {
     const locked = ids.length > 0 ? await lockListings(tx, withIds(ids)) : [];
     const byId = new Map(locked.map((listing) => [listing.id, listing]));
     const changes = new Map<string, Change>();
-    const open: OpenBatch[] = [];
+    const open: (Pick<Batch, 'id' | 'integrationId'> & { ticket?: Handle; checkAt: Date })[] = [];
     const ended: string[] = [];
     for (const report of reports) {
-      const { id, integrationId, kind, listingIds } = report.batch;
+      const { batch, outcome, pollMs = 0 } = report;
       const endingOf = endingsOf(report);
-      let isOpen = isOnlyATicket(report);
-      for (const listing of listingIds.flatMap((listingId) => byId.get(listingId) ?? [])) {
-        if (!isWaitingIn(listing, report.batch)) continue;
+      const waiting = batch.listingIds.flatMap((id) => byId.get(id) ?? []).filter((row) => isWaitingIn(row, batch));
+      for (const listing of waiting) {
         const ending = endingOf(listing.sku);
-        if (ending) changes.set(listing.id, afterWrite(listing, kind, ending, pace));
-        else isOpen = true;
+        if (ending) changes.set(listing.id, afterWrite(listing, batch.kind, ending, pace));
       }
-      const ticket = isOpen && 'ticket' in report.outcome && report.outcome.ticket;
-      if (ticket) open.push({ id, integrationId, ticket, checkAt: pace.after(report.pollMs ?? 0) });
+      const { id, integrationId } = batch;
+      const isOpen = isOnlyATicket(report) || waiting.some((listing) => !changes.has(listing.id));
+      if (isOpen && 'ticket' in outcome)
+        open.push({ id, integrationId, ticket: outcome.ticket, checkAt: pace.after(pollMs) });
       else ended.push(id);
     }
 
@@ -78,7 +77,7 @@ export function settle(ctx: Context, reports: Report[]): Promise<void> {
   });
 }
 
-/** Makes an opened batch's call and settles it. A failure that concerns the whole connection is thrown on. */
+/** Makes a claimed batch's call and settles it. A failure that concerns the whole connection is thrown on. */
 export async function send(ctx: Context, link: Link, batch: Batch, call: () => Promise<WriteOutcome>): Promise<void> {
   const outcome = await ask(link, whileSending(ctx, [batch], call));
   await settle(ctx, [{ batch, outcome, pollMs: link.connector.pollMs.batch }]);

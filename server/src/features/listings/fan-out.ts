@@ -3,7 +3,6 @@ import { type Context, rowOf, type Tx, transaction } from '../../infra/context.t
 import { getSettings } from '../settings/index.ts';
 import { countSellingOut, sortChanges, takeBacklog, takeRescans } from './backlog.ts';
 import { wakeJob } from './connection.ts';
-import type { Look } from './loop.ts';
 import { gatherNotices, type PriceNotice } from './notices.ts';
 import { lockOffers, type OfferColumns, offersOfListings } from './offers.ts';
 import { AT_ONCE } from './pace.ts';
@@ -60,17 +59,14 @@ const HAS_WORK = sql<{ hasWork: boolean }>`
   select exists (table offer_changes) or exists (table offer_backlog) or exists (table offer_rescans) as has_work`;
 
 /** Carries every recorded change to the listings that it concerns, in short steps that each put sell-outs first. */
-export const startFanOut =
-  (ctx: Context): Look =>
-  async ({ stopping }) => {
-    while (!stopping.aborted) {
-      const [{ hasWork }, { stockBuffer }] = await Promise.all([rowOf(ctx, HAS_WORK), getSettings(ctx)]);
-      if (!hasWork) break;
-      // Way is made while the step waits for its lock, since that wait is longest when the process is busy.
-      await Promise.all([
-        countSellingOut(ctx, stockBuffer).then(makeWay),
-        transaction(ctx, (tx) => step(tx, stockBuffer)),
-      ]);
-    }
-    return undefined;
-  };
+export async function fanOut(ctx: Context, stopping: AbortSignal): Promise<undefined> {
+  while (!stopping.aborted) {
+    const [{ hasWork }, { stockBuffer }] = await Promise.all([rowOf(ctx, HAS_WORK), getSettings(ctx)]);
+    if (!hasWork) return;
+    // Way is made while the step waits for its lock, since that wait is longest when the process is busy.
+    await Promise.all([
+      countSellingOut(ctx, stockBuffer).then(makeWay),
+      transaction(ctx, (tx) => step(tx, stockBuffer)),
+    ]);
+  }
+}

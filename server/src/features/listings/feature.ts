@@ -1,7 +1,7 @@
 import type { Feature } from '../../http/handlers.ts';
 import type { Lane } from '../../infra/context.ts';
 import { wakeJob } from './connection.ts';
-import { startFanOut } from './fan-out.ts';
+import { fanOut } from './fan-out.ts';
 import { listListings } from './list.ts';
 import { startLoop } from './loop.ts';
 import { sendNotices } from './notices.ts';
@@ -10,7 +10,7 @@ import { reading } from './reading.ts';
 import { sweep } from './sweep.ts';
 import { startTurns } from './turns.ts';
 import { writing } from './writing.ts';
-import { startZeros } from './zeros.ts';
+import { zeroSender } from './zeros.ts';
 
 const SWEEPS: Lane = { name: 'listing-sweeps', concurrency: 3 };
 
@@ -23,10 +23,10 @@ export const listings: Feature = {
   ],
   startWorker(ctx) {
     const loops = {
-      fanOut: startLoop(ctx, 'fan-out', startFanOut(ctx)),
-      zero: startLoop(ctx, 'zeros', startZeros(ctx)),
-      write: startLoop(ctx, 'writing', startTurns(ctx, writing)),
-      read: startLoop(ctx, 'reading', startTurns(ctx, reading)),
+      fanOut: startLoop(ctx, 'fan-out', ({ stopping }) => fanOut(ctx, stopping)),
+      zero: startLoop(ctx, 'zeros', zeroSender(ctx)),
+      write: startLoop(ctx, 'writing', (loop) => startTurns(ctx, writing, loop)),
+      read: startLoop(ctx, 'reading', (loop) => startTurns(ctx, reading, loop)),
     };
     const subscriptions = [
       ctx.subscribe('offersChanged', loops.fanOut.nudge),

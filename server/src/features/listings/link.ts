@@ -17,8 +17,10 @@ export const linkOf = (ctx: Context, connection: Connection, { urgent = false } 
 });
 
 /** Those that have been removed are left out. */
-export const loadConnectionsById = async (ctx: Context, ids: string[]): Promise<Map<string, Connection>> =>
-  new Map((await loadConnections(ctx, ids)).map((connection) => [connection.id, connection]));
+export async function loadConnectionsById(ctx: Context, ids: string[]): Promise<Map<string, Connection>> {
+  const connections = ids.length > 0 ? await loadConnections(ctx, ids) : [];
+  return new Map(connections.map((connection) => [connection.id, connection]));
+}
 
 /** A call's answer, or its failure as a value whose words are fit to store. */
 export async function ask<T>({ connection }: Link, call: T): Promise<Awaited<T> | PlatformError> {

@@ -40,10 +40,7 @@ async function insertListings(tx: Tx, target: Target, productIds: string[]): Pro
   tellListingsChanged(tx, target);
 }
 
-/**
- * Asks for these products' listings to be created, or their offers sent again. Each is `awaited` until the platform
- * answers.
- */
+/** Asks for these products' listings to be created, or their offers sent again. Each is `awaited` until answered. */
 export async function requestListings(tx: Tx, target: Target, mode: Mode, productIds: string[]): Promise<void> {
   // Held until the commit, so that a removal cannot miss the new listings.
   const connected = sql`select from integrations where id = ${target.integrationId} and removed_at is null for share`;

@@ -76,7 +76,7 @@ export function recordOf(id: string, columns: Partial<ListingRow>): Record<strin
 type Written = DueWork & Pick<Listing, 'userId' | 'platform'>;
 
 /** These changes all name the same columns. Answers when each connection's changed listings next have work. */
-function write(tx: Tx, changes: { listing: Listing; change: Change }[]): Promise<Written[]> {
+function writeAlike(tx: Tx, changes: { listing: Listing; change: Change }[]): Promise<Written[]> {
   const columns = Object.keys(changes[0]?.change ?? {}) as Column[];
   const list = (textOf: (name: Column) => string) => sql.raw(columns.map(textOf).join(', '));
   return rowsOf(
@@ -109,8 +109,7 @@ export async function changeListings(
     return change ? { listing, change } : [];
   });
   const alike = Map.groupBy(changes, ({ change }) => Object.keys(change).join());
-  alike.delete('');
-  const written = (await Promise.all([...alike.values()].map((some) => write(tx, some)))).flat();
+  const written = (await Promise.all([...alike.values()].map((some) => writeAlike(tx, some)))).flat();
   wake(tx, [...written, ...otherWork]);
   for (const connection of written) tellListingsChanged(tx, connection);
   const answered = changes.filter(({ listing, change }) => listing.awaited && change.awaited === null);

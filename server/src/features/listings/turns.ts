@@ -6,8 +6,8 @@ import { PlatformError } from '../../platforms/errors.ts';
 import { type Connection, reportFailure, reportSuccess } from '../integrations/index.ts';
 import { answer, FAILURE_REASONS } from './after-write.ts';
 import { type Link, linkOf, loadConnectionsById } from './link.ts';
-import type { Look } from './loop.ts';
-import { AT_ONCE, MINUTE, paceOf, SECOND } from './pace.ts';
+import type { Loop } from './loop.ts';
+import { MINUTE, paceOf, SECOND } from './pace.ts';
 import { giveWay } from './right-of-way.ts';
 import { changeListings, lockListings } from './rows.ts';
 import type { Duty } from './tables.ts';
@@ -53,22 +53,21 @@ function leaseTurns(ctx: Context, duty: Duty, most: number) {
   );
 }
 
-/** Fills this process's free slots with turns at one duty. */
-export const startTurns =
-  (ctx: Context, plan: DutyPlan): Look =>
-  async (loop) => {
-    await giveWay();
-    const free = plan.slots - loop.runningCount();
-    if (free === 0) return undefined;
-    const { turns, nextInMs } = await leaseTurns(ctx, plan.duty, free);
-    if (turns.length > 0) {
-      const ids = turns.map(({ integrationId }) => integrationId);
-      const connections = await loadConnectionsById(ctx, ids);
-      for (const turn of turns)
-        loop.start(takeTurn(ctx, plan, turn, connections.get(turn.integrationId), loop.stopping));
-    }
-    return nextInMs ?? undefined;
-  };
+/** Fills this process's free slots with turns at one duty, and answers how soon the next is due. */
+export async function startTurns(ctx: Context, plan: DutyPlan, loop: Loop): Promise<number | undefined> {
+  await giveWay();
+  const free = plan.slots - loop.runningCount();
+  if (free === 0 || loop.stopping.aborted) return undefined;
+  const { turns, nextInMs } = await leaseTurns(ctx, plan.duty, free);
+  const connections = await loadConnectionsById(
+    ctx,
+    turns.map(({ integrationId }) => integrationId),
+  );
+  for (const turn of turns) {
+    loop.start(takeTurn(ctx, plan, turn, connections.get(turn.integrationId), loop.stopping));
+  }
+  return nextInMs ?? undefined;
+}
 
 /** Works for a bounded time, then gives the lease back with the time at which there is more to do. */
 async function takeTurn(
@@ -89,8 +88,8 @@ async function takeTurn(
 
   await sql`
     update listing_turns
-    set lease = null, leased_until = null, failures = ${failures}, resting_until = ${restAfter(ctx, failure, turn.failures)},
-      due_at = least(due_at, (select greatest(at, now()) from (select ${plan.nextDueAt(link)} as at offset 0) next where at is not null))
+    set lease = null, leased_until = null, failures = ${failures}, due_at = least(due_at, ${plan.nextDueAt(link)}),
+      resting_until = ${restAfter(ctx, failure, turn.failures)}
     where ${ours}`.execute(ctx.db);
 }
 
@@ -110,8 +109,9 @@ async function work(ctx: Context, plan: DutyPlan, link: Link, stopping: AbortSig
   }
 }
 
+/** Even a turn that went well rests until now, which puts it behind those that have been waiting. */
 function restAfter(ctx: Context, failure: PlatformError | undefined, earlierFailures: number): Date {
-  if (!failure) return AT_ONCE;
+  if (!failure) return new Date();
   if (failure.kind === 'throttled') return new Date(Date.now() + (failure.retryAfterMs ?? SECOND));
   return paceOf(ctx.config).backoff(earlierFailures, LONGEST_REST_MS);
 }

@@ -20,8 +20,9 @@ type OpenBatch = Batch & { ticket: Handle; sentAt: Date };
 const ticketsOf = ({ connection }: Link) =>
   sql`listing_batches where integration_id = ${connection.id} and ticket is not null`;
 
-const hasRoom = (link: Link) =>
-  sql`(select count(*) from ${ticketsOf(link)} and kind <> 'create') < ${link.connector.maxOpenBatches ?? Number.MAX_SAFE_INTEGER}`;
+const hasRoom = (link: Link) => sql`
+  (select count(*) from ${ticketsOf(link)} and kind <> 'create')
+    < ${link.connector.maxOpenBatches ?? Number.MAX_SAFE_INTEGER}`;
 
 const updatesOf = ({ connection }: Link) => sql`integration_id = ${connection.id} and state <> 'unsent'`;
 

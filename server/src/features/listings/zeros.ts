@@ -55,7 +55,7 @@ async function call(ctx: Context, connection: Connection, claimed: Claim): Promi
  * Takes listings off sale on many connections at once. It needs no lease and waits for no other write: zeros can
  * arrive in any order. The calls run side by side, and their answers are settled together once other zeros are out.
  */
-export function startZeros(ctx: Context): Look {
+export function zeroSender(ctx: Context): Look {
   /** Connections with a full batch in flight. Their next waits for its answer, or a shop would get hundreds at once. */
   const draining = new Set<string>();
 
