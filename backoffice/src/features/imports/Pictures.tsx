@@ -1,4 +1,4 @@
-import { Anchor, Text } from '@mantine/core';
+import { Anchor, ScrollArea, Text } from '@mantine/core';
 import { Link } from 'react-router';
 import { common, formatCount } from '../../i18n/index.ts';
 import { type Column, DataTable, Pill, Sheet } from '../../ui/index.ts';
@@ -32,7 +32,9 @@ export function Pictures({ waiting, failed, failures }: Pictures) {
   if (failed === 0) return toCome && <Text c="dimmed">{toCome}</Text>;
   return (
     <Sheet title={t('picturesFailed', { products: formatCount(failed) })} hint={t('picturesFailedHint')} flush>
-      <DataTable rows={failures} columns={COLUMNS} />
+      <ScrollArea.Autosize mah={360} type="auto">
+        <DataTable rows={failures} columns={COLUMNS} />
+      </ScrollArea.Autosize>
     </Sheet>
   );
 }

@@ -60,22 +60,35 @@ export const renameCategory = (ctx: Context, id: string, name: string) =>
     .executeTakeFirstOrThrow(() => notFound('category'))
     .catch(refuseTwin);
 
-/** Finds the category at a path from the root, whatever its case and accents, and creates what is missing of it. */
-export async function categoryAt(ctx: Context, path: readonly string[]): Promise<string> {
-  const name = path.at(-1);
+/**
+ * Finds the category at a path from the root, whatever its case and accents, and creates what is missing of it.
+ * A caller with many paths passes one `known` each time, which spares asking twice.
+ */
+export async function categoryAt(
+  ctx: Context,
+  path: readonly string[],
+  known = new Map<string, string>(),
+): Promise<string> {
+  const [name, pathKey] = [path.at(-1), path.join('\0')];
   if (!name) throw new RangeError('A category path needs a name at each level');
-  const parentId = path.length > 1 ? await categoryAt(ctx, path.slice(0, -1)) : null;
+  const remembered = known.get(pathKey);
+  if (remembered) return remembered;
+  const parentId = path.length > 1 ? await categoryAt(ctx, path.slice(0, -1), known) : null;
   const nameKey = fold(name);
-  await ctx.db
+  const created = await ctx.db
     .insertInto('categories')
     .values({ name, nameKey, parentId })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const { id } = await ctx.db
-    .selectFrom('categories')
-    .select('id')
-    .where('parentId', parentId ? '=' : 'is', parentId)
-    .where('nameKey', '=', nameKey)
-    .executeTakeFirstOrThrow();
+    .returning('id')
+    .executeTakeFirst();
+  const { id } =
+    created ??
+    (await ctx.db
+      .selectFrom('categories')
+      .select('id')
+      .where('parentId', parentId ? '=' : 'is', parentId)
+      .where('nameKey', '=', nameKey)
+      .executeTakeFirstOrThrow());
+  known.set(pathKey, id);
   return id;
 }

@@ -4,7 +4,7 @@ import { type Run, readBatch, writeBatch } from './batch.ts';
 import { fetchPictures } from './pictures.ts';
 
 /** Batches share no variant, so Postgres writes several at once while the next is made ready. */
-const BATCHES = { atOnce: 3, inTurn: 12 };
+const BATCHES = { atOnce: 3, inTurn: 24 };
 
 /** Plans that were made for a nearly empty catalog would have each later lookup scan it. */
 async function outgrowPlans(ctx: Context): Promise<void> {
@@ -12,7 +12,7 @@ async function outgrowPlans(ctx: Context): Promise<void> {
   if (isSmall) await sql`analyze (skip_locked) products (id), variants (id)`.execute(ctx.db);
 }
 
-/** Answers how many it applied, from the first on: all of them, unless it is stopped. */
+/** Answers how many it applied: all of them, unless it is stopped. */
 async function applyBatches(ctx: Context, run: Run, numbers: number[], stopping?: AbortSignal): Promise<number> {
   const categoryIds = new Map<string, string>();
   const writes: Promise<void>[] = [];
@@ -20,9 +20,8 @@ async function applyBatches(ctx: Context, run: Run, numbers: number[], stopping?
     for (const number of numbers) {
       const batch = await readBatch(ctx, run, number, categoryIds);
       await writes.at(-BATCHES.atOnce);
-      const write = writeBatch(ctx, run, batch).then(() =>
-        number === 1 && numbers[1] ? outgrowPlans(ctx) : undefined,
-      );
+      const isFirstOfSeveral = number === 1 && numbers.length > 1;
+      const write = writeBatch(ctx, run, batch).then(() => (isFirstOfSeveral ? outgrowPlans(ctx) : undefined));
       // A failure is thrown where it is awaited.
       write.catch(() => {});
       writes.push(write);
@@ -35,32 +34,28 @@ async function applyBatches(ctx: Context, run: Run, numbers: number[], stopping?
 }
 
 /**
- * Imports take turns, so that two cannot both add one sku. `turn` holds the lock and records the place; each batch
- * commits by itself, and applying one again, after a turn that broke off, does no harm. Answers whether more is left.
+ * Imports take turns, so that two cannot both add one sku. `turn` only holds the lock: each batch commits by itself,
+ * with the note that it is applied. Answers whether more is left.
  */
 async function takeTurn(ctx: Context, turn: Tx, id: string, stopping?: AbortSignal): Promise<boolean> {
   await sql`select pg_advisory_xact_lock(hashtext('imports'))`.execute(turn.db);
   const [run] = await rowsOf(
     turn,
-    sql<Run & { left: number[] }>`
-    select id, source, layout -> 'mapping' as mapping, array(
-      with recursive batches (number) as (
-        select applied_through union all
-        select (select min(batch) from import_rows where import_id = i.id and batch > number)
-        from batches where number is not null)
-      select number from batches where number > applied_through) as left
-    from imports i where id = ${id} and status = 'applying'`,
+    sql<Run & { pending: number[] }>`
+    with recursive batches (number) as (
+      select 0 union all
+      select (select min(batch) from import_rows where import_id = ${id} and batch > number)
+      from batches where number is not null)
+    select id, source, layout -> 'mapping' as mapping, (select count(*)::int from batches where number > 0) as batch_count,
+      array(select number from batches where number > 0 and number <> all(applied_batches) order by 1) as pending
+    from imports where id = ${id} and status = 'applying'`,
   );
   if (!run) return false;
-  const applied = await applyBatches(ctx, run, run.left.slice(0, BATCHES.inTurn), stopping);
-  const [through = 0, last = 1] = [run.left[applied - 1], run.left.at(-1)];
-  const isDone = applied === run.left.length;
-  await sql`
-    update imports set applied_through = ${through}, progress_pct = ${Math.floor((100 * through) / last)},
-      status = ${isDone ? 'done' : 'applying'}
-    where id = ${id}`.execute(turn.db);
-  if (isDone) turn.enqueue(fetchPictures, undefined, { onceBy: 'all' });
-  return !isDone;
+  const applied = await applyBatches(ctx, run, run.pending.slice(0, BATCHES.inTurn), stopping);
+  if (applied < run.pending.length) return true;
+  await sql`update imports set status = 'done' where id = ${id}`.execute(turn.db);
+  turn.enqueue(fetchPictures, undefined, { onceBy: 'all' });
+  return false;
 }
 
 /** Any process can carry on where another stopped. */

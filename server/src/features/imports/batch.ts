@@ -27,10 +27,11 @@ export interface Run {
   id: string;
   source: string;
   mapping: Mapping;
+  batchCount: number;
 }
 
 interface Row {
-  outcome: 'added' | 'changed' | 'unchanged' | 'zeroed' | 'skipped';
+  outcome: 'added' | 'changed' | 'unchanged' | 'zeroed';
   position: number;
   productKey: string | null;
   sku: string;
@@ -47,9 +48,16 @@ interface Group {
   created: NewProduct | undefined;
 }
 
+interface Batch {
+  number: number;
+  groups: Group[];
+}
+
+type Owners = Awaited<ReturnType<typeof variantsByCode>>;
+
 const minorOf = (text: string | undefined) => (text === undefined ? undefined : BigInt(text));
 
-const isOfNewProduct = ({ outcome, variant }: Row) => ['added', 'skipped'].includes(outcome) && !variant.productId;
+const isOfNewProduct = ({ outcome, variant }: Row) => outcome === 'added' && !variant.productId;
 
 function productFields({ fields, description }: NonNullable<Row['product']>): Omit<ProductChange, 'id'> {
   const { name, brand, vatPct, desi, weightKg, shippingCost } = fields ?? {};
@@ -67,7 +75,12 @@ function productChange(id: string, { product, changes }: Row): ProductChange[] {
  * The part that batches do in the file's order and outside their transactions: ids, by which the catalog is listed,
  * and categories, for which they would otherwise wait on each other.
  */
-export async function readBatch(ctx: Context, run: Run, number: number, categoryIds: Map<string, string>) {
+export async function readBatch(
+  ctx: Context,
+  run: Run,
+  number: number,
+  categoryIds: Map<string, string>,
+): Promise<Batch> {
   const rows = await rowsOf(
     ctx,
     sql<Row>`
@@ -81,19 +94,16 @@ export async function readBatch(ctx: Context, run: Run, number: number, category
     let created: NewProduct | undefined;
     if (product?.fields && group.every(isOfNewProduct)) {
       const { name, category } = product.fields;
-      const path = category.length > 0 ? category : UNCATEGORISED;
-      const categoryId = categoryIds.get(path.join('>')) ?? (await categoryAt(ctx, path));
-      categoryIds.set(path.join('>'), categoryId);
+      const categoryId = await categoryAt(ctx, category.length > 0 ? category : UNCATEGORISED, categoryIds);
       const fields = productFields(product);
       created = { ...fields, id: newId(), name, categoryId, shippingCost: fields.shippingCost ?? usualShipping };
     }
     groups.push({ rows: group, created });
   }
-  return groups;
+  return { number, groups };
 }
 
 async function skipForTakenBarcode(tx: Tx, id: string, { outcome, position }: Row): Promise<void> {
-  if (outcome === 'skipped') return;
   await sql`
     with moved as (
       update import_rows set outcome = 'skipped', reason = 'barcode_taken', changes = '[]',
@@ -104,58 +114,68 @@ async function skipForTakenBarcode(tx: Tx, id: string, { outcome, position }: Ro
     where id = ${id}`.execute(tx.db);
 }
 
-/** Staff or another import may have taken a sku or a barcode since the preview, so each is looked up again. */
-async function write(tx: Tx, run: Run, groups: Group[]): Promise<void> {
-  const all = groups.flatMap(({ rows }) => rows);
-  const [skus, barcodes] = [all.map(({ sku }) => sku), all.flatMap(({ variant }) => variant.barcode ?? [])];
-  const bySku = await variantsByCode(tx, 'sku', skus);
-  const byBarcode = await variantsByCode(tx, 'barcode', barcodes);
+function planOf(groups: Group[], bySku: Owners, byBarcode: Owners) {
   const [products, edits]: [NewProduct[], ProductChange[]] = [[], []];
   const [added, changes, counts]: [NewVariant[], VariantChange[], Units[]] = [[], [], []];
-  const [supplied, refused]: [string[], Row[]] = [[], []];
+  const [suppliedIds, refused]: [string[], Row[]] = [[], []];
   const said = new Map<string, Said>();
+
+  /** Answers whether the row is usable. */
+  function planVariant(row: Row, productId: string, knownId: string | undefined): boolean {
+    const { barcode, options, price, stock } = row.variant;
+    const barcodeOwner = barcode && byBarcode.get(codeKey(barcode));
+    if (barcodeOwner && barcodeOwner.id !== knownId) {
+      refused.push(row);
+      return false;
+    }
+    const [id, resellerPrice, customerPrice] = [knownId ?? newId(), minorOf(price), minorOf(row.variant.customerPrice)];
+    if (row.outcome !== 'zeroed') suppliedIds.push(id);
+    if (row.outcome === 'unchanged') return true;
+    if (knownId) changes.push({ id, barcode, options, resellerPrice, customerPrice });
+    else if (resellerPrice)
+      added.push({ id, productId, sku: row.sku, barcode, options, resellerPrice, customerPrice, stock: stock ?? 0 });
+    if (knownId && stock !== undefined) counts.push({ variantId: id, qty: stock });
+    return true;
+  }
 
   for (const { rows, created } of groups) {
     const owners = rows.map(({ sku }) => bySku.get(codeKey(sku)));
     const knownId = owners.find(Boolean)?.productId ?? rows[0]?.variant.productId;
-    const productId = knownId ?? created?.id;
-    const refusedBefore = refused.length;
-    for (const [place, row] of rows.entries()) {
-      const { barcode, options, price, customerPrice, stock } = row.variant;
-      const owner = owners[place];
-      const barcodeOwner = barcode && byBarcode.get(codeKey(barcode));
-      if (!productId || row.outcome === 'skipped' || (barcodeOwner && barcodeOwner.id !== owner?.id)) {
-        refused.push(row);
-        continue;
-      }
-      const [id, resellerPrice] = [owner?.id ?? newId(), minorOf(price)];
-      const fields = { id, barcode, options, resellerPrice, customerPrice: minorOf(customerPrice) };
-      if (row.outcome !== 'zeroed') supplied.push(id);
-      if (row.outcome === 'unchanged') continue;
-      if (owner) changes.push(fields);
-      else if (resellerPrice) added.push({ ...fields, productId, sku: row.sku, resellerPrice, stock: stock ?? 0 });
-      if (owner && stock !== undefined) counts.push({ variantId: id, qty: stock });
-    }
+    const id = knownId ?? created?.id;
+    if (!id) continue;
+    const usable = rows.filter((row, place) => planVariant(row, id, owners[place]?.id));
     const head = rows.find(({ product }) => product);
-    if (!productId || !head || said.has(productId) || refused.length - refusedBefore === rows.length) continue;
-    if (knownId) edits.push(...productChange(knownId, head));
+    if (!head || usable.length === 0 || said.has(id)) continue;
+    if (knownId) edits.push(...productChange(id, head));
     else if (created) products.push(created);
     const { name, brand, description } = head.product?.fields ?? {};
-    said.set(productId, { id: productId, digests: { name, brand, description }, urls: head.product?.images ?? [] });
+    said.set(id, { id, digests: { name, brand, description }, urls: head.product?.images ?? [] });
   }
-  await insertProducts(tx, products);
-  await updateProducts(tx, edits);
-  await updateVariants(tx, changes);
-  await insertVariants(tx, added);
-  if (counts.length > 0) await countStock(tx, 'shelf', counts);
-  await noteSupplier(tx, run.source, supplied);
-  await noteSaid(tx, run.source, [...said.values()]);
-  // Last, because it locks the import, which the batches beside this one share.
-  for (const row of refused) await skipForTakenBarcode(tx, run.id, row);
+  return { products, edits, added, changes, counts, suppliedIds, refused, said: [...said.values()] };
 }
 
-export function writeBatch(ctx: Context, run: Run, groups: Group[]): Promise<void> {
-  const attempt = () => transaction(ctx, (tx) => write(tx, run, groups));
+/** Staff or another import may have taken a sku or a barcode since the preview, so each is looked up again. */
+async function write(tx: Tx, run: Run, { number, groups }: Batch): Promise<void> {
+  const rows = groups.flatMap((group) => group.rows);
+  const [skus, barcodes] = [rows.map(({ sku }) => sku), rows.flatMap(({ variant }) => variant.barcode ?? [])];
+  const plan = planOf(groups, await variantsByCode(tx, 'sku', skus), await variantsByCode(tx, 'barcode', barcodes));
+  await insertProducts(tx, plan.products);
+  await updateProducts(tx, plan.edits);
+  await updateVariants(tx, plan.changes);
+  await insertVariants(tx, plan.added);
+  if (plan.counts.length > 0) await countStock(tx, 'shelf', plan.counts);
+  await noteSupplier(tx, run.source, plan.suppliedIds);
+  await noteSaid(tx, run.source, plan.said);
+  // Last, because these lock the import, which the batches beside this one share.
+  for (const row of plan.refused) await skipForTakenBarcode(tx, run.id, row);
+  await sql`
+    update imports set applied_batches = applied_batches || ${number}::int,
+      progress_pct = 100 * (cardinality(applied_batches) + 1) / ${run.batchCount}
+    where id = ${run.id}`.execute(tx.db);
+}
+
+export function writeBatch(ctx: Context, run: Run, batch: Batch): Promise<void> {
+  const attempt = () => transaction(ctx, (tx) => write(tx, run, batch));
   return attempt().catch((error) => {
     // Staff took a sku or barcode while the batch was being written. A second look finds it.
     if (!violatedUnique(error)) throw error;

@@ -10,7 +10,8 @@ type Counts = Pick<
 
 type Sql = RawBuilder<unknown>;
 
-const PRODUCTS_IN_BATCH = 1000;
+/** A batch is held in memory while it is applied, so a long description counts as several rows. */
+const BATCH = { rows: 1000, bytesOfRow: 1000 };
 const OUTCOMES = ['added', 'changed', 'zeroed', 'skipped'];
 /** A run that nobody watches is held when it goes beyond one of these. */
 const USUAL = { zeroedShare: 0.2, repricedShare: 0.2, fewItems: 3, priceStep: 0.1, priceLeap: 3 };
@@ -60,8 +61,8 @@ async function gatherProducts(tx: Tx): Promise<void> {
   await sql`
     create temporary table heads on commit drop as
     with leads as (
-      select distinct on (product_key) product_key, position, product_id from judged where reason is null
-      order by product_key, variant_id is null, position
+      select distinct on (product_key) product_key, position, product_id, count(*) over (partition by product_key) as rows
+      from judged where reason is null order by product_key, variant_id is null, position
     ), pictures as (
       select product_key, (array_agg(url order by position, place))[:${sql.lit(LIMITS.imagesPerProduct)}] as images
       from (
@@ -71,12 +72,14 @@ async function gatherProducts(tx: Tx): Promise<void> {
     )
     select product_key, leads.position, product_id, product, described_at, images,
       product_id is null or count(*) over (partition by product_id) = 1 as is_whole,
-      (row_number() over (order by leads.position) - 1) / ${PRODUCTS_IN_BATCH} + 1 as batch
+      (sum(rows + coalesce(bytes, 0) / ${BATCH.bytesOfRow}) over (order by leads.position) - 1)::int / ${BATCH.rows} + 1 as batch
     from leads
     left join pictures using (product_key)
     left join (
-      select distinct on (product_key) product_key, product, ctid as described_at from staged
-      where product is not null order by product_key, position) described using (product_key)`.execute(tx.db);
+      select distinct on (product_key) product_key, product, ctid as described_at, octet_length(description) as bytes
+      from staged where product is not null order by product_key, position) described using (product_key)`.execute(
+    tx.db,
+  );
   await sql`analyze heads (product_key, position, product_id)`.execute(tx.db);
 }
 
@@ -159,7 +162,7 @@ async function recordMissing(tx: Tx, id: string, source: string): Promise<void> 
         and not exists (select from mentioned where key = code_key(p.name))
     )
     insert into import_rows (import_id, outcome, position, batch, sku, name, variant, changes)
-    select ${id}, 'zeroed', nth, (nth - 1) / ${PRODUCTS_IN_BATCH} + 1, sku, name, '{"stock": 0}',
+    select ${id}, 'zeroed', nth, (nth - 1) / ${BATCH.rows} + 1, sku, name, '{"stock": 0}',
       jsonb_build_array(jsonb_build_object('field', 'stock', 'old', on_hand::text, 'new', '0'))
     from missing`.execute(tx.db);
 }
