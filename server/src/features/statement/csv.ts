@@ -8,7 +8,8 @@ import { entriesAfter, type Stretch, stretchOf, type Transaction, toTransaction 
 
 const ROWS_AT_A_TIME = 1000;
 const COLUMNS = ['date', 'type', 'reference', 'debit', 'credit', 'balance'];
-const PLAIN_NUMBER = /^-?\d+([.,]\d+)?$/;
+/** A number, or words that neither begin a formula nor hold a separator. */
+const HARMLESS = /^(-?\d+([.,]\d+)?|[\p{L}\p{N}][^,;\r\n]*)$/u;
 /** Spreadsheets do not read a date that holds these. */
 const DIRECTION_MARKS = /\p{Bidi_Control}/gu;
 
@@ -30,7 +31,7 @@ function sheetFor(locale: Intl.Locale) {
     cast: {
       // Text is quoted round either separator, so that a spreadsheet of another locale cannot split a formula out of it.
       string: (value) =>
-        PLAIN_NUMBER.test(value) ? value : { value, escape_formulas: true, quoted: /[,;\r\n]/.test(value) },
+        HARMLESS.test(value) ? value : { value, escape_formulas: true, quoted: /[,;\r\n]/.test(value) },
     },
   };
   const toCells = ({ at, type, ref, debit, credit, balanceAfter }: Transaction) => [
