@@ -37,3 +37,8 @@ test('iOS explains each permission in each of our languages, and in English to t
   );
   expect(untranslated).toEqual(['en']);
 });
+
+test('Android keeps the offline cache out of its backups', () => {
+  const [application] = nativeProjects.android.manifest.manifest.application;
+  expect(application.$['android:allowBackup']).toBe('false');
+});
