@@ -4,11 +4,11 @@ import { type Run, readBatch, writeBatch } from './batch.ts';
 import { fetchPictures } from './pictures.ts';
 
 /** Batches share no variant, so Postgres writes several at once while the next is made ready. */
-const BATCHES = { atOnce: 3, inTurn: 24 };
+const BATCHES = { atOnce: 4, inTurn: 48 };
 
 /** Plans that were made for a nearly empty catalog would have each later lookup scan it. */
 async function outgrowPlans(ctx: Context): Promise<void> {
-  const [isSmall] = await rowsOf(ctx, sql`select from pg_class where oid = 'variants'::regclass and reltuples < 1000`);
+  const [isSmall] = await rowsOf(ctx, sql`select from pg_class where oid = 'variants'::regclass and reltuples < 500`);
   if (isSmall) await sql`analyze (skip_locked) products (id), variants (id)`.execute(ctx.db);
 }
 
@@ -20,7 +20,7 @@ async function applyBatches(ctx: Context, run: Run, numbers: number[], stopping?
     for (const number of numbers) {
       const batch = await readBatch(ctx, run, number, categoryIds);
       await writes.at(-BATCHES.atOnce);
-      const isFirstOfSeveral = number === 1 && numbers.length > 1;
+      const isFirstOfSeveral = writes.length === 0 && numbers.length > 1;
       const write = writeBatch(ctx, run, batch).then(() => (isFirstOfSeveral ? outgrowPlans(ctx) : undefined));
       // A failure is thrown where it is awaited.
       write.catch(() => {});

@@ -103,15 +103,15 @@ export async function readBatch(
   return { number, groups };
 }
 
-async function skipForTakenBarcode(tx: Tx, id: string, { outcome, position }: Row): Promise<void> {
-  await sql`
+function skipForTakenBarcode(tx: Tx, id: string, { outcome, position }: Row): void {
+  tx.send(sql`
     with moved as (
       update import_rows set outcome = 'skipped', reason = 'barcode_taken', changes = '[]',
         detail = 'Another sku was given this barcode after the preview.'
       where (import_id, outcome, position) = (${id}, ${outcome}, ${position}))
     update imports set counts = counts || jsonb_build_object(
       'skipped', (counts -> 'skipped')::int + 1, ${outcome}::text, (counts -> ${outcome}::text)::int - 1)
-    where id = ${id}`.execute(tx.db);
+    where id = ${id}`);
 }
 
 function planOf(groups: Group[], bySku: Owners, byBarcode: Owners) {
@@ -164,14 +164,14 @@ async function write(tx: Tx, run: Run, { number, groups }: Batch): Promise<void>
   await updateVariants(tx, plan.changes);
   await insertVariants(tx, plan.added);
   if (plan.counts.length > 0) await countStock(tx, 'shelf', plan.counts);
-  await noteSupplier(tx, run.source, plan.suppliedIds);
-  await noteSaid(tx, run.source, plan.said);
+  noteSupplier(tx, run.source, plan.suppliedIds);
+  noteSaid(tx, run.source, plan.said);
   // Last, because these lock the import, which the batches beside this one share.
-  for (const row of plan.refused) await skipForTakenBarcode(tx, run.id, row);
-  await sql`
+  for (const row of plan.refused) skipForTakenBarcode(tx, run.id, row);
+  tx.send(sql`
     update imports set applied_batches = applied_batches || ${number}::int,
       progress_pct = 100 * (cardinality(applied_batches) + 1) / ${run.batchCount}
-    where id = ${run.id}`.execute(tx.db);
+    where id = ${run.id}`);
 }
 
 export function writeBatch(ctx: Context, run: Run, batch: Batch): Promise<void> {

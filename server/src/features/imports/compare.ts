@@ -11,7 +11,7 @@ type Counts = Pick<
 type Sql = RawBuilder<unknown>;
 
 /** A batch is held in memory while it is applied, so a long description counts as several rows. */
-const BATCH = { rows: 1000, bytesOfRow: 1000 };
+const BATCH = { rows: 500, bytesOfRow: 1000 };
 const OUTCOMES = ['added', 'changed', 'zeroed', 'skipped'];
 /** A run that nobody watches is held when it goes beyond one of these. */
 const USUAL = { zeroedShare: 0.2, repricedShare: 0.2, fewItems: 3, priceStep: 0.1, priceLeap: 3 };

@@ -150,14 +150,14 @@ test('two imports of one large file at once add each item once, in the order of 
 }, 120_000);
 
 test('an import that broke off does not write again what it had written', async () => {
-  const lines = Array.from({ length: 2100 }, (_, n) => `D${n},Düdük n${n},5,9`);
+  const lines = Array.from({ length: 900 }, (_, n) => `D${n},Düdük n${n},5,9`);
   const run = await preview(['sku,name,price,stock', ...lines].join('\n'));
   await world.ctx.pool.query("alter table variants add constraint in_the_way check (sku <> 'D0')");
   await decide(world.ctx, run.id, 'applying');
   await expect(applyImport(world.ctx, run.id)).rejects.toThrow('in_the_way');
-  const [{ id }] = (await find('n2099')).variants;
+  const [{ id }] = (await find('n899')).variants;
   await world.staff.api('PATCH /admin/variants/{id}', { params: { id }, body: { stock: 1 } });
   await world.ctx.pool.query('alter table variants drop constraint in_the_way');
-  expect(await apply(run)).toMatchObject({ status: 'done', added: 2100 });
-  expect([(await find('duduk n0')).stock, (await find('n2099')).stock]).toEqual([9, 1]);
+  expect(await apply(run)).toMatchObject({ status: 'done', added: 900 });
+  expect([(await find('duduk n0')).stock, (await find('n899')).stock]).toEqual([9, 1]);
 }, 120_000);
