@@ -117,7 +117,7 @@ export const catalogRoutes = {
   },
   'PATCH /admin/products/{id}': {
     summary:
-      'Edit a product. Variants given are added, or updated by sku; raising the stock of one that sold in the last week needs its `expectedStock`. `imageIds` orders and removes pictures',
+      'Edit a product. Variants given are added, or updated by sku; a `stock` sent with `expectedStock` is refused if a sale has moved it. `imageIds` orders and removes pictures',
     access: 'staff',
     body: s.object({
       name: s.optional(s.text(300)),

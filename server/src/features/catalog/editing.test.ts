@@ -64,16 +64,15 @@ test('a count typed over a stale stock is refused whole', async () => {
   expect(await read(staff, product)).toMatchObject({ stock: 8, resellerPrice: '100.00' });
 });
 
-test('a product that is sent back as it was read before a sale does not bring the sold units back', async () => {
+test('an edit from before a sale, with the stock that it saw or with none, does not bring the sold units back', async () => {
   const product = await world.product({ sku: 'SOLD', stock: 10 });
   await (await world.reseller({ balance: '1000' })).order(product, 3);
   const send = (rest) => edit(product, { variants: [{ sku: 'SOLD', resellerPrice: '99', ...rest }] });
-  for (const stale of [{ stock: 10 }, { stock: 12, expectedStock: 10 }])
-    expect((await refusal(send(stale))).code).toBe('stock_changed');
+  expect((await refusal(send({ stock: 10, expectedStock: 10 }))).code).toBe('stock_changed');
   expect((await refusal(send({ stock: 1, expectedStock: null }))).fields).toEqual({ 'variants.0.sku': 'taken' });
   expect(await send({})).toMatchObject({ stock: 7, resellerPrice: '99.00' });
   expect((await send({ stock: 12, expectedStock: 7 })).stock).toBe(12);
-  expect((await send({ stock: 0 })).stock).toBe(0);
+  expect((await send({ stock: 20 })).stock).toBe(20);
 });
 
 test('listings hear of each change that moves an offer, and of no other', async () => {

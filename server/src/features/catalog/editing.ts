@@ -8,7 +8,7 @@ import { codeKey, variantsByCode } from './codes.ts';
 import { safeDescription } from './descriptions.ts';
 import { storePicture } from './images.ts';
 import { getProduct } from './product.ts';
-import { recount, refuseUndoingSales } from './recount.ts';
+import { recount } from './recount.ts';
 import { insertProducts, lockProducts, updateProducts } from './save-products.ts';
 import { insertVariants, updateVariants } from './save-variants.ts';
 import type { Viewer } from './viewer.ts';
@@ -85,7 +85,6 @@ async function putVariants(tx: Tx, productId: string, inputs: VariantInput[]): P
   const known = variants.flatMap(({ id, ...variant }) => (id ? [{ id, ...variant }] : []));
   const added = variants.flatMap(({ id, stock = 0, ...variant }) => (id ? [] : [{ ...variant, stock }]));
   await updateVariants(tx, known);
-  await refuseUndoingSales(tx, known);
   await recount(tx, known);
   await insertVariants(tx, added);
 }
