@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
 import { POSTGRES, provide } from './toolchain.mjs';
 
 /** What a `reseller` command needs besides Node. */
@@ -8,12 +9,12 @@ export function toolsFor([command, ...rest]) {
   return provide(needsPostgres && !asksForHelp ? [POSTGRES] : []);
 }
 
-/** Node would let its young heap grow by some 200 MB under load, for no more speed. */
-export const NODE_FLAGS = ['--max-semi-space-size=16'];
+/** Node's arguments for the program. Uncapped, its young heap grows by some 100 MB under load, for no more speed. */
+export const PROGRAM = ['--max-semi-space-size=16', fileURLToPath(new URL('../dist/main.js', import.meta.url))];
 
 /** Runs the program and ends as it does. It watches the channel between us, and so stops even if we are killed. */
-export function launch({ node, env }, entry, args, cwd) {
-  const program = spawn(node, [...NODE_FLAGS, entry, ...args], {
+export function launch({ node, env }, args, cwd) {
+  const program = spawn(node, [...PROGRAM, ...args], {
     env,
     cwd,
     stdio: ['inherit', 'inherit', 'inherit', 'ipc'],

@@ -1,8 +1,8 @@
 // Every npm script starts here. It is plain JavaScript, because it must run on Node 20 before anything is installed.
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { launch, toolsFor } from '../bin/launch.mjs';
 import { CHROMIUM, POSTGRES, provide, REDIS } from '../bin/toolchain.mjs';
-import { buildClients, bundleServer, installPackages, ROOT, run } from './steps.mjs';
+import { buildClients, bundleServer, installPackages, run } from './steps.mjs';
 
 const ORPHAN_CHECK_MS = 500;
 
@@ -11,8 +11,13 @@ async function withPackages(tools) {
   return tools;
 }
 
+async function withServer(tools) {
+  await bundleServer(await withPackages(tools));
+  return tools;
+}
+
 async function withClients(tools) {
-  await buildClients(await withPackages(tools));
+  await buildClients(await withServer(tools));
   return tools;
 }
 
@@ -20,8 +25,8 @@ const inApp = (tools, script, ...args) => run(tools, ['npm', 'run', '--silent', 
 
 const TASKS = {
   async reseller(args) {
-    const prepare = ['demo', 'serve'].includes(args[0]) ? withClients : withPackages;
-    launch(await prepare(toolsFor(args)), join(ROOT, 'server/src/main.ts'), args, process.env.INIT_CWD);
+    const prepare = ['demo', 'serve'].includes(args[0]) ? withClients : withServer;
+    launch(await prepare(toolsFor(args)), args, process.env.INIT_CWD);
   },
   /** With arguments, only the Vitest files that they pick. */
   async test(args) {
@@ -55,7 +60,7 @@ const TASKS = {
   soak: async (args) => run(await withPackages(provide([POSTGRES, REDIS])), ['node', 'soak/main.ts', ...args]),
   /** Builds what the package ships. npm calls it before packing, and when installing from git. */
   async prepare() {
-    if (process.env.npm_command !== 'ci') await bundleServer(await withClients(provide([])));
+    if (process.env.npm_command !== 'ci') await withClients(provide([]));
   },
 };
 

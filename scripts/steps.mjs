@@ -5,7 +5,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 
@@ -85,7 +85,13 @@ export function buildClients(tools) {
   ]);
 }
 
-/** Node will not run TypeScript from inside node_modules, so the package ships the server as JavaScript. */
+/**
+ * Node will not run TypeScript from inside node_modules, so the package ships the server as JavaScript. A checkout runs
+ * the same build, which starts sooner and spares the memory of Node's type stripper.
+ */
 export function bundleServer(tools) {
-  return run(tools, ['rolldown', '--config', 'scripts/rolldown.config.mjs'], { stdout: 2 });
+  const inputs = [...SHARED_INPUTS, 'package.json', 'server/src', 'sandbox/src'];
+  return ifChanged({ doing: 'Building the server', inputs, stamp: 'dist/.stamp' }, () =>
+    run(tools, ['rolldown', '--config', 'scripts/rolldown.config.mjs'], { stdout: 'ignore' }),
+  );
 }

@@ -4,7 +4,7 @@ import { chmod, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll } from 'vitest';
-import { packagePath } from '../../src/infra/paths.ts';
+import { PROGRAM } from '../../../bin/launch.mjs';
 import { eventually } from './world.ts';
 
 const running = new Set();
@@ -26,7 +26,7 @@ export async function newFolder() {
 export function startProgram(args, settings, input = '') {
   const { PATH, POSTGRES_BIN, WEB_DIR, ADMIN_DIR } = process.env;
   const env = { PATH, POSTGRES_BIN, WEB_DIR, ADMIN_DIR, PORT: '0', ...settings };
-  const child = spawn(process.execPath, [packagePath('server/src/main.ts'), ...args], { env });
+  const child = spawn(process.execPath, [...PROGRAM, ...args], { env });
   child.stdin.end(input);
   const program = {
     output: '',
