@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { scaled } from '../../infra/config.ts';
 import { CHORES, type Context, type Job, rowsOf } from '../../infra/context.ts';
 import { newId } from '../../infra/db.ts';
@@ -74,6 +75,12 @@ export const orderTurn: Job<string> = {
 const isWorthPolling = sql`(
   i.claimed or i.created_at < now() - interval '30 seconds' or exists (select from listings where integration_id = i.id))`;
 
+/**
+ * Turns that are in the queue already, by connection and last lease. Adding them at every tick would only slow a queue
+ * that is behind. They are forgotten soon, since the queue may lose them.
+ */
+const handedOut = new LRUCache<string, true>({ max: 100_000, ttl: 5000 });
+
 /** Whoever has waited longest goes first, and a connection has one turn at a time. */
 export const handOutTurns: Job = {
   name: 'hand-out-order-turns',
@@ -83,14 +90,17 @@ export const handOutTurns: Job = {
     const untold = untoldOrders(ctx).select(['sale.userId', 'sale.platform', 'sale.shopId']);
     const due = await rowsOf(
       ctx,
-      sql<{ id: string }>`
-        select i.id from integrations i left join order_polls p on p.integration_id = i.id
+      sql<{ id: string; turn: string }>`
+        select i.id, concat(i.id, p.lease) as turn from integrations i left join order_polls p on p.integration_id = i.id
         where i.removed_at is null and coalesce(p.leased_until < now(), true) and ${isWorthPolling} and (
           p.keys_version is distinct from i.keys_version or p.due_at <= now()
           or (i.claimed and (i.user_id, i.platform, i.shop_id) in ${untold}))
         order by p.due_at nulls first`,
     );
-    for (const { id } of due) ctx.enqueue(orderTurn, id, { onceBy: id });
+    for (const { id, turn } of due.filter(({ turn }) => !handedOut.has(turn))) {
+      handedOut.set(turn, true);
+      ctx.enqueue(orderTurn, id, { onceBy: id });
+    }
   },
 };
 
