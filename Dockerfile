@@ -13,5 +13,5 @@ ENV HOST=0.0.0.0 PORT=3000 DATA_DIR=/data NODE_ENV=production
 USER node
 VOLUME /data
 EXPOSE 3000
-ENTRYPOINT ["node", "--max-semi-space-size=16", "node_modules/dropshipping-reseller/dist/main.js"]
+ENTRYPOINT ["node", "--max-semi-space-size=16", "--heap-growing-percent=50", "node_modules/dropshipping-reseller/dist/main.js"]
 CMD ["serve"]

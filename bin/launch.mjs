@@ -9,8 +9,11 @@ export function toolsFor([command, ...rest]) {
   return provide(needsPostgres && !asksForHelp ? [POSTGRES] : []);
 }
 
-/** Node's arguments for the program. Uncapped, its young heap grows by some 100 MB under load, for no more speed. */
-export const PROGRAM = ['--max-semi-space-size=16', fileURLToPath(new URL('../dist/main.js', import.meta.url))];
+/** Left to itself, Node lets garbage pile up to several times the live heap, for no more speed. */
+const HEAP_FLAGS = ['--max-semi-space-size=16', '--heap-growing-percent=50'];
+
+/** Node's arguments for the program. */
+export const PROGRAM = [...HEAP_FLAGS, fileURLToPath(new URL('../dist/main.js', import.meta.url))];
 
 /** Runs the program and ends as it does. It watches the channel between us, and so stops even if we are killed. */
 export function launch({ node, env }, args, cwd) {
