@@ -1,5 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Platform, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  type ScrollViewInstance,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { formatCount, isRtl } from '../i18n/index.ts';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -13,11 +21,12 @@ interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** One choice among pills. They scroll sideways from edge to edge or, with `wrap`, wrap inside padded content. */
-export function Chips<Value>({ label, options, value, onChange, wrap }: ChoicesProps<Value> & { wrap?: boolean }) {
+type Parts = Record<'group' | 'target' | 'face', StyleProp<ViewStyle>>;
+
+function Radios<Value>({ label, options, value, onChange, group, target, face }: ChoicesProps<Value> & Parts) {
   const styles = useStyles();
-  const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.chips, wrap ? styles.wrapped : styles.inset]}>
+  return (
+    <View role="radiogroup" aria-label={label} style={group}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -26,9 +35,9 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChoicesP
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={styles.chipTarget}
+            style={target}
           >
-            <View style={[styles.chip, selected && styles.selectedChip]}>
+            <View style={[face, selected && styles.selectedChip]}>
               <Text variant="caption" strong color={selected ? 'onAccent' : 'ink'} align="center">
                 {option.label}
               </Text>
@@ -38,40 +47,27 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChoicesP
       })}
     </View>
   );
+}
+
+/** One choice among pills. They scroll sideways from edge to edge or, with `wrap`, wrap inside padded content. */
+export function Chips<Value>({ wrap, ...choices }: ChoicesProps<Value> & { wrap?: boolean }) {
+  const styles = useStyles();
+  const group = [styles.chips, wrap ? styles.wrapped : styles.inset];
+  const chips = <Radios {...choices} group={group} target={styles.chipTarget} face={styles.chip} />;
   return wrap ? (
-    group
+    chips
   ) : (
     <ScrollView {...SIDEWAYS} style={styles.scroller}>
-      {group}
+      {chips}
     </ScrollView>
   );
 }
 
 /** One of two or three ways to do a thing, in one track. They go one under another when their labels are long. */
-export function Segments<Value>({ label, options, value, onChange }: ChoicesProps<Value>) {
+export function Segments<Value>(choices: ChoicesProps<Value>) {
   const styles = useStyles();
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={selected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, { minWidth: `${Math.floor(90 / options.length)}%` }]}
-          >
-            <View style={[styles.thumb, selected && styles.selectedChip]}>
-              <Text variant="caption" strong color={selected ? 'onAccent' : 'ink'} align="center">
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
+  const minWidth = `${Math.floor(90 / choices.options.length)}%` as const;
+  return <Radios {...choices} group={styles.track} target={[styles.segment, { minWidth }]} face={styles.thumb} />;
 }
 
 /** Underlined tabs with optional counts. They share the width, and scroll when they do not fit. */
