@@ -90,7 +90,7 @@ test('a cold start without the server shows the banner and disables writes, and 
 
 test('a customer has no selling screens, and staff are sent to the back office', async () => {
   const page = await openPhone(world.url, { as: await world.customer(), path: '/account', locale: 'tr-TR' });
-  await see(page, 'Hesap ekstresi');
+  await see(page, 'Ekstre');
   expect(await page.getByText(/Entegrasyonlar|Fiyat kuralları|Raporlar/).count()).toBe(0);
   await see(await openPhone(world.url, { as: world.staff }), 'Staff work in the back office.');
 });
