@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
-import { afterAll, expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const STAY_LOCAL = [
@@ -9,6 +9,12 @@ const STAY_LOCAL = [
   '--disable-component-update',
   '--disable-sync',
   '--disable-quic',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+];
+/** Each profile would otherwise render its address bar's pop-ups too. This list replaces Playwright's own. */
+const SPARE_THE_CPU = [
+  '--disable-gpu',
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PaintHolding,HttpsUpgrades',
 ];
 
 function findChromium() {
@@ -21,11 +27,14 @@ function findChromium() {
 
 let launched: Promise<Browser> | undefined;
 
-afterAll(async () => (await launched)?.close());
+export async function closeBrowser() {
+  await (await launched)?.close();
+  launched = undefined;
+}
 
 /** A page in a profile of its own, closed when the test ends. An uncaught error in it fails the test. */
 export async function openPage(options = {}) {
-  launched ??= chromium.launch({ executablePath: findChromium(), args: STAY_LOCAL });
+  launched ??= chromium.launch({ executablePath: findChromium(), args: [...STAY_LOCAL, ...SPARE_THE_CPU] });
   const context = await (await launched).newContext({ timezoneId: 'Europe/Istanbul', ...options });
   const errors = [];
   context.on('weberror', (thrown) => errors.push(thrown.error().stack));

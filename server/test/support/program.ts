@@ -3,17 +3,16 @@ import { once } from 'node:events';
 import { chmod, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
 import { PROGRAM } from '../../../bin/launch.mjs';
 import { eventually } from './world.ts';
 
 const running = new Set();
 const folders = [];
 
-afterAll(async () => {
+export async function removePrograms() {
   await Promise.all([...running].map((program) => program.stop()));
-  await Promise.all(folders.map((folder) => rm(folder, { recursive: true, force: true })));
-});
+  await Promise.all(folders.splice(0).map((folder) => rm(folder, { recursive: true, force: true })));
+}
 
 export async function newFolder() {
   const folder = await mkdtemp(join(tmpdir(), 'reseller-'));

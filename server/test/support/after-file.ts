@@ -1,0 +1,4 @@
+import { afterAll } from 'vitest';
+import { removePrograms } from './program.ts';
+
+afterAll(removePrograms);
