@@ -20,7 +20,7 @@ const usageDescriptions = (texts: typeof permissionTexts.en) => ({
 export default {
   name: 'Reseller',
   slug: 'reseller',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'reseller',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

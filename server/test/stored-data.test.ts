@@ -10,7 +10,7 @@ import { createDatabase, PASSWORD, startWorld } from './support/world.ts';
 
 const FOLDER = packagePath('server/test/stored-data');
 
-// At a release that changes the schema: STORE_AS=0.2.0 npm test -- stored-data
+// At a release that changes the schema: STORE_AS=VERSION npm test -- stored-data
 if (process.env.STORE_AS)
   writeFileSync(`${FOLDER}/${process.env.STORE_AS}.json.gz`, gzipSync(JSON.stringify(await makeStoredData())));
 
