@@ -33,7 +33,8 @@ export default defineConfig({
         testTimeout: 90_000,
         ...withServers(),
       }),
-      project('soak', 'soak/*.test.ts', { testTimeout: 600_000 }),
+      // Projects start in order of name, and this long one must not be left to run alone at the end.
+      project('faults', 'soak/*.test.ts', { testTimeout: 600_000 }),
       project('browser', 'e2e/**/*.test.ts', { testTimeout: 180_000, ...withServers('e2e/support/after-file.ts') }),
     ],
   },
