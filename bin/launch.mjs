@@ -10,7 +10,7 @@ export function toolsFor([command, ...rest]) {
 }
 
 /** Left to itself, Node lets garbage pile up to several times the live heap, for no more speed. */
-const HEAP_FLAGS = ['--max-semi-space-size=16', '--heap-growing-percent=50'];
+export const HEAP_FLAGS = ['--max-semi-space-size=16', '--heap-growing-percent=50'];
 
 /** Node's arguments for the program. */
 export const PROGRAM = [...HEAP_FLAGS, fileURLToPath(new URL('../dist/main.js', import.meta.url))];
