@@ -88,6 +88,28 @@ test('a cold start without the server shows the banner and disables writes, and 
   expect(await page.getByText('Offline').count()).toBe(0);
 });
 
+test.each(['stays open', 'is started again'])(
+  'a sign-out without the server reaches it later, when the app %s',
+  async (app) => {
+    const reseller = await world.reseller();
+    const page = await openPhone(world.url, { as: reseller, path: '/settings' });
+    await page.route('**/api/**', (route) => route.abort());
+    await page.reload();
+    await see(page, 'Offline');
+    await tap(page, 'Sign out');
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('button', { name: 'Sign in' }).waitFor();
+    expect(await reseller.api('GET /me')).toMatchObject({ email: reseller.email });
+
+    await page.unrouteAll();
+    if (app === 'is started again') await page.reload();
+    await eventually(() => expect(reseller.api('GET /me')).rejects.toMatchObject({ code: 'session_ended' }));
+    await eventually(async () =>
+      expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain(reseller.token),
+    );
+  },
+);
+
 test('a customer has no selling screens, and staff are sent to the back office', async () => {
   const page = await openPhone(world.url, { as: await world.customer(), path: '/account', locale: 'tr-TR' });
   await see(page, 'Ekstre');

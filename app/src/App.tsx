@@ -2,7 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as Splash from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { queryClient, restoreSession, useAccount, useLiveUpdates, watchConnection } from './api/index.ts';
+import {
+  deliverSignOuts,
+  queryClient,
+  restoreSession,
+  useAccount,
+  useLiveUpdates,
+  watchConnection,
+} from './api/index.ts';
 import { AppFrame } from './device/AppFrame';
 import { loadFonts } from './device/fonts';
 import { coverInAppSwitcher } from './device/privacy-cover';
@@ -21,6 +28,7 @@ void Splash.preventAutoHideAsync();
 /** Nothing is drawn before this, so neither hidden amounts nor a locked app can flash on the screen. */
 async function start(): Promise<void> {
   watchConnection();
+  deliverSignOuts();
   // The app opens whichever of these fails: with the system's font, say, or at the sign-in screen.
   await Promise.allSettled([loadFonts(), loadWords(), loadPreferences().then(restoreSession), coverInAppSwitcher()]);
   lockIfEnabled();

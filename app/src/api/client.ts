@@ -1,7 +1,7 @@
 import { type ApiClient, ApiError, createApiClient } from '@reseller/core';
 import type { Route } from '@reseller/core/api';
 import { SERVER_ORIGIN } from '../device/server-origin';
-import { hasCode, UnreachableError } from './errors.ts';
+import { meansSignedOut, UnreachableError } from './errors.ts';
 import { recheckConnection } from './online.ts';
 import { endSession, session } from './session.ts';
 
@@ -24,7 +24,7 @@ export const request: LooseClient = async (route, input) => {
     if (!(error instanceof ApiError)) throw new UnreachableError(route, { cause: error });
     // A late refusal of an earlier session must not end the next one.
     const isCurrent = token !== undefined && token === session.get()?.token;
-    if (isCurrent && hasCode(error, 'session_ended', 'not_signed_in', 'account_disabled')) await endSession(error.code);
+    if (isCurrent && meansSignedOut(error)) await endSession(error.code);
     throw error;
   } finally {
     clearTimeout(timer);
@@ -35,10 +35,3 @@ export const api = request as ApiClient;
 
 /** Completes an address from a reply, such as a picture's. */
 export const serverUrl = (path: string): string => (path.startsWith('/') ? SERVER_ORIGIN + path : path);
-
-/** Signing out works offline too: the server is told if it can be, and the device forgets either way. */
-export async function signOut(): Promise<void> {
-  const id = session.get()?.sessionId;
-  if (id) api('DELETE /sessions/{id}', { params: { id } }).catch(() => undefined);
-  await endSession(null);
-}

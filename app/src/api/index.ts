@@ -1,4 +1,4 @@
-export { api, serverUrl, signOut } from './client.ts';
+export { api, serverUrl } from './client.ts';
 export { errorText, hasCode, UnreachableError } from './errors.ts';
 export { useLiveUpdates } from './live.ts';
 export { useApiMutation } from './mutation.ts';
@@ -7,3 +7,4 @@ export { type PagedQuery, usePagedQuery } from './paged-query.ts';
 export { useApiQuery } from './query.ts';
 export { queryClient, repliesOf } from './query-client.ts';
 export * from './session.ts';
+export { deliverSignOuts, signOut } from './sign-out.ts';
