@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { addPicture, readyProduct } from '../server/test/support/ready-products.ts';
 import { newSeller } from '../server/test/support/sandbox-control.ts';
-import { openShop } from '../server/test/support/selling.ts';
+import { editVariant, openShop } from '../server/test/support/selling.ts';
 import { eventually, startWorld } from '../server/test/support/world.ts';
 import { fill, openPhone, see, tap } from './support/phone.ts';
 
@@ -143,4 +143,14 @@ test('a marketplace that cannot be reached is removed only after a second warnin
   await see(page, 'Some listings can still be bought.');
   await page.getByRole('dialog').getByRole('button', { name: 'Remove anyway' }).click();
   await see(page, 'Not connected');
+});
+
+test('a listing whose product has sold out says so, and not that it is live', async () => {
+  const { reseller, product } = await selling();
+  const page = await openPhone(world.url, { as: reseller, path: '/listings' });
+  const row = (words) => page.getByRole('button', { name: RegExp(`${product.name}.*${words}`) });
+  await row('Live').waitFor();
+  await editVariant(world, product, { stock: 0 });
+  await row('Out of stock').waitFor();
+  expect(await row('Live').count()).toBe(0);
 });

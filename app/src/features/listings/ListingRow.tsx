@@ -30,6 +30,7 @@ export function Reason({ reason, detail }: Pick<Listing, 'reason' | 'detail'>) {
 /** Without `onPress` it is on its own product's page, where the platform is what tells rows apart. */
 export function ListingRow({ listing, onPress }: { listing: Listing; onPress?: () => void }) {
   const { platform, state, pricedBy, syncedAt } = listing;
+  const isSoldOut = state === 'live' && listing.reason === 'out_of_stock';
   const facts = [
     onPress && PLATFORM_NAMES[platform],
     Object.keys(listing.options).length > 0 && variantName(listing),
@@ -52,7 +53,11 @@ export function ListingRow({ listing, onPress }: { listing: Listing; onPress?: (
           </Spread>
           <Spread>
             <Stack row wrap gap="xs" style={{ maxWidth: '100%' }}>
-              <StatusPill tone={STATE_TONES[state]} label={t(`listings.states.${state}`)} />
+              {isSoldOut ? (
+                <StatusPill tone="warning" label={t('catalog.outOfStock')} />
+              ) : (
+                <StatusPill tone={STATE_TONES[state]} label={t(`listings.states.${state}`)} />
+              )}
               {pricedBy !== 'rule' && <StatusPill tone="info" label={t(`listings.pricedBy.${pricedBy}`)} />}
               {state === 'live' && !listing.inSync && <StatusPill label={t('listings.updating')} />}
             </Stack>
@@ -62,7 +67,7 @@ export function ListingRow({ listing, onPress }: { listing: Listing; onPress?: (
               </Text>
             )}
           </Spread>
-          <Reason reason={listing.reason} detail={listing.detail} />
+          <Reason reason={isSoldOut ? null : listing.reason} detail={listing.detail} />
         </Stack>
       }
     />
