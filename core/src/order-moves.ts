@@ -11,6 +11,10 @@ export const ORDER_STATUSES = [
 
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+/** What a marketplace reports of a parcel that is with the carrier. */
+export const PARCEL_STEPS = ['shipped', 'at_pickup_point', 'undelivered', 'delivered', 'returned'] as const;
+export type ParcelStep = (typeof PARCEL_STEPS)[number];
+
 /** `system` is the wallet's release and the deadline sweep; `platform` is what a marketplace reports. */
 export type OrderActor = 'member' | 'staff' | 'platform' | 'system';
 

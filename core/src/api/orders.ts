@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.ts';
-import { ORDER_STATUSES } from '../order-moves.ts';
+import { ORDER_STATUSES, PARCEL_STEPS } from '../order-moves.ts';
 import * as s from './shapes.ts';
 
 const status = s.oneOf(ORDER_STATUSES);
@@ -103,7 +103,7 @@ const orderDetail = {
   carrier: s.nullable(s.string),
   trackingNo: s.nullable(s.string),
   trackingUrl: s.nullable(s.string),
-  trackingEvents: s.list(s.object({ text: s.string, at: s.moment })),
+  trackingEvents: s.list(s.object({ text: s.string, step: s.nullable(s.oneOf(PARCEL_STEPS)), at: s.moment })),
   shipBy: s.nullable(s.moment),
   /** While it awaits balance. `topUpNeeded` releases it and all that wait before it. */
   waiting: s.nullable(s.object({ topUpNeeded: s.amount, deadline: s.moment })),

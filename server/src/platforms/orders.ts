@@ -1,4 +1,4 @@
-import type { Bps, Minor } from '@reseller/core';
+import type { Bps, Minor, ParcelStep } from '@reseller/core';
 
 /** What a connector wants back later. It is stored as JSON, and only that connector reads it. */
 export type Handle = Record<string, string>;
@@ -38,8 +38,15 @@ export interface OrderPart {
   /** The platform's cargo code, or the tracking number that it was given. */
   trackingNo?: string;
   trackingUrl?: string;
-  history?: { at: Date; text: string }[];
+  history?: ParcelEvent[];
   handle: Handle;
+}
+
+interface ParcelEvent {
+  at: Date;
+  /** The platform's own name for the step. */
+  text: string;
+  step: ParcelStep;
 }
 
 /** The platform gives at least one. A sku may come back in another case. */
@@ -84,6 +91,18 @@ export interface Shipment {
 export const isUnshipped = ({ status }: OrderPart): boolean => status === 'ready' || status === 'accepted';
 
 export const unitCount = (lines: { qty: number }[]): number => lines.reduce((units, { qty }) => units + qty, 0);
+
+/** Oldest first. `steps` is by lower-case name, and leaves out what the order's own timeline tells. */
+export function parcelEvents(
+  steps: Record<string, ParcelStep>,
+  history: Pick<ParcelEvent, 'at' | 'text'>[],
+): ParcelEvent[] {
+  const events = history.flatMap(({ at, text }) => {
+    const step = steps[text.toLowerCase()];
+    return step ? { at, text, step } : [];
+  });
+  return events.sort((a, b) => +a.at - +b.at);
+}
 
 /** Buyers often type the neighbourhood into the street line as well. */
 export function streetAddress(neighbourhood: string | null | undefined, street: string | null | undefined): string {

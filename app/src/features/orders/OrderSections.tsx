@@ -45,7 +45,12 @@ export function Shipment({ carrier, trackingNo, trackingUrl, trackingEvents }: O
       {trackingNo && <CopyRow label={t('orders.trackingNo')} value={trackingNo} />}
       {trackingEvents.length > 0 && (
         <Stack padding="lg">
-          <Timeline steps={trackingEvents} />
+          <Timeline
+            steps={trackingEvents.map(({ step, text, at }) => ({
+              text: step ? t(`orders.statuses.${step}`) : text,
+              at,
+            }))}
+          />
         </Stack>
       )}
       {trackingUrl && (

@@ -46,7 +46,11 @@ const LINE_COLUMNS: Column<Order['lines'][number]>[] = [
 function History({ order }: { order: Order }) {
   const entries = [
     ...order.events.map(({ kind, status, note, at }) => ({ text: t(kind === 'status' ? status : kind), note, at })),
-    ...order.trackingEvents.map((event) => ({ ...event, note: null })),
+    ...order.trackingEvents.map(({ step, text, at }) => ({
+      text: step ? t(step) : text,
+      note: step && t('saidByPlatform'),
+      at,
+    })),
   ].sort((a, b) => a.at.localeCompare(b.at));
   const send = (text: string) =>
     api('POST /admin/orders/{id}/tracking-events', { params: { id: order.id }, body: { text } });
@@ -65,7 +69,7 @@ function History({ order }: { order: Order }) {
     <Sheet title={t('timeline')} actions={addEvent}>
       <Timeline bulletSize={12} lineWidth={2} active={entries.length}>
         {entries.map(({ text, note, at }, index) => (
-          <Timeline.Item key={at + text} title={text} mt={index && 'md'}>
+          <Timeline.Item key={at + text + note} title={text} mt={index && 'md'}>
             <Text size="xs" c="dimmed">
               {[formatMoment(at), note].filter(Boolean).join(' · ')}
             </Text>

@@ -59,7 +59,12 @@ async function describe(
       .where('orderId', '=', id)
       .orderBy('position')
       .execute(),
-    ctx.db.selectFrom('trackingEvents').select(['text', 'at']).where('orderId', '=', id).orderBy('at').execute(),
+    ctx.db
+      .selectFrom('trackingEvents')
+      .select(['text', 'step', 'at'])
+      .where('orderId', '=', id)
+      .orderBy('at')
+      .execute(),
     hasLeft ? returnsOf(ctx, id) : [],
     status === 'awaiting_balance' && !order.cancelling ? waitingOf(ctx, order) : null,
   ]);
@@ -84,7 +89,7 @@ async function describe(
     earnings: order.role === 'reseller' && status !== 'cancelled' ? earningsOf(order, lines) : undefined,
     events: events.map((event) => ({ ...event, at: event.at.toISOString() })),
     trackingUrl: order.trackingUrl ?? (carrier && trackingNo ? trackingUrlOf(carrier, trackingNo) : null),
-    trackingEvents: trackingEvents.map(({ text, at }) => ({ text, at: at.toISOString() })),
+    trackingEvents: trackingEvents.map(({ at, ...event }) => ({ ...event, at: at.toISOString() })),
     shipBy: order.shipBy?.toISOString() ?? null,
     canCancel: !order.cancelling && canMove(status, 'cancelled', viewer),
   };

@@ -36,7 +36,9 @@ export const orders: Feature = {
     'POST /admin/orders/moves': (ctx, { body }) => moveManyAsStaff(ctx, body),
     'POST /admin/orders/slips': async (ctx, { body }) => wholeList(await slipsFor(ctx, body.ids)),
     'POST /admin/orders/{id}/tracking-events': async (ctx, { params: { id }, body }) => {
-      await withOrder(ctx, { id }, (tx, _wallet, order) => addTrackingEvents(tx, order, [{ ...body, at: tx.now() }]));
+      await withOrder(ctx, { id }, (tx, _wallet, order) =>
+        addTrackingEvents(tx, order, [{ ...body, step: null, at: tx.now() }]),
+      );
       return getOrderForStaff(ctx, id);
     },
     'DELETE /admin/orders/{id}/flag': async (ctx, { params: { id } }) => {

@@ -2,7 +2,7 @@ import { ApiError, canMove, type OrderActor, type OrderStatus } from '@reseller/
 import { type Tx, tell } from '../../infra/context.ts';
 import { lockStock, moveStock } from '../inventory/index.ts';
 import { addEvent, changeOrder, notifyOwner, type Order, type OrderRow } from './order.ts';
-import type { OrderEventKind, OrderFlag } from './tables.ts';
+import type { OrderEventKind, OrderFlag, TrackingEvent } from './tables.ts';
 
 export function assertCanMove(order: Order, to: OrderStatus, actor: OrderActor): void {
   if (canMove(order.status, to, actor)) return;
@@ -61,11 +61,11 @@ export function setTracking(tx: Tx, order: Order, given: Tracking): void {
 }
 
 /** Events that the order has already are left out. */
-export async function addTrackingEvents(tx: Tx, order: Order, events: { at: Date; text: string }[]): Promise<void> {
+export async function addTrackingEvents(tx: Tx, order: Order, events: TrackingEvent[]): Promise<void> {
   if (events.length === 0) return;
   const added = await tx.db
     .insertInto('trackingEvents')
-    .values(events.map(({ at, text }) => ({ orderId: order.id, at, text: text.slice(0, 300) })))
+    .values(events.map(({ at, text, step }) => ({ orderId: order.id, at, step, text: text.slice(0, 300) })))
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirst();
   if (added.numInsertedOrUpdatedRows) tell(tx, order.userId, { type: 'order', id: order.id });

@@ -1,4 +1,4 @@
-import type { Minor, OrderStatus, PlatformId } from '@reseller/core';
+import type { Minor, OrderStatus, ParcelStep, PlatformId } from '@reseller/core';
 import type { ReplyOf } from '@reseller/core/api';
 import type { Generated } from 'kysely';
 import type { Json } from '../../infra/db.ts';
@@ -7,6 +7,13 @@ export type OrderDetail = ReplyOf<'GET /orders/{id}'>;
 export type Recipient = OrderDetail['recipient'];
 export type OrderFlag = NonNullable<OrderDetail['flag']>;
 export type OrderEventKind = OrderDetail['events'][number]['kind'];
+
+export interface TrackingEvent {
+  at: Date;
+  text: string;
+  /** Null for words that staff typed. */
+  step: ParcelStep | null;
+}
 
 declare module '../../infra/db.ts' {
   interface Tables {
@@ -58,7 +65,7 @@ declare module '../../infra/db.ts' {
       note: string | null;
       at: Date;
     };
-    trackingEvents: { orderId: string; at: Date; text: string };
+    trackingEvents: TrackingEvent & { orderId: string };
     orderReturns: {
       id: string;
       orderId: string;

@@ -2,7 +2,14 @@ import { fold, sumOf } from '@reseller/core';
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import { type OrderPart, type OrderPartLine, type OrderQuery, streetAddress, unitCount } from '../orders.ts';
+import {
+  type OrderPart,
+  type OrderPartLine,
+  type OrderQuery,
+  parcelEvents,
+  streetAddress,
+  unitCount,
+} from '../orders.ts';
 import { amount, chunked, id, read, readOrder } from '../replies.ts';
 import { type Keys, PAGE_SIZE, pagesOf } from './client.ts';
 
@@ -24,6 +31,12 @@ const STATUSES: Record<string, OrderPart['status']> = {
   shipment_unsupplied: 'cancelled',
   shipment_split: 'superseded',
 };
+
+const STEPS = {
+  shipment_in_cargo: 'shipped',
+  shipment_undeliver: 'undelivered',
+  shipment_delivered: 'delivered',
+} as const;
 
 const text = id.or('null');
 const time = type('string.date.parse');
@@ -113,9 +126,7 @@ export function partOf(raw: unknown): OrderPart {
     carrier: row.cargoCompany || undefined,
     trackingNo: row.cargoTrackingNumber || row.cargoKey || undefined,
     trackingUrl: row.cargoTrackingUrl || undefined,
-    history: row.histories
-      ?.map(({ state, createdAt }) => ({ at: createdAt, text: state }))
-      .sort((a, b) => +a.at - +b.at),
+    history: parcelEvents(STEPS, row.histories?.map(({ state, createdAt }) => ({ at: createdAt, text: state })) ?? []),
     handle: { unitIds: row.items.map(({ id }) => id).join(), createdAt: row.createdAt.toISOString() },
   };
 }

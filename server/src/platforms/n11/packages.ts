@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
-import { type OrderPart, streetAddress } from '../orders.ts';
+import { type OrderPart, parcelEvents, streetAddress } from '../orders.ts';
 import { amount, id, percent, read } from '../replies.ts';
 import { USUAL_FEES, withFees } from './fees.ts';
 
@@ -15,6 +15,8 @@ const STATUSES: Record<string, OrderPart['status']> = {
   unpacked: 'superseded',
 };
 const statusNamed = (name?: string | null) => STATUSES[name?.trim().toLowerCase() ?? ''];
+
+const STEPS = { shipped: 'shipped', delivered: 'delivered' } as const;
 
 const shipmentPackage = type({
   'id?': id.or('null'),
@@ -98,7 +100,10 @@ export function partOf(row: unknown): OrderPart {
     // The campaign code, under which the carrier takes the parcel.
     trackingNo: parcel.cargoTrackingNumber || undefined,
     trackingUrl: parcel.cargoTrackingLink || undefined,
-    history: history.map((entry) => ({ at: new Date(entry.createdDate), text: entry.status.trim() })),
+    history: parcelEvents(
+      STEPS,
+      history.map((entry) => ({ at: new Date(entry.createdDate), text: entry.status.trim() })),
+    ),
     handle: { lineIds: lines.map((line) => line.orderLineId).join(',') },
   };
 }

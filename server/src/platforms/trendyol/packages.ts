@@ -1,7 +1,7 @@
 import { sumOf } from '@reseller/core';
 import { type } from 'arktype';
 import { PlatformError } from '../errors.ts';
-import type { OrderPart, OrderPartLine } from '../orders.ts';
+import { type OrderPart, type OrderPartLine, parcelEvents } from '../orders.ts';
 import { amount, id, percent, read } from '../replies.ts';
 import { TURKEY_OFFSET_MS } from '../time.ts';
 
@@ -21,6 +21,14 @@ const STATUSES: Record<string, OrderPart['status']> = {
   unpacked: 'superseded',
 };
 const statusNamed = (name?: string | null) => STATUSES[name?.toLowerCase() ?? ''];
+
+const STEPS = {
+  shipped: 'shipped',
+  atcollectionpoint: 'at_pickup_point',
+  undelivered: 'undelivered',
+  delivered: 'delivered',
+  returned: 'returned',
+} as const;
 
 const packageLine = type({
   lineId: id,
@@ -114,7 +122,10 @@ export function partOf(row: unknown): OrderPart {
     carrier: parcel.cargoProviderName || undefined,
     trackingNo: parcel.cargoTrackingNumber?.replace(/^0$/, '') || undefined,
     trackingUrl: parcel.cargoTrackingLink || undefined,
-    history: history.map((entry) => ({ at: new Date(entry.createdDate), text: entry.status })),
+    history: parcelEvents(
+      STEPS,
+      history.map((entry) => ({ at: new Date(entry.createdDate), text: entry.status })),
+    ),
     handle: Object.fromEntries(lines.map((line) => [line.lineId, String(line.quantity)])),
   };
 }
