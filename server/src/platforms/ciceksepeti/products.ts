@@ -15,7 +15,12 @@ const LONGEST_DESCRIPTION = 7750;
 type Brands = { attributeId: string; required: boolean; idsByName: Map<string, string> } | undefined;
 
 const withoutTags = (html: string) => sanitizeHtml(html, { allowedTags: [] }).trim();
-const isTooShort = (html: string) => withoutTags(html).replace(/&\w+;/g, '&').length < SHORTEST_DESCRIPTION;
+/** A draft's HTML is well formed, so its text can be measured without parsing it. */
+const isTooShort = (html: string) =>
+  html
+    .replace(/<[^>]+>/g, '')
+    .replace(/&\w+;/g, '&')
+    .trim().length < SHORTEST_DESCRIPTION;
 
 /** A short description is made up to length with what the product says of itself elsewhere. */
 function descriptionOf({ description, title, brand, category }: ListingDraft): string {

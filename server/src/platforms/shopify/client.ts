@@ -114,6 +114,8 @@ export interface RepeatedField {
   repeatable: boolean;
 }
 
+const ByAlias = type({ '[string]': 'unknown' });
+
 /** Gives each item with its own answer. Shopify runs aliased mutations one by one, so each fails alone. */
 export async function forEachAliased<Item, T>(
   shop: ShopifyShop,
@@ -130,7 +132,7 @@ export async function forEachAliased<Item, T>(
   const variables = items.flatMap((item, at) =>
     Object.entries(variablesOf(item)).map(([name, value]) => [name + at, value]),
   );
-  const data = await graphql(shop, type({ '[string]': 'unknown' }), {
+  const data = await graphql(shop, ByAlias, {
     query: `${operation}(${declared.join(', ')}) { ${fields.join('\n')} }`,
     variables: Object.fromEntries(variables),
     repeatable,
