@@ -43,9 +43,10 @@ async function recompute(tx: Tx, ids: string[], unknownStock: Set<string>): Prom
   gatherNotices(tx, notices);
 }
 
-async function step(tx: Tx, stockBuffer: number): Promise<void> {
+async function step(tx: Tx): Promise<void> {
   lockOffers(tx, 'all');
-  sortChanges(tx, stockBuffer);
+  // Read under the lock: another worker may have applied a new buffer while this one waited.
+  sortChanges(tx, (await getSettings(tx)).stockBuffer);
   const stale = await takeBacklog(tx);
   const rescanned = stale.some(({ isUrgent }) => isUrgent) ? undefined : await takeRescans(tx);
   // New keys or terms may be what a connection's writes were waiting for.
@@ -64,9 +65,6 @@ export async function fanOut(ctx: Context, stopping: AbortSignal): Promise<undef
     const [{ hasWork }, { stockBuffer }] = await Promise.all([rowOf(ctx, HAS_WORK), getSettings(ctx)]);
     if (!hasWork) return;
     // Way is made while the step waits for its lock, since that wait is longest when the process is busy.
-    await Promise.all([
-      countSellingOut(ctx, stockBuffer).then(makeWay),
-      transaction(ctx, (tx) => step(tx, stockBuffer)),
-    ]);
+    await Promise.all([countSellingOut(ctx, stockBuffer).then(makeWay), transaction(ctx, step)]);
   }
 }
