@@ -61,8 +61,15 @@ export async function backup(folder: string): Promise<void> {
   );
 }
 
-/** Tables load side by side, and so not in one transaction. A mark keeps the database from opening until `fill` is done. */
-async function whileMarkedUnfinished(databaseUrl: string, fill: (isRetry: boolean) => Promise<void>): Promise<void> {
+function assertUnused(dataDir: string): void {
+  if (!isEmpty(dataDir, isCluster)) throw new SettingError(`${dataDir} is not empty. Set "DATA_DIR" to a new folder.`);
+}
+
+/**
+ * Tables load side by side, and so not in one transaction. A mark keeps the database from opening until `fill` is done.
+ * It names the folder that is being filled, which a second run may write over.
+ */
+async function whileMarkedUnfinished(databaseUrl: string, dataDir: string, fill: (isRetry: boolean) => Promise<void>) {
   const client = new pg.Client(databaseUrl).on('error', () => {});
   await client.connect();
   await using _client = { [Symbol.asyncDispose]: () => client.end() };
@@ -71,8 +78,11 @@ async function whileMarkedUnfinished(databaseUrl: string, fill: (isRetry: boolea
     "select tablename as name from pg_tables where schemaname = 'public'",
   );
   const isRetry = rows.some(({ name }) => name === UNFINISHED_RESTORE);
+  const begunIn = isRetry ? (await client.query(`table ${UNFINISHED_RESTORE}`)).rows : [];
+  if (!begunIn.some(({ folder }) => folder === dataDir)) assertUnused(dataDir);
   if (rows.length > 0 && !isRetry) throw new SettingError('The database is not empty. Restore into a new one.');
-  await client.query(`create table if not exists ${UNFINISHED_RESTORE} ()`);
+  await client.query(`create table if not exists ${UNFINISHED_RESTORE} (folder text)`);
+  await client.query(`insert into ${UNFINISHED_RESTORE} values ($1)`, [dataDir]);
   await fill(isRetry);
   // A dump holds no statistics, without which the first queries would be planned blind.
   await client.query(`analyze; drop table ${UNFINISHED_RESTORE}`);
@@ -82,10 +92,10 @@ export async function restore(folder: string): Promise<void> {
   const source = resolve(folder);
   if (!existsSync(join(source, DUMP))) throw new SettingError(`${source} is not a finished backup: it has no ${DUMP}.`);
   const config = prepareConfig();
-  if (!isEmpty(config.dataDir, isCluster))
-    throw new SettingError(`${config.dataDir} is not empty. Set "DATA_DIR" to a new folder.`);
+  // A folder that will be refused must not be given a Postgres first.
+  if (!config.databaseUrl && !existsSync(join(config.dataDir, 'postgres'))) assertUnused(config.dataDir);
   await using database = await reachDatabase(config);
-  await whileMarkedUnfinished(database.url, async (isRetry) => {
+  await whileMarkedUnfinished(database.url, config.dataDir, async (isRetry) => {
     const clearing = isRetry ? ['--clean', '--if-exists'] : [];
     await runOn(database.url, 'pg_restore', ['--exit-on-error', ...clearing, join(source, DUMP)]);
     for (const name of readdirSync(join(source, FILES))) {
