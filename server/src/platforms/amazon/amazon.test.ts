@@ -33,7 +33,10 @@ test('an offer is made only on one sure catalog item, and never over a sku in us
   await untilLive([good]);
 
   expect(outcomes(await create([good]))).toEqual(['exists']);
-  expect(await create([await draft({ sku: good.sku })])).toMatchObject([{ reason: expect.stringMatching(/in use/) }]);
+  const namesake = await draft({ sku: good.sku });
+  expect(await readBack([namesake])).toEqual([undefined]);
+  expect(await readBack([{ ...good, ids: {} }])).toMatchObject([{ state: 'live' }]);
+  expect(await create([namesake])).toMatchObject([{ reason: expect.stringMatching(/in use/) }]);
   expect(await seller.listings()).toMatchObject([{ barcode: good.barcode }]);
 });
 

@@ -1,23 +1,16 @@
 import { type } from 'arktype';
 import type { ItemResult, ListingDraft, RemoteListing, WriteOutcome } from '../connector.ts';
-import { allRows } from '../paging.ts';
-import { chunked, read } from '../replies.ts';
+import { read } from '../replies.ts';
 import { refused, vetted } from '../results.ts';
-import { type AmazonShop, call, MARKETPLACE_ID, pagesOf } from './client.ts';
+import { EAN, searchCatalog } from './catalog.ts';
+import { type AmazonShop, call, MARKETPLACE_ID } from './client.ts';
 import { submitFeed, submittedNow } from './feeds.ts';
-import { findListings, IDENTIFIERS_PER_SEARCH } from './listings.ts';
+import { findListings } from './listings.ts';
 import { availability, MOST_SINGLE_CALLS, purchasableOffer, submitOne } from './offers.ts';
 
 const HANDLING_DAYS = 2;
 const MAX_SKU_LENGTH = 40;
-const EAN = /^\d{13}$/;
 
-const CatalogPage = type({
-  items: type({
-    asin: 'string',
-    'identifiers?': type({ identifiers: type({ identifier: 'string' }).array() }).array(),
-  }).array(),
-});
 const Restrictions = type({ restrictions: type({ 'reasons?': type({ message: 'string' }).array() }).array() });
 
 type Match = { draft: ListingDraft; asin: string };
@@ -67,31 +60,6 @@ function judge(draft: ListingDraft, asins: string[], held: RemoteListing | undef
   if (others.length > 0)
     return refused(sku, `The barcode ${barcode} matches several items on Amazon: ${asins.join(', ')}`);
   return { draft, asin };
-}
-
-async function searchCatalog(shop: AmazonShop, barcodes: string[]): Promise<Map<string, Set<string>>> {
-  const asins = new Map<string, Set<string>>();
-  for (const some of chunked([...new Set(barcodes)], IDENTIFIERS_PER_SEARCH)) {
-    const query = {
-      marketplaceIds: MARKETPLACE_ID,
-      identifiersType: 'EAN',
-      identifiers: some.join(','),
-      includedData: 'identifiers',
-      pageSize: IDENTIFIERS_PER_SEARCH,
-    };
-    const pages = pagesOf(
-      (pageToken) => call(shop, 'searchCatalogItems', '/catalog/2022-04-01/items', { query: { ...query, pageToken } }),
-      (page) => read(CatalogPage, page).items,
-    );
-    for (const { asin, identifiers = [] } of await allRows(pages)) {
-      for (const { identifier } of identifiers.flatMap((market) => market.identifiers)) {
-        // The same code also comes as a 12-digit UPC or a 14-digit GTIN.
-        const barcode = identifier.replace(/^0+/, '').padStart(13, '0');
-        asins.set(barcode, (asins.get(barcode) ?? new Set<string>()).add(asin));
-      }
-    }
-  }
-  return asins;
 }
 
 async function putOne(shop: AmazonShop, match: Match): Promise<ItemResult> {

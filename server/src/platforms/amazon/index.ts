@@ -1,9 +1,10 @@
 import type { Connector } from '../connector.ts';
 import { testAccount } from './account.ts';
+import { IDENTIFIERS_PER_SEARCH } from './catalog.ts';
 import { type Keys, QUOTAS } from './client.ts';
 import { createListings } from './create.ts';
 import { checkFeed } from './feeds.ts';
-import { IDENTIFIERS_PER_SEARCH, readListings } from './listings.ts';
+import { readListings } from './listings.ts';
 import { updateOffers } from './offers.ts';
 import { readOrders, ship } from './orders.ts';
 

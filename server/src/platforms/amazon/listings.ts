@@ -2,9 +2,9 @@ import { CURRENCY } from '@reseller/core';
 import { type } from 'arktype';
 import type { ItemResult, ListingRef, RemoteListing } from '../connector.ts';
 import { amount, chunked, read } from '../replies.ts';
+import { EAN, IDENTIFIERS_PER_SEARCH, searchCatalog } from './catalog.ts';
 import { type AmazonShop, call, failureOf, listingsPath, MARKETPLACE_ID, send } from './client.ts';
 
-export const IDENTIFIERS_PER_SEARCH = 20;
 /** A listing that Amazon has accepted cannot be found for some minutes. */
 const APPEARS_WITHIN_MS = 3_600_000;
 const MOST_SUSPECTS = 500;
@@ -50,8 +50,19 @@ export async function findListings(shop: AmazonShop, listings: ListingRef[]): Pr
   return new Map(items.map((item) => [item.sku, toListing(item)]));
 }
 
-export async function readListings(shop: AmazonShop, listings: ListingRef[]): Promise<RemoteListing[]> {
+/** The seller may use our sku for another item, so an offer that we are not known to have made must have our barcode. */
+async function findOurs(shop: AmazonShop, listings: ListingRef[]): Promise<Map<string, RemoteListing>> {
   const found = await findListings(shop, listings);
+  const asinOf = (sku: string) => found.get(sku)?.ids?.asin ?? '';
+  const doubtful = listings.filter(({ sku, ids }) => asinOf(sku) && !ids.asin && !ids.submittedAt);
+  const barcodes = doubtful.map(({ barcode }) => barcode).filter((barcode) => EAN.test(barcode));
+  const asins = await searchCatalog(shop, barcodes);
+  for (const { sku, barcode } of doubtful) if (!asins.get(barcode)?.has(asinOf(sku))) found.delete(sku);
+  return found;
+}
+
+export async function readListings(shop: AmazonShop, listings: ListingRef[]): Promise<RemoteListing[]> {
+  const found = await findOurs(shop, listings);
   return listings.flatMap(({ sku, ids }): RemoteListing[] => {
     const listing = found.get(sku);
     if (listing) return [listing];
