@@ -4,7 +4,7 @@ import { CHORES, type Context, type Job, type Tx, tell, transaction } from '../.
 import { type Connection, forgetConnection, loadConnection, tryKeys } from '../integrations/index.ts';
 import { countListingsOnSale, unlinkListings, wakeConnections } from '../listings/index.ts';
 import { noteOfferChange } from '../offer-changes/index.ts';
-import { importOrdersNow } from '../order-sync/index.ts';
+import { importOrdersNow, rememberListings } from '../order-sync/index.ts';
 
 /** A request waits this long for the platform to confirm; a sweep finishes what takes longer. */
 const WAIT_MS = 10_000;
@@ -15,6 +15,7 @@ export const stillOnSale = ({ platform }: Connection, why: string) =>
 
 export async function retire(tx: Tx, connection: Connection): Promise<void> {
   await forgetConnection(tx, connection);
+  rememberListings(tx, connection.id);
   await unlinkListings(tx, connection.id);
 }
 

@@ -1,1 +1,2 @@
+export { rememberListings } from './our-goods.ts';
 export { importOrdersNow } from './turns.ts';

@@ -1,21 +1,11 @@
 import { serialize } from 'node:v8';
-import type { Bps } from '@reseller/core';
 import { sql } from 'kysely';
-import { type Context, rowsOf } from '../../infra/context.ts';
-import type { Handle, OrderPart } from '../../platforms/orders.ts';
+import type { Context } from '../../infra/context.ts';
+import type { OrderPart } from '../../platforms/orders.ts';
 import { DAY_MS, MINUTE_MS } from '../../platforms/time.ts';
-import { codeKey } from '../catalog/index.ts';
 import type { Connection } from '../integrations/index.ts';
-import {
-  findGoods,
-  type Identify,
-  isOurs,
-  isPaidFor,
-  type KnownPart,
-  unfinished,
-  variantsMoved,
-  withCopy,
-} from './parts.ts';
+import { identifierFor } from './our-goods.ts';
+import { type Identify, isOurs, isPaidFor, type KnownPart, unfinished, variantsMoved, withCopy } from './parts.ts';
 import { readParts } from './sale.ts';
 
 /** An order that has not ended by then is followed only when the platform reports a change. */
@@ -34,32 +24,6 @@ export async function openParts(ctx: Context, connection: Connection): Promise<K
     .limit(MOST_OPEN_ORDERS)
     .execute();
   return rows.flatMap(({ parts }) => unfinished(readParts(parts)));
-}
-
-/**
- * Goods are ours when we list them in this shop. So is our own sku of a product in the member's store, since a shop
- * that was connected again may still sell what we listed before.
- */
-async function identifierFor(ctx: Context, { id, userId }: Connection, parts: OrderPart[]): Promise<Identify> {
-  const lines = parts.flatMap((part) => part.lines);
-  const skus = [...new Set(lines.flatMap(({ sku }) => (sku ? codeKey(sku) : [])))];
-  const barcodes = [...new Set(lines.flatMap(({ barcode }) => barcode || []))];
-  const ids = [...new Set(lines.flatMap((line) => (line.ids ? JSON.stringify(line.ids) : [])))];
-  const goods = await rowsOf(
-    ctx,
-    sql<{ variantId: string; sku: string; barcode: string; ids: Handle; commissionBps: Bps | null }>`
-      select variant_id, sku, barcode, ids, commission_bps from listings
-      where integration_id = ${id}
-        and (ids @> any(${ids}::jsonb[]) or code_key(sku) = any(${skus}) or barcode = any(${barcodes}))
-      union all
-      select v.id, v.sku, '', '{}', null from variants v
-      join store_items i on i.user_id = ${userId} and i.product_id = v.product_id
-      where code_key(v.sku) = any(${skus})`,
-  );
-  return (line) => {
-    const found = findGoods(goods, line);
-    return { variantId: found?.variantId ?? null, commissionBps: found?.commissionBps ?? undefined };
-  };
 }
 
 /** Some platforms give an order's time to the minute. */

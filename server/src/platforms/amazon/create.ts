@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { ItemResult, ListingDraft, RemoteListing, WriteOutcome } from '../connector.ts';
 import { read } from '../replies.ts';
-import { refused, vetted } from '../results.ts';
+import { refused, skuTaken, vetted } from '../results.ts';
 import { EAN, searchCatalog } from './catalog.ts';
 import { type AmazonShop, call, MARKETPLACE_ID } from './client.ts';
 import { submitFeed, submittedNow } from './feeds.ts';
@@ -50,7 +50,7 @@ function judge(draft: ListingDraft, asins: string[], held: RemoteListing | undef
   const { sku, barcode } = draft;
   const heldAsin = held?.ids?.asin;
   if (heldAsin && !asins.includes(heldAsin))
-    return refused(sku, `The SKU ${sku} is in use for another item (${heldAsin})`);
+    return skuTaken(sku, `The SKU ${sku} is in use for another item (${heldAsin})`);
   // A rejected offer is mended by sending it again.
   if (held && held.state !== 'rejected') return { sku, outcome: 'exists', ids: held.ids };
 

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import type { ItemResult, ListingDraft, WriteOutcome } from '../connector.ts';
 import { caught, PlatformError } from '../errors.ts';
 import { chunked, read } from '../replies.ts';
-import { refused } from '../results.ts';
+import { refused, skuTaken } from '../results.ts';
 import { call, failureOf, LOOKUP_TTL_MS, PAGE_SIZE, send, settingOf, WooError, type WooShop } from './client.ts';
 import {
   findBySku,
@@ -33,7 +33,7 @@ export async function createListings(shop: WooShop, drafts: ListingDraft[]): Pro
     if (!product) return [];
     return isOurs(product, draft)
       ? [{ sku, outcome: 'exists', ids: idsOf(product) }]
-      : [{ sku, outcome: 'refused', reason: `Another product in the store has the SKU ${sku}` }];
+      : [skuTaken(sku, `Another product in the store has the SKU ${sku}`)];
   });
 
   const { simple = [], variable = [] } = Object.groupBy(
