@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { Shop } from '../connector.ts';
 import { PlatformError } from '../errors.ts';
-import { isUnshipped, type OrderPart, type OrderQuery, streetAddress, type UnreadableOrder } from '../orders.ts';
+import { type OrderPart, type OrderQuery, streetAddress, type UnreadableOrder } from '../orders.ts';
 import { numberedPages } from '../paging.ts';
 import { amount, id, read, readOrder } from '../replies.ts';
 import { DAY_MS, TURKEY_OFFSET_MS, timeOf } from '../time.ts';
@@ -121,9 +121,9 @@ export async function partsOfOrder(shop: Shop<Keys>, orderNumber: string, filter
 
 /** A buyer may send each line to someone else, and an order of ours is one parcel. */
 function toOneAddress(parts: OrderPart[]): OrderPart[] {
-  const addresses = new Set(
-    parts.filter(isUnshipped).map(({ recipient: to }) => JSON.stringify([to.name, to.address])),
-  );
+  // Lines that have left still count, or the order would be imported and debited once it had been sent by hand.
+  const sold = parts.filter(({ status }) => status !== 'cancelled');
+  const addresses = new Set(sold.map(({ recipient: to }) => JSON.stringify([to.name, to.address])));
   if (addresses.size <= 1) return parts;
   throw new PlatformError('unreadable', 'This order goes to several addresses. Arrange each parcel by hand');
 }
