@@ -1,4 +1,4 @@
-import type { Bps, Minor, ParcelStep } from '@reseller/core';
+import { type Bps, fold, type Minor, type ParcelStep } from '@reseller/core';
 
 /** What a connector wants back later. It is stored as JSON, and only that connector reads it. */
 export type Handle = Record<string, string>;
@@ -104,9 +104,13 @@ export function parcelEvents(
   return events.sort((a, b) => +a.at - +b.at);
 }
 
-/** Buyers often type the neighbourhood into the street line as well. */
+const NEIGHBOURHOOD_WORD = / (mahallesi|mah|mh)\b\.?/g;
+
+/** Buyers often type the neighbourhood into the street line as well. Its bare name there may be a street's. */
 export function streetAddress(neighbourhood: string | null | undefined, street: string | null | undefined): string {
-  return [neighbourhood && !street?.includes(neighbourhood) && neighbourhood, street].filter(Boolean).join(', ');
+  const name = fold(neighbourhood ?? '').replace(NEIGHBOURHOOD_WORD, '');
+  const isTyped = ` ${fold(street ?? '')}`.replace(NEIGHBOURHOOD_WORD, ' mah.').includes(` ${name} mah.`);
+  return [!isTyped && neighbourhood, street].filter(Boolean).join(', ');
 }
 
 /** For a claim that decides each unit by itself. Withdrawn units drop out, unless all are. */

@@ -20,6 +20,7 @@ const switches = type({
   'cargoModel?': "'platform' | 'own'",
   'badKeyReply?': "'json' | 'empty'",
   'addressPerLine?': 'boolean',
+  'street?': 'string',
   'addressBlocked?': 'boolean',
   'priceField?': "'salesPrice' | 'totalPrice'",
 });

@@ -78,7 +78,7 @@ function orderRow({ switches, commissionPct }: Seller, order: Order, line: Line)
     allowanceRate: (100 - commissionPct) / 100,
     receiverName: `${buyer.firstName} ${buyer.lastName}`,
     receiverPhone: switches.cargoModel === 'own' ? buyer.phone : null,
-    receiverAddress: buyer.address,
+    receiverAddress: switches.street ?? buyer.address,
     receiverCity: buyer.city.toLocaleUpperCase('tr'),
     receiverDistrict: buyer.district,
     receiverRegion: 'Merkez',

@@ -76,6 +76,8 @@ export interface Seller extends SellerAccount {
     addressBlocked: boolean;
     /** Each line of an order is a gift to someone else. */
     addressPerLine: boolean;
+    /** What every buyer types as the street line. */
+    street?: string;
     priceField: 'salesPrice' | 'totalPrice';
   };
   byStockCode: Map<string, Product>;

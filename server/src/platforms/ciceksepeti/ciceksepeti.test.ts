@@ -82,6 +82,16 @@ test('an order for several addresses is left to a person, so that it is not all 
   ]);
 });
 
+test.for([
+  ['Merkez Cad. 4', 'Merkez, Merkez Cad. 4'],
+  ['Lale Sk. Yıldız İş Merkezi 4', 'Merkez, Lale Sk. Yıldız İş Merkezi 4'],
+  ['Merkez Mah. Lale Sk. 4', 'Merkez Mah. Lale Sk. 4'],
+])('the address of %s names its neighbourhood once', async ([street, address]) => {
+  const { seller, publish, partsOf } = await rig.open({ street });
+  const [{ barcode }] = await publish();
+  expect(await partsOf(await seller.buy([{ barcode, qty: 1 }]))).toMatchObject([{ recipient: { address } }]);
+});
+
 test('accepting yields the cargo code, and a return is approved, however often each is repeated', async () => {
   const { seller, shop, publish, partsOf } = await rig.open();
   const [{ barcode, sku }] = await publish();
