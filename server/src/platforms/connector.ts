@@ -167,6 +167,9 @@ export interface RemoteListing extends Partial<Offer> {
   reason?: string;
   commissionBps?: Bps;
   ids?: Handle;
+  /** Where a shop finds goods by sku alone, these tell ours from the merchant's own. */
+  barcode?: string;
+  modelCode?: string;
 }
 
 export interface BuyboxStanding {

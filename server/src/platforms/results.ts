@@ -5,10 +5,9 @@ import { read } from './replies.ts';
 export const refused = (sku: string, reason: string): ItemResult => ({ sku, outcome: 'refused', reason });
 
 /** For a sku that the shop uses for other goods. The mark stays in the listing's ids, and keeps their sales from us. */
-export const skuTaken = (sku: string, reason: string): ItemResult => ({
-  ...refused(sku, reason),
-  ids: { skuTaken: 'yes' },
-});
+export const SKU_TAKEN = { skuTaken: 'yes' };
+
+export const skuTaken = (sku: string, reason: string): ItemResult => ({ ...refused(sku, reason), ids: SKU_TAKEN });
 
 /** Sets aside the items that have a problem, since one of them can have a whole request refused. */
 export function vetted<Item extends { sku: string }>(items: Item[], problemOf: (item: Item) => string | undefined) {

@@ -1,7 +1,8 @@
 import type { RemoteListing } from '../../platforms/connector.ts';
+import { SKU_TAKEN } from '../../platforms/results.ts';
 import { answer } from './after-write.ts';
 import { AT_ONCE, MINUTE, type Pace } from './pace.ts';
-import type { Change, Listing } from './tables.ts';
+import { type Change, LISTED_STATES, type Listing } from './tables.ts';
 
 /** A listing that a platform has just accepted may be in none of its lists for a while. */
 const APPEARS_WITHIN_MS = 30 * MINUTE;
@@ -56,16 +57,15 @@ function whenListed(listing: Listing, remote: RemoteListing, state: 'live' | 'pa
   };
 }
 
+const whenRejected = (listing: Listing, detail: string | null, pace: Pace): Change => ({
+  ...answer(listing, 'platform_refused', detail),
+  ...{ state: 'rejected', reason: 'platform_refused', detail },
+  readAt: pace.nextDriftRead(listing.integrationId),
+});
+
 function whenFound(listing: Listing, remote: RemoteListing, pace: Pace): Change {
   if (remote.state === 'live' || remote.state === 'paused') return whenListed(listing, remote, remote.state, pace);
-  if (remote.state === 'rejected') {
-    const detail = remote.reason ?? null;
-    return {
-      ...answer(listing, 'platform_refused', detail),
-      ...{ state: 'rejected', reason: 'platform_refused', detail },
-      readAt: pace.nextDriftRead(listing.integrationId),
-    };
-  }
+  if (remote.state === 'rejected') return whenRejected(listing, remote.reason ?? null, pace);
   return {
     ...(listing.awaited === 'create' && answer(listing)),
     ...{ state: 'in_review', reason: null, detail: null },
@@ -75,8 +75,21 @@ function whenFound(listing: Listing, remote: RemoteListing, pace: Pace): Change 
   };
 }
 
+const withoutPadding = (barcode: string) => barcode.replace(/^0+/, '');
+
+/** The merchant's own product under our sku. One that we made or adopted stays ours, whatever it shows later. */
+function isNamesake(listing: Listing, { barcode, modelCode }: RemoteListing): boolean {
+  if (listing.heldPrice !== null || LISTED_STATES.includes(listing.state)) return false;
+  if (!barcode || modelCode?.toLowerCase() === listing.productId) return false;
+  return withoutPadding(barcode) !== withoutPadding(listing.barcode);
+}
+
 /** What a read-back does to a listing that nothing was written to meanwhile. */
 export function afterRead(listing: Listing, remote: RemoteListing | undefined, pace: Pace): Change {
   if (!remote) return whenAbsent(listing, pace);
+  if (isNamesake(listing, remote)) {
+    const detail = `Another product in the store has the SKU ${listing.sku}, with the barcode ${remote.barcode}`;
+    return { ...whenRejected(listing, detail, pace), ids: SKU_TAKEN };
+  }
   return { ...whenFound(listing, remote, pace), ids: { ...listing.ids, ...remote.ids } };
 }

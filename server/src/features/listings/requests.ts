@@ -4,13 +4,10 @@ import { newId } from '../../infra/db.ts';
 import { lockOffers, offersOfUnlisted } from './offers.ts';
 import { AT_ONCE } from './pace.ts';
 import { changeListings, lockListings, recordOf, tellListingsChanged } from './rows.ts';
-import type { Change, Listing } from './tables.ts';
+import { type Change, LISTED_STATES, type Listing } from './tables.ts';
 
 type Mode = NonNullable<Listing['awaited']>;
 type Target = Pick<Listing, 'integrationId' | 'userId' | 'platform'>;
-
-/** The states in which a platform takes a new offer for a listing. */
-export const LISTED_STATES: Listing['state'][] = ['in_review', 'live', 'paused'];
 
 function requestOf(listing: Listing, mode: Mode): Change {
   const asked: Change = { awaited: mode, attempts: 0, retryAt: AT_ONCE, zeroRetryAt: AT_ONCE };

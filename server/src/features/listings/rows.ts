@@ -45,8 +45,8 @@ const COLUMN_TYPES = {
 type Column = keyof typeof COLUMN_TYPES;
 
 const LISTING_COLUMNS = sql`
-  id, integration_id, user_id, platform, product_id, sku, ids, state, submitted_at, commission_bps, has_wrong_price,
-  price, stock, withheld, break_even, is_losing, sent_price, sent_stock, held_price,
+  id, integration_id, user_id, platform, product_id, sku, barcode, ids, state, submitted_at, commission_bps,
+  has_wrong_price, price, stock, withheld, break_even, is_losing, sent_price, sent_stock, held_price,
   batch_id, is_sending_stock, zero_batch_id, is_overtaken, revision, attempts, doubt, awaited`;
 
 export const refOf = ({ sku, barcode, ids }: ListingRef): ListingRef => ({ sku, barcode, ids });

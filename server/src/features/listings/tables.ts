@@ -7,6 +7,9 @@ export type Reason = NonNullable<ItemOf<'GET /listings'>['reason']>;
 /** `unsent` waits to be created, `unconfirmed` may have been, and `gone` is not on the platform. */
 type State = 'unsent' | 'unconfirmed' | 'in_review' | 'live' | 'paused' | 'rejected' | 'gone';
 
+/** The states in which a platform takes a new offer for a listing. */
+export const LISTED_STATES: State[] = ['in_review', 'live', 'paused'];
+
 /** What the reconciler decides by. */
 export interface Listing {
   id: string;
@@ -15,6 +18,7 @@ export interface Listing {
   platform: PlatformId;
   productId: string;
   sku: string;
+  barcode: string;
   ids: Handle;
 
   state: State;
@@ -48,7 +52,6 @@ export interface Listing {
 /** With the columns that only queries read. */
 export interface ListingRow extends Listing {
   variantId: string;
-  barcode: string;
   reason: Reason | null;
   detail: string | null;
   undercutPrice: Minor | null;

@@ -54,22 +54,26 @@ describe.concurrent("a merchant's own product that has one of our SKUs", () => {
     },
   );
 
-  test.for(['woocommerce', 'amazon'])('is left alone on %s, where ours was refused for it', async (platform) => {
-    await using shop = await openSellingShop(world, platform);
-    const { product, sku } = await inMyStore(shop);
-    const line = await listByHand(shop, sku);
-    expect(await shop.publish([product])).toMatchObject({ failed: 1 });
-    await expectLeftAlone(shop, line);
-    await shop.untilListing(product, { state: 'rejected' });
-    await expectLeftAlone(shop, line);
-    await reconnect(shop);
-    await expectLeftAlone(shop, line);
-    expect(await shop.seller.listing(line.barcode)).toMatchObject({ price: '75.00', stock: 27 });
-  });
+  test.for(['woocommerce', 'amazon', 'n11', 'ciceksepeti', 'hepsiburada'])(
+    'is left alone on %s, where ours was refused for it',
+    async (platform) => {
+      await using shop = await openSellingShop(world, platform);
+      const { product, sku } = await inMyStore(shop);
+      const line = await listByHand(shop, sku);
+      expect(await shop.publish([product])).toMatchObject({ failed: 1 });
+      await expectLeftAlone(shop, line);
+      await shop.untilListing(product, { state: 'rejected' });
+      await expectLeftAlone(shop, line);
+      await reconnect(shop);
+      await expectLeftAlone(shop, line);
+      expect(await shop.seller.listing(line.barcode)).toMatchObject({ price: '75.00', stock: 27 });
+    },
+  );
 
   test.for([
     ['woocommerce', { sku: 'THEIR-OWN-CODE' }],
     ['amazon', { deleted: true }],
+    ['n11', { deleted: true }],
   ])('gives way to ours on %s once the SKU is free', async ([platform, edit]) => {
     await using shop = await openSellingShop(world, platform);
     const { product, sku } = await inMyStore(shop);
@@ -80,6 +84,17 @@ describe.concurrent("a merchant's own product that has one of our SKUs", () => {
     await shop.imported([lineOf(product)]);
   });
 });
+
+test.concurrent.for(['n11', 'ciceksepeti', 'hepsiburada'])(
+  'on %s, a product with our SKU and our barcode is adopted',
+  async (platform) => {
+    await using shop = await openSellingShop(world, platform);
+    const { product, sku, barcode } = await inMyStore(shop);
+    await listByHand(shop, sku, barcode);
+    expect(await shop.publish([product])).toMatchObject({ done: 1 });
+    await shop.untilOffer(product, { stock: 10 });
+  },
+);
 
 describe.concurrent('a sale with no listing here is ours', () => {
   test.for(['trendyol', 'shopify', 'amazon'])('when we listed it before %s was connected again', async (platform) => {

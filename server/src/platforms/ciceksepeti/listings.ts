@@ -12,6 +12,8 @@ const OLDEST_FIRST = 7;
 
 const productRow = anyCase.to({
   'stockcode?': id.or('null'),
+  'barcode?': id.or('null'),
+  'mainproductcode?': id.or('null'),
   'productstatustype?': id.or('null'),
   'isactive?': 'boolean | null',
   'passivedescription?': 'string | null',
@@ -41,6 +43,8 @@ function listingOf(sku: string, row: Row): RemoteListing {
     price: row.salesprice ?? row.totalprice ?? undefined,
     stock: row.stockquantity ?? row.stock ?? undefined,
     reason: (isStopped && (row.passivedescription || row.productstatustype)) || undefined,
+    barcode: row.barcode ?? undefined,
+    modelCode: row.mainproductcode ?? undefined,
   };
 }
 

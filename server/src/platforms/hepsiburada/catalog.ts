@@ -3,11 +3,13 @@ import { type } from 'arktype';
 import { FormData } from 'undici';
 import type { ItemResult, ListingDraft, ListingRef, RemoteListing, WriteOutcome } from '../connector.ts';
 import { caught, PlatformError } from '../errors.ts';
-import { chunked, read } from '../replies.ts';
+import { chunked, id, read } from '../replies.ts';
 import { vetted } from '../results.ts';
 import { callCatalog, catalogRows, type HepsiburadaShop, merchantSkuOf } from './client.ts';
 
 export const MAX_IMPORT_ITEMS = 99;
+/** For more than this, the whole catalog is read. */
+const MOST_SINGLE_LOOKUPS = 10;
 const DEFAULT_WARRANTY_MONTHS = 24;
 
 /** Each status may come as its code or as its Turkish label. */
@@ -28,6 +30,7 @@ const statusNamed = (name?: string | null) => STATUS_BY_NAME.get(fold(name ?? ''
 const receipt = type({ trackingId: 'string' });
 const productRow = type({
   'merchantSku?': 'string | null',
+  'barcode?': id.or('null'),
   'hbSku?': 'string | null',
   'importStatus?': 'string | null',
   'productStatus?': 'string | null',
@@ -99,7 +102,8 @@ function importResultOf(sku: string, row: typeof productRow.infer): ItemResult {
   const ids = row.hbSku ? { hbSku: row.hbSku } : undefined;
   if (reason.includes('Can not update product in matched')) return { sku, outcome: 'exists', ids };
   const status = statusNamed(row.productStatus);
-  if (row.importStatus === 'SUCCESS' && status?.state !== 'rejected') return { sku, outcome: 'accepted', ids };
+  if (row.importStatus === 'SUCCESS' && status?.state !== 'rejected')
+    return { sku, outcome: 'accepted', ids: { ...ids, isImported: 'yes' } };
   return { sku, outcome: 'refused', reason: reason || status?.label || 'Hepsiburada could not import the product' };
 }
 
@@ -134,6 +138,16 @@ async function productsIn(shop: HepsiburadaShop, productStatus: string) {
   const query = { merchantId: shop.keys.merchantId, productStatus };
   const rows = await catalogRows(shop, { path: '/products/products-by-merchant-and-status', query }, 100);
   return bySku(read(productRows, rows));
+}
+
+/** By sku. The catalog knows only products that the shop imported, and not those that it picked from existing pages. */
+export async function readBarcodes(shop: HepsiburadaShop, listings: ListingRef[]) {
+  const queries =
+    listings.length > MOST_SINGLE_LOOKUPS ? [{}] : listings.map((listing) => ({ merchantSku: merchantSkuOf(listing) }));
+  const path = '/products/all-products-of-merchant/{merchant}';
+  const pages = await Array.fromAsync(queries, (query) => catalogRows(shop, { path, query }, 100));
+  const rows = bySku(read(productRows, pages.flat()));
+  return new Map(listings.map((listing) => [listing.sku, rows.get(merchantSkuOf(listing))?.barcode ?? undefined]));
 }
 
 /** Where the catalog's review of these products stands. `live` only means that it has accepted one. */

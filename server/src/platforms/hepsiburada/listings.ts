@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { ListingRef, RemoteListing } from '../connector.ts';
 import { amount, chunked, read } from '../replies.ts';
-import { readReviews } from './catalog.ts';
+import { readBarcodes, readReviews } from './catalog.ts';
 import { call, type HepsiburadaShop, merchantSkuOf } from './client.ts';
 
 export const LISTINGS = '/listings/merchantid/{merchant}';
@@ -68,5 +68,10 @@ export async function readListings(shop: HepsiburadaShop, listings: ListingRef[]
     shop,
     unlisted.filter(({ sku }) => accepted.has(sku)),
   );
-  return [...offers, ...justListed, ...reviews.filter(({ sku }) => !accepted.has(sku))];
+  const found = [...offers, ...justListed, ...reviews.filter(({ sku }) => !accepted.has(sku))];
+  // A barcode costs a call, so it is read only where we neither imported the product nor have adopted its listing.
+  const foundSkus = new Set(found.map(({ sku }) => sku));
+  const doubtful = listings.filter(({ sku, ids }) => foundSkus.has(sku) && !ids.isImported && !ids.warehouse);
+  const barcodes = await readBarcodes(shop, doubtful);
+  return found.map((remote) => ({ ...remote, barcode: barcodes.get(remote.sku) }));
 }

@@ -20,6 +20,8 @@ const STATES: Record<string, RemoteListing['state']> = {
 const product = type({
   n11ProductId: id,
   'stockCode?': id.or('null'),
+  'barcode?': id.or('null'),
+  'productMainId?': id.or('null'),
   status: 'string',
   'saleStatus?': 'string | null',
   'currencyType?': 'string | null',
@@ -52,6 +54,8 @@ function listingOf(sku: string, row: Product): RemoteListing {
     stock: row.quantity ?? undefined,
     commissionBps: row.commissionRate == null ? undefined : withFees(row.commissionRate),
     ids: { productId: row.n11ProductId },
+    barcode: row.barcode ?? undefined,
+    modelCode: row.productMainId ?? undefined,
   };
 }
 
