@@ -37,11 +37,18 @@ async function nextToCreate(ctx: Context, { connection, connector }: Link) {
 
 type Prepared = Awaited<ReturnType<typeof prepareDrafts>>;
 
+const productsInStock = (listings: Pick<ListingRow, 'productId' | 'stock'>[]) =>
+  new Set(listings.filter(({ stock }) => stock > 0).map(({ productId }) => productId));
+
 /** They were ready when they were asked for. An earlier try may have arrived, which the read-back finds. */
-function drop(ctx: Context, ids: string[], prepared: Prepared): Promise<void> {
+function drop(ctx: Context, ids: string[], prepared: Prepared, onOffer: Set<string>): Promise<void> {
   return transaction(ctx, async (tx) => {
     const readAt = paceOf(ctx.config).readSoon();
-    await changeListings(tx, await lockListings(tx, sql`${withIds(ids)} and ${IS_DUE}`), (listing) => {
+    const locked = await lockListings(tx, sql`${withIds(ids)} and ${IS_DUE}`);
+    // Stock was read without a lock. A product that has gained some since is left for the next step.
+    const restocked = productsInStock(locked).difference(onOffer);
+    await changeListings(tx, locked, (listing) => {
+      if (restocked.has(listing.productId)) return undefined;
       const reason = listing.withheld ?? prepared.get(listing.productId)?.obstacles[0]?.obstacle ?? 'inactive';
       return { ...answer(listing, reason), state: 'gone', reason, detail: null, readAt };
     });
@@ -56,12 +63,12 @@ export async function createSome(ctx: Context, link: Link): Promise<void> {
   const drafts = new Map(
     [...prepared.values()].flatMap(({ variants }) => variants.map(({ variantId, draft }) => [variantId, draft])),
   );
-  const onOffer = new Set(next.filter(({ stock }) => stock > 0).map(({ productId }) => productId));
+  const onOffer = productsInStock(next);
   const isReady = ({ productId, variantId }: (typeof next)[number]) => onOffer.has(productId) && drafts.has(variantId);
   const idsOf = (listings: typeof next) => listings.map(({ id }) => id);
 
   const unready = next.filter((listing) => !isReady(listing));
-  if (unready.length > 0) await drop(ctx, idsOf(unready), prepared);
+  if (unready.length > 0) await drop(ctx, idsOf(unready), prepared, onOffer);
   const [claimed] = await claim(
     ctx,
     'create',

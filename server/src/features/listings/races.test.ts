@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { readyProduct } from '../../../test/support/ready-products.ts';
 import { editVariant, openShop } from '../../../test/support/selling.ts';
 import { eventually, startWorld } from '../../../test/support/world.ts';
 import { rowsOf } from '../../infra/context.ts';
@@ -31,6 +32,7 @@ test('a worker that waited while the stock buffer was raised goes by the new buf
   await shop.setPrice(scarce, '450.00');
   await publishStep.untilAwaitedBy(2);
   await world.staff.api('PATCH /admin/settings', { body: { stockBuffer: 10 } });
+  onTestFinished(() => world.staff.api('PATCH /admin/settings', { body: { stockBuffer: 0 } }));
 
   // The first worker has found that 15 still fill the cap, and the second is left with the change to 12.
   const write = await hold('select from listings where product_id = $1 for no key update', [scarce.id]);
@@ -41,4 +43,31 @@ test('a worker that waited while the stock buffer was raised goes by the new buf
 
   await shop.untilOffer(scarce, { stock: 0 });
   await shop.untilOffer(plenty, { stock: 2 });
+});
+
+test('a product that is restocked while it is being dropped as sold out is created after all', async () => {
+  const shop = await openShop(world);
+  const product = await readyProduct(world);
+  await shop.setPrice(product, '400.00');
+  async function setStock(stock) {
+    await editVariant(world, product, { stock });
+    await shop.untilListing(product, { stock });
+  }
+  await shop.seller.fault('throttle', { times: 100_000, match: 'products' });
+  await shop.reseller.api('POST /publish-jobs', {
+    body: { mode: 'create', platforms: ['trendyol'], allMyStore: true },
+  });
+  await eventually(async () =>
+    expect((await rowsOf(ctx, sql`select from listings where state = 'unconfirmed'`)).length).toBe(1),
+  );
+  await setStock(0);
+
+  // The next try has seen that there is no stock, and now waits to prepare its drafts.
+  const drafts = await hold('lock table brand_mappings');
+  await shop.seller.clearFaults();
+  await drafts.untilAwaitedBy(1);
+  await setStock(5);
+  await drafts.release();
+
+  await shop.untilOffer(product, { stock: 5 });
 });
