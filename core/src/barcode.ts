@@ -6,3 +6,6 @@ export function withCheckDigit(digits: string): string {
 
 export const isEan13 = (barcode: string): boolean =>
   /^\d{13}$/.test(barcode) && withCheckDigit(barcode.slice(0, 12)) === barcode;
+
+/** The same code also comes as a 12-digit UPC or a 14-digit GTIN. */
+export const asEan13 = (barcode: string): string => barcode.replace(/^0+/, '').padStart(13, '0');

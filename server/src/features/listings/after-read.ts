@@ -1,3 +1,4 @@
+import { asEan13 } from '@reseller/core';
 import type { RemoteListing } from '../../platforms/connector.ts';
 import { SKU_TAKEN } from '../../platforms/results.ts';
 import { answer } from './after-write.ts';
@@ -75,13 +76,11 @@ function whenFound(listing: Listing, remote: RemoteListing, pace: Pace): Change 
   };
 }
 
-const withoutPadding = (barcode: string) => barcode.replace(/^0+/, '');
-
 /** The merchant's own product under our sku. One that we made or adopted stays ours, whatever it shows later. */
 function isNamesake(listing: Listing, { barcode, modelCode }: RemoteListing): boolean {
   if (listing.heldPrice !== null || LISTED_STATES.includes(listing.state)) return false;
   if (!barcode || modelCode?.toLowerCase() === listing.productId) return false;
-  return withoutPadding(barcode) !== withoutPadding(listing.barcode);
+  return asEan13(barcode) !== asEan13(listing.barcode);
 }
 
 /** What a read-back does to a listing that nothing was written to meanwhile. */

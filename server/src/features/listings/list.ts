@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { type Context, rowsOf } from '../../infra/context.ts';
 import { HIGHEST_ID, idCursor, PAGE_ROWS, pageOf } from '../../infra/cursor.ts';
 import { thumbnailUrlOf } from '../catalog/index.ts';
-import type { ListingRow } from './tables.ts';
+import { LISTED_STATES, type ListingRow } from './tables.ts';
 
 type Item = ItemOf<'GET /listings'>;
 type Row = Omit<Item, 'price' | 'syncedAt' | 'thumbnailUrl'> &
@@ -36,7 +36,7 @@ export async function listListings(
       select l.id, platform, l.product_id, p.name, l.sku, v.options, p.image_ids[1] as image_id, shown_state as state,
         case when state = 'live' and shown_state = 'paused' then withheld else coalesce(reason, withheld) end as reason,
         detail, price, l.stock, priced_by, synced_at,
-        state in ('in_review', 'live', 'paused') and batch_id is null and zero_batch_id is null
+        state = any(${LISTED_STATES}) and batch_id is null and zero_batch_id is null
           and (sent_price, sent_stock) is not distinct from (price, l.stock) as in_sync
       from listings l join variants v on v.id = l.variant_id join products p on p.id = l.product_id
       where l.id = any(array(${candidates} order by id desc limit ${PAGE_ROWS}))

@@ -4,6 +4,7 @@ import { type Context, rowsOf, type Tx } from '../../infra/context.ts';
 import type { Handle, OrderPart } from '../../platforms/orders.ts';
 import { codeKey } from '../catalog/index.ts';
 import type { Connection } from '../integrations/index.ts';
+import { LISTED_STATES } from '../listings/index.ts';
 import { findGoods, type Identify } from './parts.ts';
 
 interface Goods {
@@ -17,7 +18,7 @@ interface Goods {
 }
 
 /** Of a listing: it was refused because the shop has other goods under its sku, and has not been listed since. */
-const SKU_IS_TAKEN = sql`(ids ? 'skuTaken' and state not in ('in_review', 'live', 'paused'))`;
+const SKU_IS_TAKEN = sql`(ids ? 'skuTaken' and state <> all(${LISTED_STATES}))`;
 
 /** Before a connection's listings are forgotten, since its shop may be connected again and still sell them. */
 export function rememberListings(tx: Tx, integrationId: string): void {

@@ -1,3 +1,4 @@
+import { asEan13 } from '@reseller/core';
 import { type } from 'arktype';
 import { allRows } from '../paging.ts';
 import { chunked, read } from '../replies.ts';
@@ -30,8 +31,7 @@ export async function searchCatalog(shop: AmazonShop, barcodes: string[]): Promi
     );
     for (const { asin, identifiers = [] } of await allRows(pages)) {
       for (const { identifier } of identifiers.flatMap((market) => market.identifiers)) {
-        // The same code also comes as a 12-digit UPC or a 14-digit GTIN.
-        const barcode = identifier.replace(/^0+/, '').padStart(13, '0');
+        const barcode = asEan13(identifier);
         asins.set(barcode, (asins.get(barcode) ?? new Set<string>()).add(asin));
       }
     }
