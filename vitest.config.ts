@@ -9,7 +9,6 @@ const project = (name: string, include: string, more = {}) => ({
     isolate: false,
     restoreMocks: true,
     unstubEnvs: true,
-    testTimeout: 30_000,
     ...more,
   },
 });
@@ -26,8 +25,8 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism() + 1, 4),
     projects: [
       project('core', 'core/**/*.test.ts'),
-      project('sandbox', 'sandbox/**/*.test.ts'),
-      project('platforms', 'server/src/platforms/**/*.test.ts'),
+      project('sandbox', 'sandbox/**/*.test.ts', { testTimeout: 30_000 }),
+      project('platforms', 'server/src/platforms/**/*.test.ts', { testTimeout: 30_000 }),
       project('server', 'server/**/*.test.ts', {
         exclude: ['server/src/platforms/**', '**/node_modules/**'],
         testTimeout: 90_000,

@@ -96,6 +96,7 @@ test('a backup of a busy server restores whole, and its audit can fail', async (
   const table = join(dump, (await readdir(dump)).filter((name) => name.endsWith('.gz')).sort()[20]);
   await rename(table, `${table}.away`);
   expect((await runProgram(['restore', backup], copy)).code).toBe(1);
+  expect((await runProgram(['audit'], { ...copy, DATA_DIR: await newFolder() })).output).toContain('not finished');
   expect((await runProgram(['serve'], copy)).output).toContain('not finished');
   await rename(`${table}.away`, table);
   expect((await runProgram(['restore', backup], { ...copy, DATA_DIR: dataDir })).output).toContain('Set "DATA_DIR"');
